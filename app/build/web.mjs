@@ -1,0 +1,80 @@
+// Exports the web app to dist/web, with its service worker and precompressed copies.
+import { execFileSync } from 'node:child_process';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+import { generateSW } from 'workbox-build';
+import { writeIconSubset } from './icons.js';
+
+const appDir = fileURLToPath(new URL('..', import.meta.url));
+const outDir = path.join(appDir, '..', 'dist', 'web');
+
+function exportApp() {
+  const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
+  const flags = ['--platform', 'web', '--output-dir', outDir, ...process.argv.slice(2)];
+  execFileSync(process.execPath, [cli, 'export', ...flags], {
+    cwd: appDir,
+    stdio: 'inherit',
+    env: {
+      ...process.env,
+      NODE_ENV: 'production',
+      SUBSET_ICONS: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
+  });
+}
+
+async function writeServiceWorker() {
+  await generateSW({
+    swDest: path.join(outDir, 'sw.js'),
+    globDirectory: outDir,
+    globPatterns: ['**/*.{html,js,css,ttf,png,ico,wav,mp3}'],
+    // Metro files fonts under assets/node_modules, which Workbox skips by default.
+    globIgnores: [],
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}/,
+    maximumFileSizeToCacheInBytes: 8_000_000,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    skipWaiting: true,
+    clientsClaim: true,
+    cleanupOutdatedCaches: true,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(api|socket\.io|sandbox|docs|\.well-known)(\/|$)/],
+    runtimeCaching: [
+      {
+        urlPattern: /\/api\/media\//,
+        handler: 'CacheFirst',
+        options: {
+          cacheName: 'pictures',
+          expiration: { maxEntries: 900, purgeOnQuotaError: true },
+          plugins: [
+            {
+              // Chat photos are private, and must not outlive a sign-out.
+              cacheWillUpdate: async ({ response }) =>
+                response.ok && !response.headers.get('Cache-Control')?.includes('private') ? response : null,
+            },
+          ],
+        },
+      },
+    ],
+  });
+}
+
+async function compress(file) {
+  const content = await readFile(file);
+  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 10 };
+  await writeFile(`${file}.gz`, await promisify(zlib.gzip)(content, { level: 9 }));
+  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(content, { params }));
+}
+
+await writeIconSubset();
+exportApp();
+await writeServiceWorker();
+const files = await readdir(outDir, { recursive: true });
+await Promise.all(
+  files.filter((file) => /\.(html|js|css|ttf)$/.test(file)).map((file) => compress(path.join(outDir, file))),
+);

@@ -1,0 +1,13 @@
+/// <reference types="expo/types/metro-require" />
+
+declare module '*.png' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.wav' {
+  const asset: number;
+  export default asset;
+}
+
+declare const process: { env: { NODE_ENV: string; EXPO_PUBLIC_SERVER_URL?: string } };
