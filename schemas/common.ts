@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { type ErrorCode, errorMessages } from '../errors';
+import { limits } from '../limits';
+import { cleanText, countCharacters, parsePhone } from '../typed-input';
+
+/** An issue's message is an error code, so that the API and the forms word it alike. */
+export const code = (error: ErrorCode): { error: ErrorCode } => ({ error });
+
+export const errorCodeSchema = z.enum(Object.keys(errorMessages) as ErrorCode[]);
+export const idSchema = z.guid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const instantSchema = z.string().meta({ format: 'date-time' });
+export const halalasSchema = z.int();
+export const okSchema = z.object({ ok: z.literal(true) });
+
+export const instantInputSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .refine((value) => /^2\d{3}-/.test(value), { ...code('out_of_range'), abort: true })
+  .overwrite((value) => new Date(value).toISOString());
+
+export const wholeNumber = (min: number, max: number, error: ErrorCode = 'out_of_range'): z.ZodInt =>
+  z.int(code(error)).min(min, code(error)).max(max, code(error));
+
+export const text = (max: number, tooLong: ErrorCode = 'text_too_long'): z.ZodString =>
+  z
+    .string()
+    .overwrite(cleanText)
+    // One character can be built from any number of marks, so the stored size is bounded too.
+    .refine((value) => value.length <= max * 16 && countCharacters(value) <= max, code(tooLong))
+    .meta({ description: `At most ${max} characters` });
+
+export const nameSchema = text(limits.name, 'name_too_long').min(1, code('required'));
+export const reasonSchema = text(limits.reason, 'reason_too_long');
+export const namesShape = { nameAr: nameSchema, nameEn: nameSchema };
+
+export const phoneSchema = z
+  .string(code('phone_invalid'))
+  .overwrite((value) => parsePhone(value) ?? '')
+  .min(1, code('phone_invalid'));
+
+export const pointShape = { lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) };
+export const pointSchema = z.object(pointShape);
+export type Point = z.infer<typeof pointSchema>;
+
+export const pageQuerySchema = z.object({
+  limit: z.coerce.number().int().min(1).max(100).default(20),
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}$/)
+    .optional(),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+export const nextCursorShape = { nextCursor: z.string().nullable() };
+
+export const problemSchema = z.object({
+  code: errorCodeSchema,
+  lineIndex: z.int().optional(),
+  optionGroupId: z.string().optional(),
+  optionId: z.string().optional(),
+  participantId: z.string().optional(),
+});
+export type Problem = z.infer<typeof problemSchema>;
+
+export const errorBodySchema = z.object({
+  error: z.object({
+    code: errorCodeSchema,
+    message: z.string(),
+    field: z.string().optional(),
+    problems: z.array(problemSchema).optional(),
+    total: halalasSchema.optional().describe("With total_changed: the server's total"),
+    balanceHalalas: halalasSchema.optional().describe('With balance_remains'),
+    status: z.string().optional().describe("With status_conflict: the order's current status"),
+    retryAt: instantSchema.optional(),
+  }),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;
