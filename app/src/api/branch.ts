@@ -1,0 +1,5 @@
+import type { Branch } from '@burger/domain';
+import { api } from './client';
+
+export const fetchBranch = (): Promise<Branch> => api.get('/branch');
+export const checkHealth = (): Promise<unknown> => api.get('/health');

@@ -1,0 +1,35 @@
+import { createTheme } from '@burger/theme';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme, View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { directionProps } from '../device/direction';
+import { TranslatorContext, translators } from '../locales';
+import { useAppSelector } from '../store';
+import { ThemeContext } from './theme';
+
+/** Gives everything below it the chosen language, direction and theme. */
+export function Appearance({ children }: PropsWithChildren): ReactNode {
+  const locale = useAppSelector((state) => state.settings.locale);
+  const preference = useAppSelector((state) => state.settings.theme);
+  const atWork = useAppSelector(({ session: { user } }) => user !== null && user.role !== 'customer');
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = preference === 'system' ? systemScheme : preference;
+  const theme = useMemo(
+    () => createTheme(scheme, locale === 'ar' ? 'arabic' : 'latin', atWork),
+    [scheme, locale, atWork],
+  );
+  const direction = directionProps(translators[locale].direction);
+  return (
+    <TranslatorContext value={translators[locale]}>
+      <ThemeContext value={theme}>
+        <StatusBar style={theme.dark ? 'light' : 'dark'} />
+        <View {...direction} style={[direction.style, styles.fill, { backgroundColor: theme.colors.page }]}>
+          <PaperProvider theme={theme.paper}>{children}</PaperProvider>
+        </View>
+      </ThemeContext>
+    </TranslatorContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,79 @@
+import { size, space } from '@burger/theme';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenHeader, type HeaderProps } from './ScreenHeader';
+import { makeStyles } from './theme';
+
+type Props = PropsWithChildren<HeaderProps> & {
+  /** Replaces the usual header. With neither this nor a title there is none. */
+  header?: ReactNode;
+  /** Pinned to the bottom, above the keyboard and the home bar. */
+  foot?: ReactNode;
+  /** Turn off for a screen that holds its own list or map: the content then fills the page, unpadded. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** For staff boards, which use more of a wide display. */
+  wide?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+};
+
+/** The app's frame keeps every screen clear of the status bar, the notch and the keyboard. */
+export function Screen({
+  header,
+  foot,
+  scroll = true,
+  scrollRef,
+  wide,
+  contentStyle,
+  children,
+  ...headerProps
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const inTabs = use(BottomTabBarHeightContext) !== undefined;
+  const column = [styles.column, wide && styles.wide];
+  return (
+    <View style={[styles.page, !inTabs && { paddingBottom: bottom }]}>
+      <View style={column}>
+        {header ?? (headerProps.title !== undefined && <ScreenHeader {...headerProps} />)}
+        <OfflineBanner />
+      </View>
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, styles.content, contentStyle]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fill, contentStyle]}>{children}</View>
+      )}
+      {foot ? (
+        <View style={styles.footEdge}>
+          <View style={[column, styles.foot]}>{foot}</View>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: { width: '100%', maxWidth: size.content, alignSelf: 'center' },
+  wide: { maxWidth: size.wideContent },
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: space.lg,
+    paddingHorizontal: space.page,
+    paddingTop: space.sm,
+    paddingBottom: space.xl,
+  },
+  footEdge: { borderTopWidth: size.hairline, borderColor: colors.hairline },
+  foot: { gap: space.sm, paddingHorizontal: space.page, paddingVertical: space.md },
+}));

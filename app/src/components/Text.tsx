@@ -1,0 +1,56 @@
+import type { ColorName, TextSize, Tone } from '@burger/theme';
+import type { ReactNode } from 'react';
+import {
+  Text as NativeText,
+  Platform,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import { useTheme } from './theme';
+
+export type TextProps = NativeTextProps & {
+  /** caption 12, label 14, body 16; heading 18, title 24 and display 28 are bold. */
+  variant?: TextSize;
+  bold?: boolean;
+  color?: ColorName;
+  /** The text colour of a pill or banner, in place of `color`. */
+  tone?: Tone;
+  align?: 'start' | 'center' | 'end';
+  /** For phone numbers, card numbers and codes, which read left to right in Arabic too. */
+  ltr?: boolean;
+};
+
+const boldVariants: TextSize[] = ['heading', 'title', 'display'];
+
+// Left and right follow the layout's direction on a phone; the browser has its own word for the end.
+const alignments = {
+  start: 'left',
+  center: 'center',
+  end: (Platform.OS === 'web' ? 'end' : 'right') as TextStyle['textAlign'],
+} as const;
+
+export function Text({
+  variant = 'body',
+  bold = boldVariants.includes(variant),
+  color = 'text',
+  tone,
+  align = 'start',
+  ltr,
+  style,
+  ...rest
+}: TextProps): ReactNode {
+  const { colors, tones, type } = useTheme();
+  const look: TextStyle = {
+    ...type.sizes[variant],
+    fontFamily: type.family[bold ? 'bold' : 'regular'],
+    color: tone ? tones[tone].text : colors[color],
+    textAlign: alignments[align],
+    ...(ltr && { writingDirection: 'ltr' }),
+  };
+  return <NativeText maxFontSizeMultiplier={2} style={[look, style]} {...rest} />;
+}
+
+/** The title of a section, announced as a heading. */
+export function Heading(props: TextProps): ReactNode {
+  return <Text variant="heading" role="heading" aria-level={2} {...props} />;
+}

@@ -1,0 +1,132 @@
+import { opacity, radius, size, space } from '@burger/theme';
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useI18n } from '../locales';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Stack';
+import { Text } from './Text';
+import { makeStyles, useTheme } from './theme';
+
+export type TextFieldProps = Omit<TextInputProps, 'style'> & {
+  label: string;
+  /** Keeps the label for screen readers only. */
+  hideLabel?: boolean;
+  error?: string;
+  hint?: string;
+  icon?: IconName;
+  /** Set at the end of the field: a unit, a card's brand, a button. */
+  trailing?: ReactNode;
+  /** For phone numbers, card numbers and codes. */
+  ltr?: boolean;
+  tinted?: boolean;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+};
+
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  hint,
+  icon,
+  trailing,
+  ltr,
+  tinted,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const { colors, dark } = useTheme();
+  const { isRTL } = useI18n();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Column gap="xs" style={style}>
+      {!hideLabel && (
+        <Text variant="label" bold aria-hidden style={styles.beside}>
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.pill,
+          tinted && styles.tinted,
+          input.multiline && styles.box,
+          input.editable === false && styles.disabled,
+          focused && styles.focused,
+          Boolean(error) && styles.invalid,
+        ]}
+      >
+        {icon && <Icon name={icon} color="muted" />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors.muted}
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={2}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, isRTL && styles.right, ltr && styles.ltr, input.multiline && styles.lines]}
+          {...input}
+        />
+        {trailing}
+      </View>
+      {error ? (
+        <Text role="alert" variant="label" color="error" style={styles.beside}>
+          {error}
+        </Text>
+      ) : hint ? (
+        <Text variant="caption" color="muted" style={styles.beside}>
+          {hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+const useStyles = makeStyles(({ colors, type }) => ({
+  beside: { paddingHorizontal: space.xs },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+    borderWidth: size.hairline,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  tinted: { backgroundColor: colors.tint, borderColor: colors.tint },
+  box: { borderRadius: radius.card },
+  disabled: { opacity: opacity.disabled },
+  focused: {
+    borderColor: colors.green,
+    outlineColor: colors.green,
+    outlineStyle: 'solid',
+    outlineWidth: size.hairline,
+  },
+  invalid: { borderColor: colors.error, outlineColor: colors.error },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.control - 2 * size.hairline,
+    color: colors.text,
+    fontFamily: type.family.regular,
+    fontSize: type.sizes.body.fontSize,
+    // The pill around the input shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  // Unlike text, an input's alignment is not mirrored for it.
+  right: { textAlign: 'right' },
+  ltr: { writingDirection: 'ltr' },
+  lines: { minHeight: size.emblem, paddingVertical: space.md, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,1 @@
+export { GestureHandlerRootView as Gestures } from 'react-native-gesture-handler';

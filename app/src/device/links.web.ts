@@ -1,0 +1,3 @@
+export const pendingLink = (): string | null => window.location.href;
+
+export const forgetLink = (): void => window.history.replaceState(null, '', '/');

@@ -1,0 +1,4 @@
+import type { checkout as english } from '../en/checkout';
+import type { Translation } from '../types';
+
+export const checkout: Translation<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { item as english } from '../en/item';
+import type { Translation } from '../types';
+
+export const item: Translation<typeof english> = {};

@@ -1,0 +1,15 @@
+export const demo = {
+  title: 'Demo',
+  bar: 'Demo · %{time} in Riyadh',
+  controls: 'Controls',
+  about: 'Nothing here is real: no food is cooked and no money moves.',
+  clock: 'Skip the clock ahead',
+  clockHelp: 'It is %{time} in the demo. The clock only moves forward.',
+  beforeClosing: 'Just before closing',
+  closed: 'After closing',
+  nextOpening: 'Next opening',
+  openBeside: 'Open in a new tab',
+  tryAs: 'Or try the demo as',
+  code: 'Demo code: %{code}',
+  useCode: 'Fill in',
+};

@@ -1,0 +1,18 @@
+export const signIn = {
+  tagline: 'Off the grill and into your hands, with no queue.',
+  otherLanguage: 'العربية',
+  phoneTitle: 'Sign in to order',
+  phone: 'Mobile number',
+  phoneHint: 'We will text you a six-digit code.',
+  sendCode: 'Send code',
+  codeTitle: 'Enter your code',
+  codeSent: 'We sent it to %{phone}',
+  code: 'Verification code',
+  verify: 'Verify',
+  resend: 'Send a new code',
+  resendIn: 'New code in %{seconds} s',
+  changePhone: 'Change number',
+  nameTitle: 'What should we call you?',
+  name: 'Your name',
+  nameHint: 'We call it out when your order is ready.',
+};

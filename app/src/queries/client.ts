@@ -1,0 +1,27 @@
+import { QueryClient } from '@tanstack/react-query';
+import { ApiError } from '../api/errors';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+    queryMeta: { persist?: boolean; shared?: boolean };
+  }
+}
+
+/** Spread into a query's options to keep its data on the device for offline use. */
+export const persisted = { meta: { persist: true }, gcTime: Infinity };
+
+/** The same, for data that is nobody's own and so stays after a sign-out. */
+export const persistedForAll = { meta: { persist: true, shared: true }, gcTime: Infinity };
+
+// With 'always', a call made offline fails at once and says so, instead of waiting unseen in a queue.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: (failures, error) => failures < 1 && error instanceof ApiError && error.code === 'server_error',
+    },
+    mutations: { networkMode: 'always' },
+  },
+});

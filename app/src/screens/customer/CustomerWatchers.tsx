@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+/** Mounted above every customer screen: the place for what must run, or show, whichever screen is open. */
+export function CustomerWatchers(): ReactNode {
+  return null;
+}

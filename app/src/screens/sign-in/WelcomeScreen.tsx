@@ -1,0 +1,89 @@
+import { radius, size, space } from '@burger/theme';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PillButton } from '../../components/PillButton';
+import { makeStyles } from '../../components/theme';
+import { useI18n } from '../../locales';
+import { useBranch } from '../../queries/branch';
+import { useAppDispatch, useAppSelector } from '../../store';
+import { settingsChanged } from '../../store/settings';
+import { CodeStep } from './CodeStep';
+import { DemoAccounts } from './DemoAccounts';
+import { NameStep } from './NameStep';
+import { PhoneStep, type SentCode } from './PhoneStep';
+import { Shapes } from './Shapes';
+import { Wordmark } from './Wordmark';
+
+function LanguageSwitch(): ReactNode {
+  const styles = useStyles();
+  const { t, locale } = useI18n();
+  const dispatch = useAppDispatch();
+  return (
+    <PillButton
+      small
+      variant="secondary"
+      icon="translate"
+      label={t('signIn.otherLanguage')}
+      onPress={() => dispatch(settingsChanged({ locale: locale === 'ar' ? 'en' : 'ar' }))}
+      style={styles.language}
+    />
+  );
+}
+
+function PhoneAndCode(): ReactNode {
+  const demo = useBranch().data?.demo;
+  const [sent, setSent] = useState<SentCode>();
+  const [awaitingCode, setAwaitingCode] = useState(false);
+  function onSent(code: SentCode): void {
+    setSent(code);
+    setAwaitingCode(true);
+  }
+  if (sent && awaitingCode)
+    return <CodeStep sent={sent} onSent={onSent} onChangePhone={() => setAwaitingCode(false)} />;
+  return (
+    <>
+      <PhoneStep lastSent={sent} onSent={onSent} />
+      {demo && <DemoAccounts />}
+    </>
+  );
+}
+
+export function WelcomeScreen(): ReactNode {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const needsName = useAppSelector((state) => state.session.user !== null);
+  return (
+    <View style={styles.page}>
+      <Shapes />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          { paddingTop: top + space.page, paddingBottom: bottom + space.xl },
+        ]}
+      >
+        <LanguageSwitch />
+        <View style={styles.centre}>
+          <Wordmark />
+          <View style={styles.sheet}>{needsName ? <NameStep /> : <PhoneAndCode />}</View>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  page: { flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: space.page },
+  language: { alignSelf: 'flex-start', borderWidth: 0 },
+  centre: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    gap: space.xl,
+    width: '100%',
+    maxWidth: size.form,
+  },
+  sheet: { gap: space.lg, padding: space.xl, borderRadius: radius.dialog, backgroundColor: colors.page },
+}));
