@@ -4,9 +4,10 @@ import { ar as arabicPlural } from 'make-plural';
 import { ar } from './ar';
 import { directionOf, type Direction } from './direction';
 import { en } from './en';
+import type { en as deferredEnglish } from './en/deferred';
 import type { Paths } from './types';
 
-export type TextKey = Paths<typeof en>;
+export type TextKey = Paths<typeof en & typeof deferredEnglish>;
 
 type Instant = Date | string | number;
 
@@ -32,7 +33,7 @@ export type Translator = {
   errorText: (error: unknown) => string;
 };
 
-const i18n = new I18n({ ar, en });
+export const i18n = new I18n({ ar, en });
 i18n.pluralization.register('ar', pluralRule({ pluralizer: arabicPlural }));
 
 function errorKey(error: unknown): keyof typeof en.errors {

@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useI18n } from '../locales';
 import { AccountDataScreen } from '../screens/customer/account/AccountDataScreen';
 import { ChatScreen } from '../screens/shared/chat/ChatScreen';
 import { SettingsScreen } from '../screens/shared/settings/SettingsScreen';
@@ -22,11 +21,10 @@ import { StaffTopBar } from './StaffTopBar';
 const Tab = createBottomTabNavigator<StaffTabs>();
 
 function Board(): ReactNode {
-  const { isRTL } = useI18n();
   return (
     <Tab.Navigator
       tabBar={(props) => <StaffSidebar {...props} />}
-      screenOptions={{ headerShown: false, tabBarPosition: isRTL ? 'right' : 'left' }}
+      screenOptions={{ headerShown: false, tabBarPosition: 'left' }}
     >
       <Tab.Screen name="Queue" component={QueueScreen} />
       <Tab.Screen name="PastOrders" component={PastOrdersScreen} />

@@ -1,5 +1,7 @@
 // On the web everything here is one chunk, fetched once the first screen is showing. One, because code that two
 // chunks share (zod, react-hook-form) is moved into the first load.
+import '../locales/deferred';
+
 export { AccountDataScreen } from '../screens/customer/account/AccountDataScreen';
 export { AddressesScreen } from '../screens/customer/addresses/AddressesScreen';
 export { AddressPickerScreen } from '../screens/customer/addresses/AddressPickerScreen';

@@ -1,51 +1,70 @@
-import { brand } from '@burger/theme';
+import { brand, radius } from '@burger/theme';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Ellipse, Path } from 'react-native-svg';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
-/** Sesame seeds on the bun: x, y and tilt. */
+/** An oval: its centre as shares of the page, its size in units of the page's shorter side, and its tilt. */
+type Oval = [x: number, y: number, width: number, height: number, tilt: number, color: string];
+
+const bun: Oval = [1, 0, 0.92, 0.62, 32, brand.orange];
+
+/** Placed from the bun's centre, in units. */
 const seeds = [
-  [250, 26, -25],
-  [296, 52, 20],
-  [338, 22, -40],
-  [352, 84, 35],
-  [300, 104, -15],
-  [374, 140, 60],
+  [-0.29, 0.04, -25],
+  [-0.17, 0.07, 20],
+  [-0.06, 0.05, -40],
+  [-0.15, 0.18, -15],
+  [-0.04, 0.23, 50],
 ] as const;
 
-const canvas = { width: '100%', height: '100%', viewBox: '0 0 390 844' };
+const cheese: Oval[] = [
+  [0.02, 0.86, 1.2, 0.9, 38, brand.orange],
+  [0.8, 0.98, 1.3, 0.8, -8, brand.orange],
+];
 
-/** A bun, a lettuce leaf and melting cheese, cut by the edges of the page. */
+const lettuce = [0, 0.2, 0.4, 0.6, 0.8, 1].map((x, index): Oval => [
+  x,
+  1.03 - 0.05 * x - 0.02 * (index % 2),
+  0.56,
+  0.42,
+  -20,
+  brand.sage,
+]);
+
+/** A sesame bun, melting cheese and a lettuce frill, cut by the edges of the page. */
 export function Shapes(): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const unit = Math.min(width, height);
+  const ovals = [
+    bun,
+    ...seeds.map(([x, y, tilt]): Oval => [
+      1 + (x * unit) / width,
+      (y * unit) / height,
+      0.045,
+      0.022,
+      tilt,
+      brand.cream,
+    ]),
+    ...cheese,
+    ...lettuce,
+  ];
+  const place = ([x, y, across, down, tilt, color]: Oval): ViewStyle => ({
+    start: x * width - (across * unit) / 2,
+    top: y * height - (across * unit) / 2,
+    width: across * unit,
+    height: across * unit,
+    backgroundColor: color,
+    transform: [{ rotate: `${tilt}deg` }, { scaleY: down / across }],
+  });
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.ground]}>
-      <View style={StyleSheet.absoluteFill}>
-        <Svg {...canvas} preserveAspectRatio="xMaxYMin meet">
-          <Path d="M196 0C204 92 280 168 390 184V0Z" fill={brand.orange} />
-          {seeds.map(([x, y, tilt]) => (
-            <Ellipse
-              key={x}
-              cx={x}
-              cy={y}
-              rx={8}
-              ry={4}
-              fill={brand.cream}
-              transform={`rotate(${tilt} ${x} ${y})`}
-            />
-          ))}
-        </Svg>
-      </View>
-      <View style={StyleSheet.absoluteFill}>
-        <Svg {...canvas} preserveAspectRatio="none">
-          <Path d="M0 470C70 430 120 520 200 560S340 560 390 620V844H0Z" fill={brand.orange} />
-          <Path
-            d="M0 742C30 700 62 770 98 748S150 700 190 738 250 760 282 716 350 700 390 668V844H0Z"
-            fill={brand.sage}
-          />
-        </Svg>
-      </View>
+      {ovals.map((oval, index) => (
+        <View key={index} style={[styles.oval, place(oval)]} />
+      ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ ground: { backgroundColor: brand.rust } });
+const styles = StyleSheet.create({
+  ground: { overflow: 'hidden', backgroundColor: brand.rust },
+  oval: { position: 'absolute', borderRadius: radius.pill },
+});

@@ -1,0 +1,2 @@
+// Stands in for library code that the web app never calls.
+export {};

@@ -1,0 +1,29 @@
+// Libraries that publish untranspiled or ES module code.
+const transpiled = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@rnw-community',
+  '@reduxjs/toolkit',
+  'react-redux',
+  'immer',
+  'i18n-js',
+  'make-plural',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/build'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+  transform: {
+    '\\.[cm]?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${transpiled.join('|')})`],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

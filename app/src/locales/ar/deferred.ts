@@ -1,0 +1,11 @@
+import { chat } from './chat';
+import { checkout } from './checkout';
+import { driver } from './driver';
+import { editor } from './editor';
+import { notices } from './notices';
+import { receipt } from './receipt';
+import { settings } from './settings';
+import { staff } from './staff';
+import { wallet } from './wallet';
+
+export const ar = { chat, checkout, driver, editor, notices, receipt, settings, staff, wallet };
