@@ -1,7 +1,7 @@
 import type { User } from '@burger/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { cleanup, render, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { App } from '../App';
 import { storage } from '../device/storage';
@@ -19,7 +19,7 @@ async function launch() {
 
 /** Ends the app as closing it would: the device's storage stays, and memory goes. */
 async function quit() {
-  await act(storeSaved);
+  await storeSaved();
   cleanup();
   await new Promise((resolve) => setImmediate(resolve));
   queryClient.clear();
