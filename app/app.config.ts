@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   scheme: 'burger',
   userInterfaceStyle: 'automatic',
   ios: { supportsTablet: true },
-  web: { bundler: 'metro', output: 'single' },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [['expo-localization', { supportsRTL: true, supportedLocales: ['ar', 'en'] }]],
 };
 

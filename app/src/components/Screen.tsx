@@ -1,7 +1,8 @@
 import { size, space } from '@burger/theme';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { use, type PropsWithChildren, type ReactNode, type Ref } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
@@ -20,6 +21,9 @@ type Props = PropsWithChildren<HeaderProps> & {
   contentStyle?: StyleProp<ViewStyle>;
 };
 
+// A browser keeps a tab that was left in the page, where the keyboard would still reach its buttons.
+const outOfReach = Platform.select<object>({ web: { visibility: 'hidden' } });
+
 /** The app's frame keeps every screen clear of the status bar, the notch and the keyboard. */
 export function Screen({
   header,
@@ -34,9 +38,10 @@ export function Screen({
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
+  const focused = useIsFocused();
   const column = [styles.column, wide && styles.wide];
   return (
-    <View style={[styles.page, !inTabs && { paddingBottom: bottom }]}>
+    <View style={[styles.page, !inTabs && { paddingBottom: bottom }, !focused && outOfReach]}>
       <View style={column}>
         {header ?? (headerProps.title !== undefined && <ScreenHeader {...headerProps} />)}
         <OfflineBanner />

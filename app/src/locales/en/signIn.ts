@@ -1,5 +1,5 @@
 export const signIn = {
-  tagline: 'Off the grill and into your hands, with no queue.',
+  tagline: 'Hot off the grill, with no queue.',
   otherLanguage: 'العربية',
   phoneTitle: 'Sign in to order',
   phone: 'Mobile number',

@@ -1,6 +1,7 @@
 import { brand, radius } from '@burger/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useI18n } from '../../locales';
 
 /** An oval: its centre as shares of the page, its size in units of the page's shorter side, and its tilt. */
 type Oval = [x: number, y: number, width: number, height: number, tilt: number, color: string];
@@ -33,6 +34,7 @@ const lettuce = [0, 0.2, 0.4, 0.6, 0.8, 1].map((x, index): Oval => [
 /** A sesame bun, melting cheese and a lettuce frill, cut by the edges of the page. */
 export function Shapes(): ReactNode {
   const { width, height } = useWindowDimensions();
+  const { isRTL } = useI18n();
   const unit = Math.min(width, height);
   const ovals = [
     bun,
@@ -53,7 +55,7 @@ export function Shapes(): ReactNode {
     width: across * unit,
     height: across * unit,
     backgroundColor: color,
-    transform: [{ rotate: `${tilt}deg` }, { scaleY: down / across }],
+    transform: [{ rotate: `${isRTL ? -tilt : tilt}deg` }, { scaleY: down / across }],
   });
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.ground]}>
