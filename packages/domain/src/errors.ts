@@ -69,7 +69,7 @@ export const errorMessages = {
   insufficient_funds: 'The card does not have enough funds. Nothing was charged.',
   card_expired: 'The card has expired. Nothing was charged.',
   card_unusable: 'That card could not be used. Nothing was charged.',
-  challenge_cancelled: "You cancelled your bank's check. Nothing was charged.",
+  challenge_cancelled: "Your bank's check was not completed. Nothing was charged.",
   challenge_failed: 'Your bank could not confirm that it was you. Nothing was charged.',
   challenge_unavailable: "Your bank's check is not available for this card. Nothing was charged.",
   processor_unavailable: 'We could not reach the bank. If any money was taken, it goes back by itself.',

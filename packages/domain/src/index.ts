@@ -15,3 +15,4 @@ export * from './typed-input';
 export * from './vocabulary';
 // Types only: the schemas themselves have their own entry, which keeps zod out of the app's first load.
 export type * from './schemas';
+export * from './test-cards';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { TEST_CARDS } from '../../../packages/domain/src/test-cards';
+import { TEST_CARDS } from '@burger/domain';
 import { answerBank, applePay, MINUTE, requestFor, startRig } from '../demo/sandbox/testing/rig';
 import { ProcessorRefusal } from './processor';
 

@@ -1,0 +1,17 @@
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bytes, instant } from '../platform/columns';
+
+/** An upload is its owner's alone until it is put on the menu or sent in an order's chat. */
+export const photos = pgTable(
+  'photos',
+  {
+    key: text().primaryKey(),
+    ownerId: uuid(),
+    audience: text({ enum: ['owner', 'public', 'order'] }).notNull(),
+    orderId: uuid(),
+    list: bytes().notNull(),
+    detail: bytes().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.ownerId, table.createdAt)],
+);

@@ -1,0 +1,14 @@
+import { okSchema } from '@burger/domain/schemas';
+import { sql } from 'drizzle-orm';
+import { isPublic, type Routes } from './http';
+
+export const healthRoutes: Routes = (api, ctx) => {
+  api.get(
+    '/health',
+    { config: isPublic, schema: { summary: 'Check that the database answers', response: { 200: okSchema } } },
+    async () => {
+      await ctx.db.execute(sql`select 1`);
+      return { ok: true } as const;
+    },
+  );
+};

@@ -1,0 +1,84 @@
+import { errorMessages, isErrorCode, limits, type Role, SECOND } from '@burger/domain';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+  type RawReplyDefaultExpression,
+  type RawRequestDefaultExpression,
+  type RawServerDefault,
+} from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Context } from './context';
+import { Refusal } from './errors';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Left out, a route needs a sign-in, and one under /staff needs staff. */
+    access?: 'public' | Exclude<Role, 'customer'>;
+  }
+}
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+export type Routes = (api: Api, ctx: Context) => void | Promise<void>;
+
+export const isPublic = { access: 'public' } as const;
+
+export const originOf = ({ config }: Context, request: FastifyRequest): string =>
+  config.publicUrl ?? `${request.protocol}://${request.host}`;
+
+function asRefusal(error: FastifyError): Refusal {
+  if (error instanceof Refusal) return error;
+  const [issue] = error.validation ?? [];
+  if (issue) {
+    const field = issue.instancePath.slice(1).replaceAll('/', '.');
+    const code = isErrorCode(issue.message) ? issue.message : 'invalid_input';
+    const cause = code === 'invalid_input' ? `${field || 'body'}: ${issue.message}` : errorMessages[code];
+    return new Refusal(code, { field, message: cause }, 400);
+  }
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) return new Refusal('request_too_large');
+  return statusCode < 500 ? new Refusal('invalid_input', {}, statusCode) : new Refusal('server_error');
+}
+
+function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = asRefusal(error);
+  if (refusal.code === 'server_error') request.log.error({ err: error }, 'request failed');
+  void reply.status(refusal.statusCode).send(refusal.body);
+}
+
+export function createHttpServer({ config, log }: Context): Api {
+  const app = Fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    disableRequestLogging: true,
+    bodyLimit: limits.requestBytes,
+    requestTimeout: 120 * SECOND,
+    trustProxy: config.trustProxy,
+    frameworkErrors: answerError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+
+  // Many clients label every POST as JSON, also one that has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) =>
+    body ? parseJson(request, body, done) : done(null),
+  );
+
+  // The route's pattern is logged, not its address, which can hold a signed link.
+  app.addHook('onResponse', ({ method, routeOptions, ip, log }, { statusCode, elapsedTime }, done) => {
+    if (method !== 'GET' || statusCode >= 400) {
+      log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime), ip }, 'request');
+    }
+    done();
+  });
+  return app.withTypeProvider<ZodTypeProvider>();
+}

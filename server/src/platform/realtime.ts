@@ -1,0 +1,67 @@
+import type { ClientEvents, ServerEvents } from '@burger/domain';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Logger } from 'pino';
+import { Server } from 'socket.io';
+import type { Database } from './database';
+
+/** News for everyone, which also makes each server drop what it has cached of the subject. */
+export type Topic = 'menu:changed' | 'branch:changed';
+
+export type SocketServer = Server<
+  ClientEvents,
+  ServerEvents,
+  { announce: (topic: Topic) => void },
+  { token?: string; rooms: string[] }
+>;
+
+export const rooms = {
+  staff: 'staff',
+  user: (id: string): string => `user:${id}`,
+  session: (id: string): string => `session:${id}`,
+  order: (id: string): string => `order:${id}`,
+};
+
+/** Every method takes effect after the running transaction commits, on all servers. */
+export type Realtime = {
+  io: SocketServer;
+  emit<Event extends keyof ServerEvents>(
+    to: string[],
+    event: Event,
+    ...payload: Parameters<ServerEvents[Event]>
+  ): void;
+  announce(topic: Topic): void;
+  /** Rises with each announcement. */
+  revision(topic: Topic): number;
+  /** Takes the sockets of one room out of another. */
+  evict(who: string, from: string): void;
+  disconnect(room: string): void;
+};
+
+export function createRealtime({ pool, afterCommit }: Database, log: Logger): Realtime {
+  const io: SocketServer = new Server({ serveClient: false, maxHttpBufferSize: 10_000 });
+  if (pool)
+    io.adapter(createAdapter(pool, { errorHandler: (err) => log.warn({ err }, 'socket adapter failed') }));
+
+  const revisions: Record<Topic, number> = { 'menu:changed': 0, 'branch:changed': 0 };
+  // Each server tells its own clients, so none of them can refetch from a cache that is still stale.
+  function announceHere(topic: Topic): void {
+    revisions[topic] += 1;
+    io.local.emit(topic);
+  }
+  io.on('announce', announceHere);
+
+  return {
+    io,
+    // To Socket.IO, no rooms means everyone.
+    emit: (to, event, ...payload) =>
+      afterCommit(() => to.length > 0 && io.to(to).emit(event, ...(payload as never))),
+    announce: (topic) =>
+      afterCommit(() => {
+        announceHere(topic);
+        if (pool) io.serverSideEmit('announce', topic);
+      }),
+    revision: (topic) => revisions[topic],
+    evict: (who, from) => afterCommit(() => io.in(who).socketsLeave(from)),
+    disconnect: (room) => afterCommit(() => io.in(room).disconnectSockets(true)),
+  };
+}

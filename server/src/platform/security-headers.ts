@@ -1,0 +1,29 @@
+import helmet from '@fastify/helmet';
+import type { Context } from './context';
+import type { Api } from './http';
+
+export async function sendSecurityHeaders(app: Api, { config, processor }: Context): Promise<void> {
+  const processorOrigin = processor ? [new URL(processor.publicConfig.processorUrl).origin] : [];
+  await app.register(helmet, {
+    strictTransportSecurity: config.mode === 'production',
+    // Browsers ignore these two over plain http and complain in the console.
+    crossOriginOpenerPolicy: config.mode === 'production',
+    originAgentCluster: false,
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // React Native for Web writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'blob:', 'data:', ...processorOrigin],
+        // 3-D Secure goes on to the card's own bank, at an address that nobody knows beforehand.
+        frameSrc: ["'self'", 'https:', ...processorOrigin],
+        frameAncestors: ["'self'"],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+      },
+    },
+  });
+}

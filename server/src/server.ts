@@ -1,0 +1,54 @@
+import { guardRoutes, guardSockets } from './accounts/guard';
+import { routes, sweeps } from './domains';
+import type { Context } from './platform/context';
+import type { Database } from './platform/database';
+import { type Api, createHttpServer, type Routes } from './platform/http';
+import { serveOpenApi } from './platform/openapi';
+import { createLocalPush } from './platform/push';
+import { createRealtime } from './platform/realtime';
+import { sendSecurityHeaders } from './platform/security-headers';
+import { createSweeper, type Sweeper } from './platform/sweeps';
+import { serveWebApp } from './platform/web-app';
+
+export type Server = { ctx: Context; app: Api; sweeper: Sweeper; close(): Promise<void> };
+
+export function createContext(
+  database: Database,
+  parts: Omit<Context, keyof Database | 'realtime' | 'push'>,
+): Context {
+  const realtime = createRealtime(database, parts.log);
+  return { ...database, ...parts, realtime, push: createLocalPush(realtime, parts.log) };
+}
+
+/** The API, the sockets and the web app, ready to listen on one port. */
+export async function createServer(
+  ctx: Context,
+  extraRoutes: (sweeper: Sweeper) => Routes[] = () => [],
+): Promise<Server> {
+  const app = createHttpServer(ctx);
+  const sweeper = createSweeper(ctx, sweeps);
+  await sendSecurityHeaders(app, ctx);
+  await serveOpenApi(app);
+  await serveWebApp(app);
+
+  guardSockets(ctx);
+  await app.register(
+    async (api: Api) => {
+      guardRoutes(api, ctx);
+      for (const register of [...routes, ...extraRoutes(sweeper)]) await register(api, ctx);
+    },
+    { prefix: '/api' },
+  );
+
+  const { io } = ctx.realtime;
+  io.attach(app.server);
+  // Closing the transport, unlike a disconnect, makes clients come back by themselves.
+  app.addHook('preClose', async () => void io.engine.close());
+
+  async function close(): Promise<void> {
+    await Promise.all([app.close(), sweeper.stop()]);
+    await io.sockets.adapter.close();
+    await ctx.closeDatabase();
+  }
+  return { ctx, app, sweeper, close };
+}
