@@ -1,4 +1,40 @@
 import type { cart as english } from '../en/cart';
 import type { Translation } from '../types';
 
-export const cart: Translation<typeof english> = {};
+export const cart: Translation<typeof english> = {
+  with: '+ %{name}',
+  without: 'بدون %{name}',
+  separator: '، ',
+  note: 'ملاحظة: %{note}',
+  freeMeal: 'الوجبة المجانية',
+  empty: 'سلتك فارغة',
+  emptyHelp: 'اختر ما يعجبك من القائمة وستجده هنا.',
+  addMore: 'أضف المزيد',
+  editNamed: 'تعديل %{name}',
+  removed: 'تم حذف %{name}',
+  priceChanged: 'تغيّر السعر من %{before} إلى %{after}.',
+  renamed: 'كان اسمه %{name} عند إضافته.',
+  acceptChange: 'حسنًا',
+  itemGone: 'غير متوفر حاليًا. احذفه للمتابعة.',
+  choiceGone: 'غير متوفر حاليًا: %{names}. عدّل اختياراتك للمتابعة.',
+  choicesChanged: 'تغيّرت خيارات هذا الصنف. عدّلها للمتابعة.',
+  fixLines: 'عدّل الأصناف المحددة أو احذفها للمتابعة.',
+  fulfilment: 'استلام أو توصيل',
+  pickupFrom: 'الاستلام من %{name}',
+  deliveryTerms: 'رسوم التوصيل %{fee} · الحد الأدنى للطلب %{minimum}',
+  noCards: 'لا نقبل البطاقات حاليًا، والدفع نقدًا للاستلام فقط. طلبات التوصيل تُدفع من رصيدك فقط.',
+  belowMinimum: 'أضف بقيمة %{amount} للتوصيل، أو اختر الاستلام.',
+  offers: 'العروض',
+  noOffer: 'بدون عرض',
+  offerShort: 'أضف بقيمة %{amount} لتستفيد من العرض',
+  dropOffer: 'إزالة العرض',
+  offline: 'إتمام الطلب يحتاج اتصالًا بالإنترنت.',
+  gift: {
+    title: 'اطلب لشخص آخر',
+    help: 'أضف اسمه ورقمه ورسالة إهداء',
+    for: 'إلى %{name}',
+    name: 'اسم المستلم',
+    phone: 'رقم جوال المستلم',
+    note: 'رسالة الإهداء (اختياري)',
+  },
+};
