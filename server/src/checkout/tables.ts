@@ -4,6 +4,7 @@ import { check, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/p
 import { users } from '../accounts/tables';
 import { orders } from '../orders/tables';
 import { instant, oneOf } from '../platform/columns';
+import type { Goods } from './goods';
 
 /** A checkout and its payment share one id. A total of 0 has no payment. */
 export const checkouts = pgTable(
@@ -17,7 +18,7 @@ export const checkouts = pgTable(
     status: text({ enum: outcomes }).notNull(),
     amount: integer().notNull(),
     /** What is being bought, at its frozen prices. Kept only while pending. */
-    goods: jsonb(),
+    goods: jsonb().$type<Goods>(),
     orderId: uuid().references(() => orders.id),
     actionUrl: text(),
     failureCode: text().$type<ErrorCode>(),

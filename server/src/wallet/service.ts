@@ -89,3 +89,12 @@ export async function listEntries(
   const { rows, nextCursor } = toPage(await selectEntries(ctx, { userId, ...pageWindow(page) }), page);
   return { transactions: rows, nextCursor };
 }
+
+export async function wasCredited(ctx: Context, paymentId: string): Promise<boolean> {
+  return (
+    (await ctx.db.$count(
+      balanceEntries,
+      and(eq(balanceEntries.sourceId, paymentId), eq(balanceEntries.type, 'topup')),
+    )) > 0
+  );
+}

@@ -1,0 +1,55 @@
+import { saveCard } from '../payments/cards';
+import {
+  type ChargeRequest,
+  type ChargeSource,
+  ProcessorRefusal,
+  ProcessorUnreachable,
+} from '../payments/processor';
+import { processorOf, updatePayment } from '../payments/service';
+import type { Context } from '../platform/context';
+import { type CheckoutRow, failCheckout, withCheckout } from './records';
+import { askProcessor, settleWith } from './settlement';
+
+export type ChargePlan = { source: ChargeSource; saveCard: boolean; returnUrl: string };
+
+async function sendOnce(ctx: Context, request: ChargeRequest): ReturnType<typeof askProcessor> {
+  try {
+    return await processorOf(ctx).charge(request);
+  } catch (error) {
+    if (!(error instanceof ProcessorUnreachable)) throw error;
+    return askProcessor(ctx, request.id);
+  }
+}
+
+/** Runs after the checkout is committed, so a crash at any point leaves the sweep something to find. */
+export async function chargeCard(ctx: Context, checkout: CheckoutRow, plan: ChargePlan): Promise<void> {
+  const { id, userId, amount, purpose } = checkout;
+  const { source, returnUrl } = plan;
+  const request = {
+    id,
+    amount,
+    source,
+    returnUrl,
+    description: purpose === 'topup' ? 'Balance top-up' : 'Food order',
+  };
+  let mayHaveArrived = false;
+  try {
+    if (plan.saveCard && source.kind === 'token') await saveCard(ctx, userId, source.token);
+    let answer = await sendOnce(ctx, request);
+    if (answer === 'missing') {
+      mayHaveArrived = true;
+      answer = await sendOnce(ctx, request);
+    }
+    await settleWith(ctx, checkout, answer);
+  } catch (err) {
+    const refused = err instanceof ProcessorRefusal;
+    if (!refused && !(err instanceof ProcessorUnreachable)) throw err;
+    ctx.log.warn({ err, paymentId: id }, 'card not charged');
+    await withCheckout(ctx, checkout, async (current) => {
+      await failCheckout(ctx, current, refused ? 'card_unusable' : 'processor_unavailable');
+      // A first try that is still on its way keeps the payment open for the sweep.
+      if (!mayHaveArrived)
+        await updatePayment(ctx, id, { status: 'failed', declineCode: refused ? 'card_unusable' : null });
+    });
+  }
+}

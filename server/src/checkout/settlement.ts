@@ -1,0 +1,121 @@
+import { HOUR, isCardMethod, lifetimes, MINUTE } from '@burger/domain';
+import { applyRefundAnswer, sendRefundsOf } from '../orders/service';
+import { type Charge, ProcessorUnreachable } from '../payments/processor';
+import { addRefund } from '../payments/refunds';
+import {
+  findPayment,
+  lockPayment,
+  openCardPayments,
+  type PaymentRow,
+  updatePayment,
+} from '../payments/service';
+import { isoTime } from '../platform/clock';
+import type { Context } from '../platform/context';
+import { sweepEach } from '../platform/sweeps';
+import { handOver } from './goods';
+import { type CheckoutRow, failCheckout, updateCheckout, withCheckout } from './records';
+
+/** A charge that the processor has not heard of by now was lost on its way, or never sent. */
+const LOST_AFTER = MINUTE;
+/** Until then it is still looked for, in case it arrives after all. */
+const NEVER_ARRIVES_AFTER = 2 * HOUR;
+
+/** `missing` is the processor's word that it has no such charge; `unknown` is no word at all. */
+type Answer = Charge | 'missing' | 'unknown';
+
+const isOlderThan = (ctx: Context, { createdAt }: { createdAt: string }, age: number): boolean =>
+  createdAt <= isoTime(ctx.clock, -age);
+
+/** Money either buys its goods or goes back, in the transaction that records it. */
+async function acceptMoney(
+  ctx: Context,
+  checkout: CheckoutRow,
+  payment: PaymentRow,
+  charge: Charge,
+): Promise<void> {
+  const { id, brand, lastFour, amount } = charge;
+  const method = payment.method === 'applepay' ? 'applepay' : brand === 'mada' ? 'mada' : 'card';
+  const taken = {
+    status: 'captured',
+    method,
+    amount,
+    brand,
+    lastFour,
+    providerRef: id,
+    capturedAt: isoTime(ctx.clock),
+  } as const;
+  const isWhole = amount === checkout.amount && charge.currency === 'SAR' && charge.refunded === 0;
+
+  if (checkout.status === 'pending' && checkout.goods && isWhole) {
+    const orderId = await handOver(ctx, checkout, checkout.goods);
+    await updatePayment(ctx, id, { ...taken, orderId });
+    await updateCheckout(ctx, id, { status: 'succeeded', orderId, goods: null, actionUrl: null });
+    return;
+  }
+  await failCheckout(ctx, checkout, 'payment_mismatch');
+  await updatePayment(ctx, id, taken);
+  await addRefund(
+    ctx,
+    { ...payment, ...taken },
+    { amount, to: 'original', cause: 'reversal', status: 'pending' },
+  );
+}
+
+async function applyAnswer(ctx: Context, checkout: CheckoutRow, answer: Answer): Promise<void> {
+  const payment = await lockPayment(ctx, checkout.id);
+  if (payment.capturedAt || answer === 'unknown') return;
+
+  if (answer === 'missing') {
+    if (isOlderThan(ctx, checkout, LOST_AFTER)) await failCheckout(ctx, checkout, 'processor_unavailable');
+    if (isOlderThan(ctx, checkout, NEVER_ARRIVES_AFTER))
+      await updatePayment(ctx, payment.id, { status: 'failed' });
+  } else if (answer.state === 'paid') {
+    await acceptMoney(ctx, checkout, payment, answer);
+  } else if (answer.state === 'failed') {
+    const declineCode = answer.declineCode ?? 'card_declined';
+    await failCheckout(ctx, checkout, declineCode);
+    await updatePayment(ctx, payment.id, { status: 'failed', declineCode, providerRef: answer.id });
+  } else if (checkout.status === 'pending' && checkout.actionUrl !== answer.actionUrl) {
+    await updateCheckout(ctx, checkout.id, { actionUrl: answer.actionUrl });
+  }
+}
+
+export async function askProcessor(ctx: Context, id: string): Promise<Answer> {
+  try {
+    return ctx.processor ? ((await ctx.processor.fetchCharge(id)) ?? 'missing') : 'unknown';
+  } catch (err) {
+    if (!(err instanceof ProcessorUnreachable)) throw err;
+    ctx.log.warn({ err, paymentId: id }, 'processor did not answer');
+    return 'unknown';
+  }
+}
+
+export async function settleWith(
+  ctx: Context,
+  owner: Pick<CheckoutRow, 'id' | 'userId' | 'createdAt'>,
+  answer: Answer,
+): Promise<void> {
+  if (isOlderThan(ctx, owner, lifetimes.pendingCheckout)) {
+    await withCheckout(ctx, owner, (checkout) => failCheckout(ctx, checkout, 'checkout_expired'));
+  }
+  await withCheckout(ctx, owner, (checkout) => applyAnswer(ctx, checkout, answer));
+  if (typeof answer === 'string' || answer.state !== 'paid') return;
+
+  if (answer.refunded > 0) await applyRefundAnswer(ctx, { charge: answer });
+  await sendRefundsOf(ctx, [owner.id]);
+}
+
+/**
+ * The one path for the return from 3-D Secure, the webhook and the sweep; whoever comes second changes nothing.
+ * Ids that we did not make are ignored. False means that the processor gave no answer.
+ */
+export async function settle(ctx: Context, id: string): Promise<boolean> {
+  const payment = await findPayment(ctx, id);
+  if (!payment || !isCardMethod(payment.method)) return true;
+  const answer = await askProcessor(ctx, id);
+  await settleWith(ctx, payment, answer);
+  return answer !== 'unknown';
+}
+
+export const sweepCheckouts = async (ctx: Context): Promise<void> =>
+  sweepEach(ctx, await openCardPayments(ctx), ({ id }) => settle(ctx, id));

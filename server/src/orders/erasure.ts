@@ -1,0 +1,15 @@
+import { eq, inArray } from 'drizzle-orm';
+import type { Context } from '../platform/context';
+import { orderLines, orders, ratings } from './tables';
+
+/** The amounts stay; what the customer wrote, and where they live, goes. */
+export async function eraseOrderDetails(ctx: Context, userId: string): Promise<void> {
+  const own = eq(orders.userId, userId);
+  const ids = ctx.db.select({ id: orders.id }).from(orders).where(own);
+  await ctx.db
+    .update(orders)
+    .set({ addressId: null, address: null, recipientName: null, recipientPhone: null, giftNote: null })
+    .where(own);
+  await ctx.db.update(orderLines).set({ note: '' }).where(inArray(orderLines.orderId, ids));
+  await ctx.db.update(ratings).set({ comment: '' }).where(inArray(ratings.orderId, ids));
+}

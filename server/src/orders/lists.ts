@@ -1,0 +1,60 @@
+import {
+  digitsOnly,
+  type Order,
+  type OrderPage,
+  type OrderSearch,
+  type PageQuery,
+  parsePhone,
+} from '@burger/domain';
+import { and, desc, eq, lt, or, type SQL, sql } from 'drizzle-orm';
+import { findAccountByPhone } from '../accounts/service';
+import type { Context } from '../platform/context';
+import { pageWindow, toPage } from '../platform/paging';
+import { isUnderWay, type OrderRow, type Reader } from './records';
+import { orders } from './tables';
+import { showOrders } from './views';
+
+async function pageOf(
+  ctx: Context,
+  reader: Reader,
+  page: PageQuery,
+  condition: SQL | undefined,
+): Promise<OrderPage> {
+  const { below, take } = pageWindow(page);
+  const fetched = await ctx.db
+    .select()
+    .from(orders)
+    .where(and(condition, lt(orders.seq, below)))
+    .orderBy(desc(orders.seq))
+    .limit(take);
+  const { rows, nextCursor } = toPage(fetched, page);
+  return { orders: await showOrders(ctx, reader, rows), nextCursor };
+}
+
+export const ownOrders = (ctx: Context, reader: Reader, page: PageQuery): Promise<OrderPage> =>
+  pageOf(ctx, reader, page, eq(orders.userId, reader.id));
+
+async function matching(ctx: Context, typed: string): Promise<SQL> {
+  const phone = parsePhone(typed);
+  const customer = phone && (await findAccountByPhone(ctx, phone));
+  if (customer) return eq(orders.userId, customer.id);
+  const number = digitsOnly(typed);
+  return /^\d{1,6}$/.test(number) ? eq(orders.number, Number(number)) : sql`false`;
+}
+
+export const searchOrders = async (ctx: Context, reader: Reader, search: OrderSearch): Promise<OrderPage> =>
+  pageOf(ctx, reader, search, search.q ? await matching(ctx, search.q) : undefined);
+
+/** Oldest first. */
+export const ordersUnderWay = (ctx: Context, condition?: SQL): Promise<OrderRow[]> =>
+  ctx.db.select().from(orders).where(and(isUnderWay, condition)).orderBy(orders.seq);
+
+export const kitchenQueue = async (ctx: Context, reader: Reader): Promise<Order[]> =>
+  showOrders(ctx, reader, await ordersUnderWay(ctx));
+
+export const deliveriesOf = (ctx: Context, driverId: string): Promise<OrderRow[]> =>
+  ordersUnderWay(ctx, eq(orders.driverId, driverId));
+
+export async function hasOrdersUnderWay(ctx: Context, userId: string): Promise<boolean> {
+  return (await ordersUnderWay(ctx, or(eq(orders.userId, userId), eq(orders.driverId, userId)))).length > 0;
+}

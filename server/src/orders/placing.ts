@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { type PricedLine, shiftAt, type Totals } from '@burger/domain';
+import { eq, sql } from 'drizzle-orm';
+import { branchSettings } from '../branch/service';
+import { isoTime } from '../platform/clock';
+import type { Context } from '../platform/context';
+import { param, prepared, preparedInsert } from '../platform/prepared';
+import { announceOrder, type OrderRow } from './records';
+import { orderLines, orders, shifts } from './tables';
+
+/** Everything an order keeps, frozen at checkout. */
+export type OrderDraft = Totals &
+  Pick<
+    OrderRow,
+    | 'fulfilment'
+    | 'addressId'
+    | 'address'
+    | 'recipientName'
+    | 'recipientPhone'
+    | 'giftNote'
+    | 'offer'
+    | 'usedStampReward'
+  > & {
+    lines: PricedLine[];
+  };
+
+const insertOrder = preparedInsert(orders);
+const insertLine = preparedInsert(orderLines);
+
+const giveNumber = prepared((db) => {
+  const counter = db.$with('counter').as(
+    db
+      .insert(shifts)
+      .values({ date: param('shiftDate'), lastNumber: 1 })
+      .onConflictDoUpdate({ target: shifts.date, set: { lastNumber: sql`${shifts.lastNumber} + 1` } })
+      .returning(),
+  );
+  return db
+    .with(counter)
+    .update(orders)
+    .set({ number: sql`(select last_number from counter)` })
+    .where(eq(orders.id, param('id')));
+});
+
+/** Runs inside the transaction that confirms the payment. */
+export async function placeOrder(
+  ctx: Context,
+  userId: string,
+  { lines, ...draft }: OrderDraft,
+): Promise<string> {
+  const now = isoTime(ctx.clock);
+  const shiftDate = shiftAt(await branchSettings(ctx), now).date;
+  const order = { id: randomUUID(), userId, driverId: null, status: 'placed' } as const;
+  const stampEffect = draft.usedStampReward ? 'reward' : 'none';
+
+  await insertOrder(ctx, {
+    ...draft,
+    ...order,
+    shiftDate,
+    number: 0,
+    stampEffect,
+    createdAt: now,
+    updatedAt: now,
+  });
+  for (const [position, line] of lines.entries())
+    await insertLine(ctx, { ...line, orderId: order.id, position });
+  // Every order wants the shift's counter, so it is held for the commit alone.
+  ctx.beforeCommit(async () => void (await giveNumber(ctx, { shiftDate, id: order.id })));
+  announceOrder(ctx, order);
+  return order.id;
+}

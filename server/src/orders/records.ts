@@ -1,0 +1,62 @@
+import { eq, sql } from 'drizzle-orm';
+import { type Account, lockAccount } from '../accounts/service';
+import type { Context } from '../platform/context';
+import { found } from '../platform/errors';
+import { param, prepared } from '../platform/prepared';
+import { rooms } from '../platform/realtime';
+import { orders } from './tables';
+
+export type OrderRow = typeof orders.$inferSelect;
+export type Reader = Pick<Account, 'id' | 'role' | 'locale'>;
+
+/** Spelt as the index of active orders is. */
+export const isUnderWay = sql`${orders.status} not in ('completed', 'rejected', 'cancelled')`;
+
+const selectById = prepared((db) =>
+  db
+    .select()
+    .from(orders)
+    .where(eq(orders.id, param('id'))),
+);
+
+export async function findOrder(ctx: Context, id: string): Promise<OrderRow> {
+  return found((await selectById(ctx, { id }))[0]);
+}
+
+export function partIn(order: OrderRow, { id, role }: Reader): Account['role'] | null {
+  if (role === 'staff') return 'staff';
+  if (role === 'driver' && order.driverId === id) return 'driver';
+  return order.userId === id ? 'customer' : null;
+}
+
+export async function reachOrder(
+  ctx: Context,
+  reader: Reader,
+  id: string,
+): Promise<{ order: OrderRow; part: Account['role'] }> {
+  const order = await findOrder(ctx, id);
+  return { order, part: found(partIn(order, reader)) };
+}
+
+/** An order is guarded by its customer's lock, and read again once that is held. */
+export async function lockOrder(ctx: Context, id: string): Promise<{ order: OrderRow; customer: Account }> {
+  const customer = await lockAccount(ctx, (await findOrder(ctx, id)).userId);
+  return { order: await findOrder(ctx, id), customer };
+}
+
+export async function updateOrder(
+  ctx: Context,
+  order: OrderRow,
+  change: Partial<OrderRow>,
+): Promise<OrderRow> {
+  await ctx.db.update(orders).set(change).where(eq(orders.id, order.id));
+  return { ...order, ...change };
+}
+
+export function announceOrder(
+  ctx: Context,
+  { id, userId, driverId, status }: Pick<OrderRow, 'id' | 'userId' | 'driverId' | 'status'>,
+): void {
+  const people = [userId, driverId ?? []].flat().map(rooms.user);
+  ctx.realtime.emit([rooms.order(id), rooms.staff, ...people], 'order:status', { orderId: id, status });
+}

@@ -1,0 +1,116 @@
+import { currentEta, isActive, type Order, type Person } from '@burger/domain';
+import { sql } from 'drizzle-orm';
+import { asPerson, findAccounts } from '../accounts/service';
+import { refundsOfPayments } from '../payments/refunds';
+import { paymentsOfOrders } from '../payments/service';
+import type { Context } from '../platform/context';
+import { found } from '../platform/errors';
+import { param, prepared } from '../platform/prepared';
+import { type OrderRow, partIn, reachOrder, type Reader } from './records';
+import { orderLines, orderMoves, orders, ratings } from './tables';
+
+const anyId = sql`any(${param('ids')})`;
+const selectOrders = prepared((db) =>
+  db
+    .select()
+    .from(orders)
+    .where(sql`${orders.id} = ${anyId}`)
+    .orderBy(orders.seq),
+);
+const selectLines = prepared((db) =>
+  db
+    .select()
+    .from(orderLines)
+    .where(sql`${orderLines.orderId} = ${anyId}`)
+    .orderBy(orderLines.position),
+);
+const selectMoves = prepared((db) =>
+  db
+    .select()
+    .from(orderMoves)
+    .where(sql`${orderMoves.orderId} = ${anyId}`)
+    .orderBy(orderMoves.seq),
+);
+const selectRatings = prepared((db) =>
+  db
+    .select()
+    .from(ratings)
+    .where(sql`${ratings.orderId} = ${anyId}`),
+);
+
+/** Contact details are shared between customer and driver only while the order is under way. */
+function hideFrom(reader: Reader, row: OrderRow, order: Order): Order {
+  const part = partIn(row, reader);
+  if (part === 'staff') return order;
+  if (part === 'customer') {
+    const refunds = order.refunds.map((refund) => ({ ...refund, reason: '' }));
+    return { ...order, refunds, driver: isActive(order.status) ? order.driver : null };
+  }
+  const forDriver = { ...order, payments: [], refunds: [], rating: null };
+  if (isActive(order.status)) return forDriver;
+  return {
+    ...forDriver,
+    customer: null,
+    address: null,
+    recipientName: null,
+    recipientPhone: null,
+    giftNote: null,
+  };
+}
+
+/** Leaves out any order that the reader has no part in. */
+export async function showOrders(ctx: Context, reader: Reader, all: OrderRow[]): Promise<Order[]> {
+  const rows = all.filter((row) => partIn(row, reader));
+  if (rows.length === 0) return [];
+  const ids = rows.map(({ id }) => id);
+  const [lines, moves, rated, payments, accounts] = await Promise.all([
+    selectLines(ctx, { ids }),
+    selectMoves(ctx, { ids }),
+    selectRatings(ctx, { ids }),
+    paymentsOfOrders(ctx, ids),
+    findAccounts(
+      ctx,
+      rows.flatMap(({ userId, driverId }) => [userId, driverId]),
+    ),
+  ]);
+  const refunds = await refundsOfPayments(
+    ctx,
+    payments.map(({ id }) => id),
+  );
+  const person = (id: string | null): Person | null => {
+    const account = accounts.get(id ?? '');
+    return account && !account.deletedAt ? asPerson(account) : null;
+  };
+
+  return rows.map((row) => {
+    const isOwn = ({ orderId }: { orderId: string | null }): boolean => orderId === row.id;
+    const paid = payments.filter(isOwn);
+    return hideFrom(reader, row, {
+      ...row,
+      customer: person(row.userId),
+      driver: person(row.driverId),
+      eta: currentEta(row.promisedAt, row.status, ctx.clock.now()),
+      lines: lines.filter(isOwn).map((line) => ({
+        ...line,
+        id: `${row.id}:${line.position}`,
+        optionIds: line.options.map(({ id }) => id),
+        nameSnapshot: reader.locale === 'ar' ? line.nameAr : line.nameEn,
+        person: person(line.personId),
+      })),
+      payments: paid,
+      refunds: refunds.filter(({ paymentId }) => paid.some(({ id }) => id === paymentId)),
+      timeline: [{ status: 'placed', at: row.createdAt, byId: row.userId }, ...moves.filter(isOwn)],
+      rating: rated.find(isOwn) ?? null,
+    });
+  });
+}
+
+export const findOrders = (ctx: Context, ids: string[]): Promise<OrderRow[]> => selectOrders(ctx, { ids });
+
+export const showOrdersById = async (ctx: Context, reader: Reader, ids: string[]): Promise<Order[]> =>
+  showOrders(ctx, reader, await findOrders(ctx, ids));
+
+export async function showOrder(ctx: Context, reader: Reader, id: string): Promise<Order> {
+  const { order } = await reachOrder(ctx, reader, id);
+  return found((await showOrders(ctx, reader, [order]))[0]);
+}

@@ -1,0 +1,100 @@
+import { cardMethods, HOUR, limits, type PaymentConfig, paymentMethods } from '@burger/domain';
+import { and, count, eq, gt, inArray, isNotNull, ne, sql } from 'drizzle-orm';
+import { isoTime } from '../platform/clock';
+import type { Context } from '../platform/context';
+import { found, Refusal } from '../platform/errors';
+import { param, prepared, preparedInsert } from '../platform/prepared';
+import type { Processor } from './processor';
+import { payments } from './tables';
+
+export type PaymentRow = typeof payments.$inferSelect;
+
+// Written into the statement, so that a prepared plan can use the index of pending payments.
+const isPending = sql`${payments.status} = 'pending'`;
+
+export const paymentConfig = ({ processor }: Context): PaymentConfig =>
+  processor
+    ? { methods: [...paymentMethods], ...processor.publicConfig }
+    : { methods: ['balance', 'cash'], processorUrl: null, publishableKey: null };
+
+export function processorOf({ processor }: Context): Processor {
+  if (!processor) throw new Refusal('cards_unavailable');
+  return processor;
+}
+
+const insertPayment = preparedInsert(payments);
+
+/** The balance is taken on the spot; cash and cards are pending until the money is in hand. */
+export async function recordPayment(
+  ctx: Context,
+  payment: Pick<PaymentRow, 'id' | 'userId' | 'orderId' | 'method' | 'amount'>,
+): Promise<void> {
+  const now = isoTime(ctx.clock);
+  const taken = payment.method === 'balance';
+  await insertPayment(ctx, {
+    ...payment,
+    refunded: 0,
+    status: taken ? 'captured' : 'pending',
+    createdAt: now,
+    capturedAt: taken ? now : null,
+  });
+}
+
+export async function updatePayment(ctx: Context, id: string, change: Partial<PaymentRow>): Promise<void> {
+  await ctx.db.update(payments).set(change).where(eq(payments.id, id));
+}
+
+export async function findPayment(ctx: Context, id: string): Promise<PaymentRow | undefined> {
+  return (await ctx.db.select().from(payments).where(eq(payments.id, id)))[0];
+}
+
+export async function lockPayment(ctx: Context, id: string): Promise<PaymentRow> {
+  return found((await ctx.db.select().from(payments).where(eq(payments.id, id)).for('no key update'))[0]);
+}
+
+const selectOfOrders = prepared((db) =>
+  db
+    .select()
+    .from(payments)
+    .where(sql`${payments.orderId} = any(${param('orderIds')})`),
+);
+
+export const paymentsOfOrders = (ctx: Context, orderIds: string[]): Promise<PaymentRow[]> =>
+  selectOfOrders(ctx, { orderIds });
+
+export async function closeCashPayment(ctx: Context, orderId: string, collected: boolean): Promise<void> {
+  await ctx.db
+    .update(payments)
+    .set(collected ? { status: 'captured', capturedAt: isoTime(ctx.clock) } : { status: 'failed' })
+    .where(and(eq(payments.orderId, orderId), eq(payments.method, 'cash'), isPending));
+}
+
+/** Card payments on which the processor has not said its last word. */
+export const openCardPayments = (ctx: Context): Promise<PaymentRow[]> =>
+  ctx.db
+    .select()
+    .from(payments)
+    .where(and(isPending, inArray(payments.method, [...cardMethods])));
+
+export async function hasOpenPayments(ctx: Context, userId: string): Promise<boolean> {
+  return (await ctx.db.$count(payments, and(eq(payments.userId, userId), isPending))) > 0;
+}
+
+const countUnpaidCash = prepared((db) =>
+  db
+    .select({ unpaid: count() })
+    .from(payments)
+    .where(and(eq(payments.userId, param('userId')), eq(payments.method, 'cash'), isPending)),
+);
+
+export async function checkCashLimit(ctx: Context, userId: string): Promise<void> {
+  const [cash] = await countUnpaidCash(ctx, { userId });
+  if (found(cash).unpaid >= limits.unfinishedCashOrders) throw new Refusal('too_many_cash_orders');
+}
+
+export async function checkDeclineLimit(ctx: Context, userId: string): Promise<void> {
+  const declined = and(isNotNull(payments.declineCode), ne(payments.declineCode, 'challenge_cancelled'));
+  const recent = and(eq(payments.userId, userId), gt(payments.createdAt, isoTime(ctx.clock, -HOUR)));
+  if ((await ctx.db.$count(payments, and(recent, declined))) >= limits.hourlyDeclines)
+    throw new Refusal('too_many_declines');
+}

@@ -1,0 +1,21 @@
+import { okSchema } from '@burger/domain/schemas';
+import { z } from 'zod';
+import type { Routes } from '../platform/http';
+import { deleteAccount } from './service';
+
+export const privacyRoutes: Routes = (api, ctx) => {
+  api.delete(
+    '/me',
+    {
+      schema: {
+        summary: 'Delete your account',
+        querystring: z.object({ forfeitBalance: z.stringbool().default(false) }),
+        response: { 200: okSchema },
+      },
+    },
+    async ({ caller, query }) => {
+      await deleteAccount(ctx, caller.id, query.forfeitBalance);
+      return { ok: true } as const;
+    },
+  );
+};

@@ -1,0 +1,38 @@
+import { eraseAccount, lockLiveAccount } from '../accounts/service';
+import { eraseAddresses } from '../addresses/service';
+import { erasePhotos } from '../media/service';
+import { eraseOrderDetails, hasOrdersUnderWay } from '../orders/service';
+import { removeCards } from '../payments/cards';
+import { hasUnfinishedRefunds } from '../payments/reports';
+import { hasOpenPayments } from '../payments/service';
+import type { Context } from '../platform/context';
+import { Refusal } from '../platform/errors';
+import { eraseStampCard } from '../stamps/service';
+import { debit, lockBalance } from '../wallet/service';
+
+const unfinishedBusiness = [hasOrdersUnderWay, hasOpenPayments, hasUnfinishedRefunds];
+
+const erasures: ((ctx: Context, userId: string) => Promise<unknown>)[] = [
+  eraseOrderDetails,
+  eraseAddresses,
+  eraseStampCard,
+  removeCards,
+  erasePhotos,
+];
+
+export function deleteAccount(ctx: Context, userId: string, forfeitBalance: boolean): Promise<void> {
+  return ctx.transaction(async () => {
+    const account = await lockLiveAccount(ctx, userId);
+    // Staff are removed only from the command line.
+    if (account.role === 'staff') throw new Refusal('forbidden');
+    for (const isUnfinished of unfinishedBusiness)
+      if (await isUnfinished(ctx, userId)) throw new Refusal('account_busy');
+
+    const amount = await lockBalance(ctx, userId);
+    if (amount > 0 && !forfeitBalance) throw new Refusal('balance_remains', { balanceHalalas: amount });
+    if (amount > 0) await debit(ctx, { userId, type: 'forfeit', amount, sourceId: userId });
+
+    for (const erase of erasures) await erase(ctx, userId);
+    await eraseAccount(ctx, account);
+  });
+}
