@@ -1,0 +1,17 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { ApiError } from '../api/errors';
+import { uploadPhoto } from '../api/media';
+import type { PickedPhoto } from '../device/photos';
+
+export type PhotoUpload = UseMutationResult<string, ApiError, PickedPhoto> & { progress: number };
+
+/** Answers with the photo's key. After a failure `variables` still holds the photo, for another try. */
+export function useUploadPhoto(): PhotoUpload {
+  const [progress, setProgress] = useState(0);
+  const upload = useMutation({
+    mutationFn: (photo: PickedPhoto) => uploadPhoto(photo, setProgress),
+    onMutate: () => setProgress(0),
+  });
+  return { ...upload, progress };
+}
