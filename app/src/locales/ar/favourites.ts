@@ -2,6 +2,10 @@ import type { favourites as english } from '../en/favourites';
 import type { Translation } from '../types';
 
 export const favourites: Translation<typeof english> = {
-  emptyTitle: 'ما عندك مفضلة إلى الآن',
-  emptyMessage: 'اضغط القلب على أي صنف يعجبك وتلقاه هنا.',
+  add: { items: 'أضف للمفضلة', orders: 'احفظه كطلب معتاد' },
+  remove: { items: 'إزالة من المفضلة', orders: 'إزالة من طلباتك المعتادة' },
+  items: 'أصنافك المفضلة',
+  usuals: 'طلباتك المعتادة',
+  empty: 'مفضلتك فاضية',
+  emptyHelp: 'اضغط القلب على أي صنف أو طلب سابق وتلقاه هنا.',
 };

@@ -1,4 +1,8 @@
 export const favourites = {
-  emptyTitle: 'No favourites yet',
-  emptyMessage: 'Tap the heart on anything you love and it will wait for you here.',
+  add: { items: 'Add to favourites', orders: 'Save as a usual' },
+  remove: { items: 'Remove from favourites', orders: 'Remove from usuals' },
+  items: 'Favourite items',
+  usuals: 'Your usuals',
+  empty: 'No favourites yet',
+  emptyHelp: 'Tap the heart on an item or a past order to keep it here.',
 };

@@ -1,0 +1,34 @@
+import { MINUTE, type Favourites } from '@burger/domain';
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { ApiError } from '../api/errors';
+import { changeFavourite, fetchFavourites, type FavouriteChange } from '../api/favourites';
+import { persisted, queryClient } from './client';
+
+const favouritesQuery = queryOptions({
+  queryKey: ['favourites'],
+  queryFn: fetchFavourites,
+  staleTime: MINUTE,
+  ...persisted,
+});
+
+export function useFavourites(): UseQueryResult<Favourites> {
+  return useQuery(favouritesQuery);
+}
+
+export function useChangeFavourite(): UseMutationResult<Favourites, ApiError, FavouriteChange> {
+  return useMutation({
+    mutationFn: changeFavourite,
+    // One at a time, so that the last tap is the one that stays.
+    scope: { id: 'favourites' },
+    onSuccess: async (favourites) => {
+      await queryClient.cancelQueries(favouritesQuery);
+      queryClient.setQueryData(favouritesQuery.queryKey, favourites);
+    },
+  });
+}
