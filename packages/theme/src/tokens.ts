@@ -124,6 +124,8 @@ export const size = {
   emblem: 88,
   thumbnail: 64,
   photo: 100,
+  map: 220,
+  tallMap: 300,
   sidebar: 200,
   rail: 64,
   form: 420,

@@ -1,4 +1,25 @@
 import type { driver as english } from '../en/driver';
 import type { Translation } from '../types';
 
-export const driver: Translation<typeof english> = {};
+export const driver: Translation<typeof english> = {
+  none: 'لا توجد توصيلات بعد',
+  noneHelp: 'اترك التطبيق مفتوحًا، وستسمع تنبيهًا عندما يسند المطعم إليك طلبًا.',
+  assigned: 'توصيلة جديدة',
+  withdrawn: 'الطلب رقم %{number} لم يعد ضمن توصيلاتك.',
+  call: 'اتصال',
+  callNamed: 'اتصال بـ %{name}',
+  navigate: 'الاتجاهات',
+  cannotOpen: 'لا يوجد تطبيق على هذا الجهاز يفتح ذلك.',
+  gift: 'هدية من %{name}',
+  paid: 'مدفوع. لا تحصّل أي مبلغ.',
+  notReady: 'الطلب ما زال قيد التحضير.',
+  pickedUp: 'استلمت الطلب',
+  delivered: 'تم التوصيل',
+  deliveredTitle: 'هل سلّمت الطلب رقم %{number}؟',
+  deliveredHelp: 'سيكتمل الطلب وتتوقف مشاركة موقعك له.',
+  sharing: 'موقعك ظاهر للعميل والمطعم حتى تسلّم الطلب.',
+  sharingTitle: 'التوصيل جارٍ',
+  locationOff: 'العميل لا يستطيع تتبّعك. فعّل الموقع واسمح للتطبيق باستخدامه.',
+  simulate: 'محاكاة المشوار',
+  simulating: 'تتم مشاركة موقع تجريبي.',
+};

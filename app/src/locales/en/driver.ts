@@ -1,1 +1,22 @@
-export const driver = {};
+export const driver = {
+  none: 'No deliveries yet',
+  noneHelp: 'Keep the app open. You will hear a sound when the restaurant gives you an order.',
+  assigned: 'New delivery',
+  withdrawn: 'Order #%{number} is no longer yours to deliver.',
+  call: 'Call',
+  callNamed: 'Call %{name}',
+  navigate: 'Navigate',
+  cannotOpen: 'No app on this device can open that.',
+  gift: 'A gift from %{name}',
+  paid: 'Paid. Collect nothing.',
+  notReady: 'The kitchen is still preparing this order.',
+  pickedUp: 'Picked up',
+  delivered: 'Delivered',
+  deliveredTitle: 'Order #%{number} handed over?',
+  deliveredHelp: 'This finishes the order and stops sharing your location for it.',
+  sharing: 'Your location is shared with the customer and the restaurant until you deliver.',
+  sharingTitle: 'Delivery under way',
+  locationOff: 'The customer cannot follow you. Turn location on and allow it for this app.',
+  simulate: 'Simulate the drive',
+  simulating: 'A simulated location is being shared.',
+};

@@ -1,0 +1,51 @@
+import { isInZone } from '@burger/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useI18n } from '../locales';
+import { useAddresses } from '../queries/addresses';
+import { useBranch } from '../queries/branch';
+import { RadioRow } from './ChoiceRows';
+import { describeAddress } from './describeAddress';
+import { ListRow } from './ListRow';
+import { QueryState } from './QueryState';
+
+type Props = { addressId: string | null | undefined; onChange: (addressId: string) => void };
+
+export function AddressSelector({ addressId, onChange }: Props): ReactNode {
+  const i18n = useI18n();
+  const { t, errorText } = i18n;
+  const navigation = useNavigation();
+  const branch = useBranch().data;
+  return (
+    <QueryState query={useAddresses()}>
+      {(addresses) => (
+        <View>
+          {addresses.length > 0 && (
+            <View role="radiogroup" aria-label={t('delivery.deliverTo')}>
+              {addresses.map((address) => {
+                const outside = branch && !isInZone(branch, address);
+                return (
+                  <RadioRow
+                    key={address.id}
+                    icon="map-marker-outline"
+                    label={address.label}
+                    description={outside ? errorText('outside_zone') : describeAddress(address, i18n)}
+                    disabled={outside}
+                    checked={address.id === addressId}
+                    onPress={() => onChange(address.id)}
+                  />
+                );
+              })}
+            </View>
+          )}
+          <ListRow
+            icon="map-marker-plus-outline"
+            label={t('delivery.addAddress')}
+            onPress={() => navigation.navigate('AddressPicker')}
+          />
+        </View>
+      )}
+    </QueryState>
+  );
+}

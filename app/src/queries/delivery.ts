@@ -1,0 +1,31 @@
+import type { DeliveryProgress, LocationInput, Order } from '@burger/domain';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { fetchDeliveryProgress, fetchDriverOrders, sendLocation } from '../api/delivery';
+import type { ApiError } from '../api/errors';
+import { queryClient } from './client';
+import { useOrderRoom, useSocketEvent } from './socket';
+
+export const driverOrdersKey = ['orders', 'driver'];
+
+export function useDriverOrders(): UseQueryResult<Order[]> {
+  return useQuery({ queryKey: driverOrdersKey, queryFn: fetchDriverOrders });
+}
+
+export function useDeliveryProgress({ id, status, driverId }: Order): UseQueryResult<DeliveryProgress> {
+  const queryKey = ['delivery', id, status, driverId];
+  useOrderRoom(id);
+  useSocketEvent('driver:location', ({ orderId }) => {
+    if (orderId === id) void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+  });
+  return useQuery({ queryKey, queryFn: () => fetchDeliveryProgress(id), gcTime: 0 });
+}
+
+type Sighting = { orderIds: string[]; location: LocationInput };
+
+export function useSendLocation(): UseMutationResult<unknown, ApiError, Sighting> {
+  return useMutation({
+    mutationFn: ({ orderIds, location }) => Promise.all(orderIds.map((id) => sendLocation(id, location))),
+    // In the background the socket may be asleep, so a refusal can be the only news that a delivery has ended.
+    onError: (error) => error.isRefusal && queryClient.invalidateQueries({ queryKey: driverOrdersKey }),
+  });
+}
