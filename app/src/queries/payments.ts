@@ -1,0 +1,22 @@
+import { type PaymentConfig, type SavedCard } from '@burger/domain';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import type { ApiError } from '../api/errors';
+import { deleteCard, fetchCards, fetchPaymentConfig } from '../api/payments';
+import { persistedForAll, queryClient } from './client';
+
+export const cardsKey = ['cards'];
+
+export function usePaymentConfig(): UseQueryResult<PaymentConfig> {
+  return useQuery({ queryKey: ['payment-config'], queryFn: fetchPaymentConfig, ...persistedForAll });
+}
+
+export function useSavedCards(): UseQueryResult<SavedCard[]> {
+  return useQuery({ queryKey: cardsKey, queryFn: fetchCards });
+}
+
+export function useDeleteCard(): UseMutationResult<unknown, ApiError, string> {
+  return useMutation({
+    mutationFn: deleteCard,
+    onSettled: () => queryClient.invalidateQueries({ queryKey: cardsKey }),
+  });
+}
