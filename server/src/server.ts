@@ -2,6 +2,7 @@ import { guardRoutes, guardSockets } from './accounts/guard';
 import { routes, sweeps } from './domains';
 import type { Context } from './platform/context';
 import type { Database } from './platform/database';
+import { SetupError } from './platform/errors';
 import { type Api, createHttpServer, type Routes } from './platform/http';
 import { serveOpenApi } from './platform/openapi';
 import { createLocalPush } from './platform/push';
@@ -10,7 +11,15 @@ import { sendSecurityHeaders } from './platform/security-headers';
 import { createSweeper, type Sweeper } from './platform/sweeps';
 import { serveWebApp } from './platform/web-app';
 
-export type Server = { ctx: Context; app: Api; sweeper: Sweeper; close(): Promise<void> };
+export type Server = {
+  ctx: Context;
+  app: Api;
+  sweeper: Sweeper;
+  listen(host: string, port: number): Promise<void>;
+  /** Where this machine reaches it, once it listens. */
+  url(): string;
+  close(): Promise<void>;
+};
 
 export function createContext(
   database: Database,
@@ -45,10 +54,20 @@ export async function createServer(
   // Closing the transport, unlike a disconnect, makes clients come back by themselves.
   app.addHook('preClose', async () => void io.engine.close());
 
+  async function listen(host: string, port: number): Promise<void> {
+    await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+      if (!error.syscall) throw error;
+      throw new SetupError(
+        `Can't listen on ${host}:${port} (${error.code}). Set PORT or HOST to another value.`,
+      );
+    });
+  }
+  const url = (): string => app.listeningOrigin.replace(/\/\/(0\.0\.0\.0|\[::\])/, '//127.0.0.1');
+
   async function close(): Promise<void> {
     await Promise.all([app.close(), sweeper.stop()]);
     await io.sockets.adapter.close();
     await ctx.closeDatabase();
   }
-  return { ctx, app, sweeper, close };
+  return { ctx, app, sweeper, listen, url, close };
 }

@@ -9,15 +9,6 @@ export type Config = {
   /** The proxies whose X-Forwarded-For is believed. */
   trustProxy: string | false;
   codeCaps: { perAddressHourly: number; daily: number };
-  /** Signs Apple Wallet passes. Certificates and the key are PEM. */
-  pass: {
-    passTypeId: string;
-    teamId: string;
-    certificate: string;
-    key: string;
-    keyPassphrase?: string;
-    appleCertificate: string;
-  } | null;
   /** The contents of Apple Pay's domain association file. */
   applePayDomainAssociation: string | null;
 };
