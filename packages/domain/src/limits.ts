@@ -21,6 +21,7 @@ export const limits = {
   prepMinutes: 180,
   unfinishedCashOrders: 5,
   hourlyDeclines: 10,
+  hourlyPhotos: 30,
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 100_000_000,
   requestBytes: 256 * 1024,

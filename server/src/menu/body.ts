@@ -1,0 +1,22 @@
+import { hash } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+import { menuSchema } from '@burger/domain/schemas';
+import type { Context } from '../platform/context';
+import { type CurrentMenu, currentMenu } from './service';
+
+type MenuBody = { etag: string; plain: Buffer; gzipped: Buffer };
+
+const bodies = new WeakMap<CurrentMenu, MenuBody>();
+
+function serialise(menu: CurrentMenu): MenuBody {
+  const plain = Buffer.from(JSON.stringify(menuSchema.parse(menu)));
+  return { etag: `W/"${hash('sha1', plain, 'base64url')}"`, plain, gzipped: gzipSync(plain) };
+}
+
+/** The most requested answer, made once for each state of the menu. */
+export async function menuBody(ctx: Context): Promise<MenuBody> {
+  const menu = await currentMenu(ctx);
+  const body = bodies.get(menu) ?? serialise(menu);
+  bodies.set(menu, body);
+  return body;
+}

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import type { ItemInput, ItemPatch, OptionGroupInput } from '@burger/domain';
+import { eq, inArray, sql } from 'drizzle-orm';
+import { publishPhoto } from '../media/service';
+import { isoTime } from '../platform/clock';
+import type { Context } from '../platform/context';
+import { found } from '../platform/errors';
+import { afterEdit } from './availability';
+import { lockCategory } from './categories';
+import { items, optionGroups, options } from './tables';
+
+/** Hands out each of these rows once. An id from elsewhere, as in a copied group, finds none. */
+function claimFrom<Row extends { id: string }>(rows: Row[]): (id?: string) => Row | undefined {
+  const unclaimed = new Map<string | undefined, Row>(rows.map((row) => [row.id, row]));
+  return (id) => {
+    const row = unclaimed.get(id);
+    unclaimed.delete(id);
+    return row;
+  };
+}
+
+async function replaceOptionGroups(ctx: Context, itemId: string, groups: OptionGroupInput[]): Promise<void> {
+  const ofItem = eq(optionGroups.itemId, itemId);
+  const groupIds = ctx.db.select({ id: optionGroups.id }).from(optionGroups).where(ofItem);
+  const claimOption = claimFrom(
+    await ctx.db.delete(options).where(inArray(options.groupId, groupIds)).returning(),
+  );
+  const claimGroup = claimFrom(await ctx.db.delete(optionGroups).where(ofItem).returning());
+
+  for (const [position, { options: choices, ...group }] of groups.entries()) {
+    const groupId = claimGroup(group.id)?.id ?? randomUUID();
+    await ctx.db.insert(optionGroups).values({ ...group, id: groupId, itemId, sort: position });
+    await ctx.db.insert(options).values(
+      choices.map((choice, sort) => {
+        const before = claimOption(choice.id);
+        const availability = afterEdit(before, choice.available, isoTime(ctx.clock));
+        return { ...choice, ...availability, id: before?.id ?? randomUUID(), groupId, sort };
+      }),
+    );
+  }
+}
+
+export function createItem(
+  ctx: Context,
+  staffId: string,
+  { optionGroups: groups = [], ...fields }: ItemInput,
+): Promise<string> {
+  return ctx.transaction(async () => {
+    const id = randomUUID();
+    await lockCategory(ctx, fields.categoryId);
+    await publishPhoto(ctx, fields.photoKey, staffId);
+    await ctx.db
+      .insert(items)
+      .values({ ...fields, id, sort: sql`(select coalesce(max(sort) + 1, 0) from ${items})` });
+    await replaceOptionGroups(ctx, id, groups);
+    ctx.realtime.announce('menu:changed');
+    return id;
+  });
+}
+
+export function updateItem(
+  ctx: Context,
+  staffId: string,
+  id: string,
+  { optionGroups: groups, ...fields }: ItemPatch,
+): Promise<void> {
+  return ctx.transaction(async () => {
+    if (fields.categoryId) await lockCategory(ctx, fields.categoryId);
+    const before = found((await ctx.db.select().from(items).where(eq(items.id, id)).for('update'))[0]);
+    await publishPhoto(ctx, fields.photoKey, staffId);
+    const availability = afterEdit(before, fields.available, isoTime(ctx.clock));
+    await ctx.db
+      .update(items)
+      .set({ ...fields, ...availability })
+      .where(eq(items.id, id));
+    if (groups) await replaceOptionGroups(ctx, id, groups);
+    ctx.realtime.announce('menu:changed');
+  });
+}
+
+export async function deleteItem(ctx: Context, id: string): Promise<void> {
+  found((await ctx.db.delete(items).where(eq(items.id, id)).returning())[0]);
+  ctx.realtime.announce('menu:changed');
+}
