@@ -1,8 +1,78 @@
+import type { Quote } from '@burger/domain';
 import type { ReactNode } from 'react';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { PillButton } from '../../../components/PillButton';
+import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { TotalsRows } from '../../../components/TotalsRows';
 import { useI18n } from '../../../locales';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useBranch } from '../../../queries/branch';
+import { useCartQuote } from '../../../queries/cart';
+import { useMenu } from '../../../queries/menu';
+import { useAppSelector } from '../../../store';
+import { CartLineCard } from './CartLineCard';
+import { CheckoutFoot } from './CheckoutFoot';
+import { FulfilmentSection } from './FulfilmentSection';
+import { GiftSection } from './GiftSection';
+import { OfferSection } from './OfferSection';
 
-export function CartScreen(): ReactNode {
+export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactNode {
   const { t } = useI18n();
-  return <Screen title={t('common.screens.Cart')} />;
+  const isEmpty = useAppSelector(({ cart }) => cart.lines.length === 0);
+  const quote = useCartQuote()?.quote;
+  const menu = useMenu();
+  const branch = useBranch();
+  const title = t('common.screens.Cart');
+  const browse = (): void => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true });
+
+  if (isEmpty) {
+    const action = { label: t('common.browseMenu'), onPress: browse };
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon="shopping-outline"
+          title={t('cart.empty')}
+          message={t('cart.emptyHelp')}
+          action={action}
+        />
+      </Screen>
+    );
+  }
+  const { error, refetch } = menu.data ? branch : menu;
+  return (
+    <Screen
+      title={title}
+      actions={<PillButton small variant="text" icon="plus" label={t('cart.addMore')} onPress={browse} />}
+      foot={quote && <CheckoutFoot quote={quote} />}
+    >
+      <QueryState query={{ data: quote, error, refetch }}>
+        {(data) => <CartContents quote={data} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function CartContents({ quote }: { quote: Quote }): ReactNode {
+  const lines = useAppSelector(({ cart }) => cart.lines);
+  return (
+    <>
+      {lines.map((line, position) => (
+        <CartLineCard
+          key={line.key}
+          seen={line}
+          current={quote.lines[position] ?? line}
+          position={position}
+          problems={quote.problems.filter(({ lineIndex }) => lineIndex === position)}
+        />
+      ))}
+      <FulfilmentSection />
+      <GiftSection />
+      <OfferSection subtotal={quote.subtotal} />
+      <Card tile>
+        <TotalsRows totals={quote} />
+      </Card>
+    </>
+  );
 }

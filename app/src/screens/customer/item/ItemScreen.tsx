@@ -1,8 +1,127 @@
-import type { ReactNode } from 'react';
+import { isOrderable, limits, type MenuItem } from '@burger/domain';
+import { space } from '@burger/theme';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type ScrollView } from 'react-native';
+import { EmptyState } from '../../../components/EmptyState';
+import { FavouriteButton } from '../../../components/FavouriteButton';
+import { PillButton } from '../../../components/PillButton';
+import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { Row } from '../../../components/Stack';
+import { Stepper } from '../../../components/Stepper';
+import { TextField } from '../../../components/TextField';
+import { showToast } from '../../../components/toast';
 import { useI18n } from '../../../locales';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useMenu } from '../../../queries/menu';
+import { ItemSummary } from './ItemSummary';
+import { OptionGroupCard } from './OptionGroupCard';
+import { useLineDraft } from './useLineDraft';
 
-export function ItemScreen(): ReactNode {
+export function ItemScreen({ route, navigation }: ScreenProps<'Item'>): ReactNode {
   const { t } = useI18n();
-  return <Screen title={t('common.screens.Item')} />;
+  const { itemId, lineKey } = route.params;
+  const menu = useMenu();
+  const item = menu.data?.items.find(({ id }) => id === itemId);
+  if (item) return <ItemForm key={`${itemId} ${lineKey}`} item={item} lineKey={lineKey} />;
+
+  const browse = {
+    label: t('common.browseMenu'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true }),
+  };
+  return (
+    <Screen title={t('common.screens.Item')}>
+      <QueryState query={menu}>
+        {() => (
+          <EmptyState
+            icon="silverware-fork-knife"
+            title={t('item.gone')}
+            message={t('item.goneHelp')}
+            action={browse}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
 }
+
+function ItemForm({ item, lineKey }: { item: MenuItem; lineKey: string | undefined }): ReactNode {
+  const { t, name, money, errorText } = useI18n();
+  const navigation = useNavigation();
+  const draft = useLineDraft(item, lineKey);
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const groupViews = useRef(new Map<string, View | null>());
+  const orderable = isOrderable(item);
+
+  const reveal = (groupId: string): void => {
+    if (!content.current) return;
+    groupViews.current
+      .get(groupId)
+      ?.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y }));
+    AccessibilityInfo.announceForAccessibility(errorText('choice_missing'));
+  };
+  const submit = (): void => {
+    const obstacle = draft.save();
+    if (obstacle === 'note') return scroller.current?.scrollToEnd();
+    if (obstacle) return reveal(obstacle.groupId);
+    if (!draft.editing) showToast({ message: t('item.added', { name: name(item) }) });
+    navigation.goBack();
+  };
+
+  const foot = (
+    <Row wrap>
+      <Stepper
+        label={t('item.quantity')}
+        value={draft.line.qty}
+        onChange={draft.setQty}
+        min={1}
+        max={limits.quantity}
+        disabled={!orderable}
+      />
+      <PillButton
+        label={t(orderable ? (draft.editing ? 'item.update' : 'item.add') : 'common.soldOut')}
+        trailing={orderable ? money(draft.line.lineTotal) : undefined}
+        disabled={!orderable}
+        onPress={submit}
+        style={styles.submit}
+      />
+    </Row>
+  );
+  return (
+    <Screen
+      title={name(item)}
+      actions={<FavouriteButton itemId={item.id} />}
+      foot={foot}
+      scrollRef={scroller}
+    >
+      <View ref={content} style={styles.content}>
+        <ItemSummary item={item} />
+        {item.optionGroups.map((group) => (
+          <View key={group.id} ref={(view) => void groupViews.current.set(group.id, view)}>
+            <OptionGroupCard
+              group={group}
+              optionIds={draft.line.optionIds}
+              problem={draft.shownProblems.find(({ optionGroupId }) => optionGroupId === group.id)}
+              onToggle={(optionId) => draft.toggle(group, optionId)}
+            />
+          </View>
+        ))}
+        <TextField
+          multiline
+          label={t('item.note')}
+          placeholder={t('item.noteExample')}
+          value={draft.note}
+          onChangeText={draft.setNote}
+          error={draft.noteTooLong ? errorText('note_too_long') : undefined}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.lg },
+  submit: { flexGrow: 1, paddingHorizontal: space.lg },
+});

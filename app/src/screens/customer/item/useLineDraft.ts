@@ -1,0 +1,71 @@
+import {
+  chosenOptions,
+  cleanText,
+  countCharacters,
+  limits,
+  optionProblems,
+  priceLine,
+  type MenuItem,
+  type OptionGroup,
+  type PricedLine,
+  type Problem,
+} from '@burger/domain';
+import { useState } from 'react';
+import { useAppDispatch, useAppSelector } from '../../../store';
+import { lineEdited, linesAdded } from '../../../store/cart';
+
+type LineDraft = {
+  line: PricedLine;
+  editing: boolean;
+  note: string;
+  noteTooLong: boolean;
+  /** A missing choice is only pointed out after an attempt to save. */
+  shownProblems: Problem[];
+  setQty: (qty: number) => void;
+  setNote: (note: string) => void;
+  toggle: (group: OptionGroup, optionId: string) => void;
+  /** Puts the line in the cart, or answers with what is in the way. */
+  save: () => { groupId: string } | 'note' | undefined;
+};
+
+/** In a group that takes one choice, a new choice replaces the old. */
+function toggled(ids: string[], { min, max, options }: OptionGroup, optionId: string): string[] {
+  if (ids.includes(optionId)) return min === 1 && max === 1 ? ids : ids.filter((id) => id !== optionId);
+  const kept = max === 1 ? ids.filter((id) => !options.some((option) => option.id === id)) : ids;
+  return [...kept, optionId];
+}
+
+/** The choices being made for an item, starting from the cart's line when one is being edited. */
+export function useLineDraft(item: MenuItem, lineKey: string | undefined): LineDraft {
+  const dispatch = useAppDispatch();
+  const original = useAppSelector(({ cart }) => cart.lines.find(({ key }) => key === lineKey));
+  const [picked, setPicked] = useState(original?.optionIds ?? []);
+  const [qty, setQty] = useState(original?.qty ?? 1);
+  const [note, setNote] = useState(original?.note ?? '');
+  const [attempted, setAttempted] = useState(false);
+
+  // An option that has left the menu cannot be unticked, so it is dropped here.
+  const optionIds = chosenOptions(item, picked).map(({ id }) => id);
+  const line = priceLine({ itemId: item.id, qty, optionIds, note: cleanText(note) }, item);
+  const problems = optionProblems(item, optionIds);
+  const noteTooLong = countCharacters(line.note) > limits.lineNote;
+
+  return {
+    line,
+    editing: original !== undefined,
+    note,
+    noteTooLong,
+    shownProblems: problems.filter(({ code }) => attempted || code !== 'choice_missing'),
+    setQty,
+    setNote,
+    toggle: (group, optionId) => setPicked((ids) => toggled(ids, group, optionId)),
+    save() {
+      setAttempted(true);
+      const groupId = problems[0]?.optionGroupId;
+      if (groupId) return { groupId };
+      if (noteTooLong) return 'note';
+      dispatch(original ? lineEdited({ ...line, key: original.key }) : linesAdded([line]));
+      return undefined;
+    },
+  };
+}
