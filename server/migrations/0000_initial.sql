@@ -113,6 +113,31 @@ CREATE TABLE "favourites" (
 	CONSTRAINT "favourites_one_thing" CHECK (("favourites"."item_id" is null) <> ("favourites"."saved_order_id" is null))
 );
 --> statement-breakpoint
+CREATE TABLE "group_orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"host_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"status" text NOT NULL,
+	"fulfilment" text NOT NULL,
+	"address_id" uuid,
+	"order_id" uuid,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "group_orders_code_unique" UNIQUE("code"),
+	CONSTRAINT "group_orders_status" CHECK ("group_orders"."status" in ('open', 'locked', 'submitted', 'expired', 'cancelled'))
+);
+--> statement-breakpoint
+CREATE TABLE "participants" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigserial NOT NULL,
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"lines" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"frozen" jsonb,
+	"payment_id" uuid,
+	"revision" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "participants_groupId_userId_unique" UNIQUE("group_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"key" text PRIMARY KEY NOT NULL,
 	"owner_id" uuid,
@@ -192,12 +217,6 @@ CREATE TABLE "offers" (
 	CONSTRAINT "offers_dates" CHECK ("offers"."starts_at" < "offers"."ends_at")
 );
 --> statement-breakpoint
-CREATE TABLE "order_guests" (
-	"order_id" uuid NOT NULL,
-	"user_id" uuid NOT NULL,
-	CONSTRAINT "order_guests_order_id_user_id_pk" PRIMARY KEY("order_id","user_id")
-);
---> statement-breakpoint
 CREATE TABLE "order_lines" (
 	"order_id" uuid NOT NULL,
 	"position" integer NOT NULL,
@@ -232,6 +251,7 @@ CREATE TABLE "orders" (
 	"number" integer NOT NULL,
 	"user_id" uuid NOT NULL,
 	"group_id" uuid,
+	"guest_ids" uuid[] NOT NULL,
 	"fulfilment" text NOT NULL,
 	"address_id" uuid,
 	"address" jsonb,
@@ -384,13 +404,15 @@ ALTER TABLE "driver_locations" ADD CONSTRAINT "driver_locations_order_id_orders_
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_item_id_menu_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."menu_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_saved_order_id_orders_id_fk" FOREIGN KEY ("saved_order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_orders" ADD CONSTRAINT "group_orders_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_orders" ADD CONSTRAINT "group_orders_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "participants" ADD CONSTRAINT "participants_group_id_group_orders_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."group_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "participants" ADD CONSTRAINT "participants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "menu_items" ADD CONSTRAINT "menu_items_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "menu_items" ADD CONSTRAINT "menu_items_photo_key_photos_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."photos"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "option_groups" ADD CONSTRAINT "option_groups_item_id_menu_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."menu_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "options" ADD CONSTRAINT "options_group_id_option_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."option_groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_photo_key_photos_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."photos"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "order_guests" ADD CONSTRAINT "order_guests_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "order_guests" ADD CONSTRAINT "order_guests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_moves" ADD CONSTRAINT "order_moves_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -415,15 +437,17 @@ CREATE INDEX "chat_messages_order_id_seq_index" ON "chat_messages" USING btree (
 CREATE INDEX "chat_messages_seq_index" ON "chat_messages" USING btree ("seq");--> statement-breakpoint
 CREATE INDEX "chat_unread" ON "chat_messages" USING btree ("order_id") WHERE "chat_messages"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "checkouts_pending" ON "checkouts" USING btree ("user_id") WHERE "checkouts"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "group_orders_expires_at_index" ON "group_orders" USING btree ("expires_at") WHERE "group_orders"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "participants_user_id_index" ON "participants" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_created_at_index" ON "photos" USING btree ("owner_id","created_at");--> statement-breakpoint
 CREATE INDEX "option_groups_item_id_index" ON "option_groups" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "options_group_id_index" ON "options" USING btree ("group_id");--> statement-breakpoint
-CREATE INDEX "order_guests_user_id_index" ON "order_guests" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_seq_index" ON "orders" USING btree ("seq");--> statement-breakpoint
 CREATE INDEX "orders_user_id_seq_index" ON "orders" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_number" ON "orders" USING btree ("number","shift_date") WHERE "orders"."number" > 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_one_per_group" ON "orders" USING btree ("group_id") WHERE "orders"."group_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_active" ON "orders" USING btree ("seq") WHERE "orders"."status" not in ('completed', 'rejected', 'cancelled');--> statement-breakpoint
+CREATE INDEX "orders_guests" ON "orders" USING gin ("guest_ids") WHERE "orders"."group_id" is not null;--> statement-breakpoint
 CREATE INDEX "payments_order_id_index" ON "payments" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "payments_user_id_created_at_index" ON "payments" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "payments_captured_at_index" ON "payments" USING btree ("captured_at") WHERE "payments"."captured_at" is not null;--> statement-breakpoint

@@ -10,13 +10,30 @@ import { menuRoutes } from './menu/routes';
 import { sweepMenu } from './menu/service';
 import { categoryRoutes, itemRoutes } from './menu/staff-routes';
 import { offerRoutes } from './offers/routes';
+import { checkoutRoutes } from './checkout/routes';
+import { sweepCheckouts } from './checkout/settlement';
+import { sweepGroups } from './groups/endings';
+import { groupRoutes } from './groups/routes';
+import { sweepUnansweredOrders } from './orders/moves';
+import { sweepRefunds } from './orders/refunds';
+import { orderRoutes } from './orders/routes';
+import { staffOrderRoutes } from './orders/staff-routes';
+import { sweepRemovedCards } from './payments/cards';
+import { paymentRoutes } from './payments/routes';
 import { healthRoutes } from './platform/health';
 import type { Routes } from './platform/http';
 import type { Sweep } from './platform/sweeps';
 import { pricingRoutes } from './pricing/routes';
+import { privacyRoutes } from './privacy/routes';
 import { walletRoutes } from './wallet/routes';
 
 export const routes: Routes[] = [
+  paymentRoutes,
+  orderRoutes,
+  staffOrderRoutes,
+  checkoutRoutes,
+  groupRoutes,
+  privacyRoutes,
   healthRoutes,
   accountRoutes,
   walletRoutes,
@@ -30,4 +47,14 @@ export const routes: Routes[] = [
   pricingRoutes,
 ];
 
-export const sweeps: Sweep[] = [sweepCodes, sweepSessions, sweepMenu, sweepUnusedPhotos];
+export const sweeps: Sweep[] = [
+  sweepCheckouts,
+  sweepUnansweredOrders,
+  sweepGroups,
+  sweepRefunds,
+  sweepRemovedCards,
+  sweepCodes,
+  sweepSessions,
+  sweepMenu,
+  sweepUnusedPhotos,
+];

@@ -2,6 +2,7 @@ export * from './errors';
 export * from './events';
 export * from './format';
 export * from './geo';
+export * from './group-code';
 export * from './hours';
 export * from './limits';
 export * from './options';

@@ -21,7 +21,8 @@ const faults = {
     where o.status in ('rejected', 'cancelled') and p.captured_at is not null and p.refunded < p.amount`,
   'Payment bought nothing and has not gone back': `
     select id from payments p where captured_at is not null and order_id is null and refunded < amount
-    and not exists (select from balance_entries where source_id = p.id and type = 'topup' and amount = p.amount)`,
+    and not exists (select from balance_entries where source_id = p.id and type = 'topup' and amount = p.amount)
+    and not exists (select from participants m join group_orders g on g.id = m.group_id where m.payment_id = p.id and g.status = 'open')`,
   "Payment's refunds differ from its record or pass its amount": `
     select p.id from payments p left join refunds r on r.payment_id = p.id and r.status <> 'failed'
     group by p.id having coalesce(sum(r.amount), 0) <> p.refunded`,

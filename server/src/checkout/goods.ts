@@ -1,6 +1,8 @@
-import type { Bill, CheckoutRequest } from '@burger/domain';
+import type { Bill, CheckoutRequest, ErrorCode } from '@burger/domain';
 import { destinationSchema } from '@burger/domain/schemas';
+import { freezeShare, markSharePaid, shareObstacle, type ShareOnCheckout } from '../groups/shares';
 import { type OrderDraft, placeOrder } from '../orders/service';
+import type { PaidFor } from '../payments/service';
 import type { Context } from '../platform/context';
 import { Refusal, refuseProblems } from '../platform/errors';
 import { priceCart } from '../pricing/service';
@@ -8,12 +10,20 @@ import { holdReward, returnReward } from '../stamps/service';
 import { credit } from '../wallet/service';
 
 /** What a checkout buys, frozen when it starts. */
-export type Goods = { purpose: 'cart'; draft: OrderDraft } | { purpose: 'topup'; amount: number };
+export type Goods =
+  | { purpose: 'cart'; draft: OrderDraft }
+  | { purpose: 'topup'; amount: number }
+  | ({ purpose: 'share' } & ShareOnCheckout);
 
 export const billFor = (goods: Goods): Bill =>
   goods.purpose === 'cart'
     ? { purpose: 'cart', amount: goods.draft.total, fulfilment: goods.draft.fulfilment }
     : goods;
+
+/** The customer pays what they saw, or nothing. */
+function checkTotal(total: number, expectedTotal: number): void {
+  if (total !== expectedTotal) throw new Refusal('total_changed', { total });
+}
 
 /** Prices the cart from the server's own menu, and holds its reward. */
 export async function freezeCart(
@@ -24,7 +34,7 @@ export async function freezeCart(
   const { quote, offer, address } = await priceCart(ctx, userId, cart);
   const { problems, ...priced } = quote;
   refuseProblems(problems);
-  if (quote.total !== expectedTotal) throw new Refusal('total_changed', { total: quote.total });
+  checkTotal(quote.total, expectedTotal);
 
   const { fulfilment, recipientName = null, recipientPhone = null, giftNote, useStampReward = false } = cart;
   if (useStampReward) await holdReward(ctx, userId);
@@ -45,15 +55,37 @@ export async function freezeCart(
   };
 }
 
-/** Gives the customer what they paid for. Answers with the order's id, where there is one. */
+export async function freezeGroupShare(
+  ctx: Context,
+  userId: string,
+  groupId: string,
+  expectedTotal: number,
+): Promise<Goods> {
+  const share = await freezeShare(ctx, userId, groupId);
+  checkTotal(share.amount, expectedTotal);
+  return { purpose: 'share', ...share };
+}
+
+/** Why money that arrives now can no longer buy these goods. */
+export const obstacleTo = async (ctx: Context, goods: Goods): Promise<ErrorCode | null> =>
+  goods.purpose === 'share' ? shareObstacle(ctx, goods) : null;
+
+/** Gives the customer what they paid for. */
 export async function handOver(
   ctx: Context,
   { id, userId }: { id: string; userId: string },
   goods: Goods,
-): Promise<string | null> {
-  if (goods.purpose === 'cart') return placeOrder(ctx, userId, goods.draft);
-  await credit(ctx, { userId, type: 'topup', amount: goods.amount, sourceId: id });
-  return null;
+): Promise<PaidFor> {
+  switch (goods.purpose) {
+    case 'cart':
+      return { orderId: await placeOrder(ctx, userId, goods.draft) };
+    case 'share':
+      await markSharePaid(ctx, goods, id);
+      return { participantId: goods.participantId };
+    case 'topup':
+      await credit(ctx, { userId, type: 'topup', amount: goods.amount, sourceId: id });
+      return {};
+  }
 }
 
 export async function release(ctx: Context, userId: string, goods: Goods | null): Promise<void> {

@@ -7,13 +7,22 @@ import {
   idSchema,
   keyOutcomeSchema,
   okSchema,
+  shareRequestSchema,
   topUpRequestSchema,
 } from '@burger/domain/schemas';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { Refusal } from '../platform/errors';
 import { isPublic, originOf, type Routes } from '../platform/http';
-import { type Attempt, cancelCheckout, checkOutCart, readCheckout, resolveKey, topUp } from './service';
+import {
+  type Attempt,
+  cancelCheckout,
+  checkOutCart,
+  payShare,
+  readCheckout,
+  resolveKey,
+  topUp,
+} from './service';
 import { settle } from './settlement';
 
 const response = { 200: checkoutSchema };
@@ -49,6 +58,20 @@ export const checkoutRoutes: Routes = (api, ctx) => {
       },
     },
     (request) => topUp(ctx, attemptOf(request), request.body),
+  );
+
+  api.post(
+    '/groups/:id/payments',
+    {
+      schema: {
+        summary: 'Pay your share of a group order',
+        params: idParamsSchema,
+        headers: idempotencyHeadersSchema,
+        body: shareRequestSchema,
+        response,
+      },
+    },
+    (request) => payShare(ctx, attemptOf(request), request.params.id, request.body),
   );
 
   api.get(

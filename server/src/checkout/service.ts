@@ -4,6 +4,7 @@ import {
   isCardMethod,
   methodProblem,
   type Pay,
+  type ShareRequest,
   type TopUpRequest,
 } from '@burger/domain';
 import { lockLiveAccount } from '../accounts/service';
@@ -15,7 +16,7 @@ import { found, Refusal } from '../platform/errors';
 import { claimKey, closeKey, type Key } from '../platform/idempotency';
 import { debit } from '../wallet/service';
 import { chargeCard, type ChargePlan } from './charging';
-import { billFor, freezeCart, type Goods, handOver } from './goods';
+import { billFor, freezeCart, freezeGroupShare, type Goods, handOver } from './goods';
 import {
   type CheckoutRow,
   failCheckout,
@@ -61,16 +62,17 @@ async function open(
     processorOf(ctx);
     await checkDeclineLimit(ctx, userId);
     const source = await chargeSourceOf(ctx, userId, pay, purpose === 'topup');
-    await recordPayment(ctx, { id, userId, orderId: null, method, amount });
+    await recordPayment(ctx, { id, userId, method, amount });
     const plan = { source, returnUrl, saveCard: pay.saveCard === true && !pay.savedCardId };
     return { checkout: { ...base, status: 'pending', goods, orderId: null }, plan };
   }
 
-  const orderId = await handOver(ctx, base, goods);
+  const paidFor = await handOver(ctx, base, goods);
+  const { orderId = null } = paidFor;
   if (amount > 0) {
     if (method === 'cash') await checkCashLimit(ctx, userId);
     else await debit(ctx, { userId, type: 'spend', amount, sourceId: id, orderId });
-    await recordPayment(ctx, { id, userId, orderId, method, amount });
+    await recordPayment(ctx, { id, userId, method, amount, ...paidFor });
   }
   return { checkout: { ...base, status: 'succeeded', goods: null, orderId } };
 }
@@ -78,7 +80,7 @@ async function open(
 async function start(
   ctx: Context,
   attempt: Attempt,
-  request: { payment: Pay },
+  request: { payment: Pay; groupId?: string },
   freeze: () => Promise<Goods>,
 ): Promise<Checkout> {
   const { id, opened } = await ctx.transaction(async (): Promise<{ id: string; opened?: Opened }> => {
@@ -109,6 +111,16 @@ export const checkOutCart = (ctx: Context, attempt: Attempt, request: CheckoutRe
 
 export const topUp = (ctx: Context, attempt: Attempt, request: TopUpRequest): Promise<Checkout> =>
   start(ctx, attempt, request, async () => ({ purpose: 'topup', amount: request.amount }));
+
+export const payShare = (
+  ctx: Context,
+  attempt: Attempt,
+  groupId: string,
+  request: ShareRequest,
+): Promise<Checkout> =>
+  start(ctx, attempt, { ...request, groupId }, () =>
+    freezeGroupShare(ctx, attempt.userId, groupId, request.expectedTotal),
+  );
 
 export async function readCheckout(ctx: Context, userId: string, id: string): Promise<Checkout> {
   const checkout = await findCheckout(ctx, id);

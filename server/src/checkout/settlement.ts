@@ -12,7 +12,7 @@ import {
 import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { sweepEach } from '../platform/sweeps';
-import { handOver } from './goods';
+import { handOver, obstacleTo } from './goods';
 import { type CheckoutRow, failCheckout, updateCheckout, withCheckout } from './records';
 
 /** A charge that the processor has not heard of by now was lost on its way, or never sent. */
@@ -46,13 +46,21 @@ async function acceptMoney(
   } as const;
   const isWhole = amount === checkout.amount && charge.currency === 'SAR' && charge.refunded === 0;
 
-  if (checkout.status === 'pending' && checkout.goods && isWhole) {
-    const orderId = await handOver(ctx, checkout, checkout.goods);
-    await updatePayment(ctx, id, { ...taken, orderId });
-    await updateCheckout(ctx, id, { status: 'succeeded', orderId, goods: null, actionUrl: null });
+  const { goods } = checkout;
+  const obstacle = goods && isWhole ? await obstacleTo(ctx, goods) : 'payment_mismatch';
+
+  if (goods && !obstacle) {
+    const paidFor = await handOver(ctx, checkout, goods);
+    await updatePayment(ctx, id, { ...taken, ...paidFor });
+    await updateCheckout(ctx, id, {
+      status: 'succeeded',
+      orderId: paidFor.orderId,
+      goods: null,
+      actionUrl: null,
+    });
     return;
   }
-  await failCheckout(ctx, checkout, 'payment_mismatch');
+  await failCheckout(ctx, checkout, obstacle ?? 'payment_mismatch');
   await updatePayment(ctx, id, taken);
   await addRefund(
     ctx,

@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, or } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { orderLines, orders, ratings } from './tables';
 
@@ -10,6 +10,9 @@ export async function eraseOrderDetails(ctx: Context, userId: string): Promise<v
     .update(orders)
     .set({ addressId: null, address: null, recipientName: null, recipientPhone: null, giftNote: null })
     .where(own);
-  await ctx.db.update(orderLines).set({ note: '' }).where(inArray(orderLines.orderId, ids));
+  await ctx.db
+    .update(orderLines)
+    .set({ note: '' })
+    .where(or(inArray(orderLines.orderId, ids), eq(orderLines.personId, userId)));
   await ctx.db.update(ratings).set({ comment: '' }).where(inArray(ratings.orderId, ids));
 }

@@ -6,7 +6,7 @@ import {
   type PageQuery,
   parsePhone,
 } from '@burger/domain';
-import { and, desc, eq, lt, or, type SQL, sql } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, inArray, isNotNull, lt, or, type SQL, sql } from 'drizzle-orm';
 import { findAccountByPhone } from '../accounts/service';
 import type { Context } from '../platform/context';
 import { pageWindow, toPage } from '../platform/paging';
@@ -31,8 +31,25 @@ async function pageOf(
   return { orders: await showOrders(ctx, reader, rows), nextCursor };
 }
 
-export const ownOrders = (ctx: Context, reader: Reader, page: PageQuery): Promise<OrderPage> =>
-  pageOf(ctx, reader, page, eq(orders.userId, reader.id));
+const hasGuest = (userId: string): SQL | undefined =>
+  and(isNotNull(orders.groupId), arrayContains(orders.guestIds, [userId]));
+
+/** The few orders joined as a guest are found first, which lets the rest be read in the order of their index. */
+export async function ownOrders(ctx: Context, reader: Reader, page: PageQuery): Promise<OrderPage> {
+  const joined = await ctx.db.select({ id: orders.id }).from(orders).where(hasGuest(reader.id));
+  return pageOf(
+    ctx,
+    reader,
+    page,
+    or(
+      eq(orders.userId, reader.id),
+      inArray(
+        orders.id,
+        joined.map(({ id }) => id),
+      ),
+    ),
+  );
+}
 
 async function matching(ctx: Context, typed: string): Promise<SQL> {
   const phone = parsePhone(typed);
@@ -56,5 +73,8 @@ export const deliveriesOf = (ctx: Context, driverId: string): Promise<OrderRow[]
   ordersUnderWay(ctx, eq(orders.driverId, driverId));
 
 export async function hasOrdersUnderWay(ctx: Context, userId: string): Promise<boolean> {
-  return (await ordersUnderWay(ctx, or(eq(orders.userId, userId), eq(orders.driverId, userId)))).length > 0;
+  return (
+    (await ordersUnderWay(ctx, or(eq(orders.userId, userId), eq(orders.driverId, userId), hasGuest(userId))))
+      .length > 0
+  );
 }

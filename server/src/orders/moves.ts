@@ -10,7 +10,7 @@ import {
   travelMinutes,
 } from '@burger/domain';
 import { and, eq, lte } from 'drizzle-orm';
-import type { Account } from '../accounts/service';
+import { type Account, findAccounts } from '../accounts/service';
 import { branchSettings } from '../branch/service';
 import { refundWhatIsLeft } from '../payments/refunds';
 import { closeCashPayment, paymentsOfOrders } from '../payments/service';
@@ -66,15 +66,19 @@ async function applyMove(
     await undoStampEffect(ctx, order);
   }
   announceOrder(ctx, order);
-  ctx.afterCommit(() => ctx.push.send(locked.customer, statusNotice(order, locked.customer.locale)));
+  const guests = order.groupId ? (await findAccounts(ctx, order.guestIds)).values() : [];
+  for (const person of [locked.customer, ...guests])
+    ctx.afterCommit(() => ctx.push.send(person, statusNotice(order, person.locale)));
 }
 
 /** The change as this person may make it. Calling off one's own order is always done as its customer. */
 function permitted(order: OrderRow, mover: Reader, change: StatusChange): StatusChange {
   const { status, rejectReason } = change;
-  const callsOffOwn = isCalledOff(status) && order.userId === mover.id;
-  const part = callsOffOwn ? 'customer' : found(partIn(order, mover));
+  const callsOffOwn = isCalledOff(status) && [order.userId, ...order.guestIds].includes(mover.id);
+  const ownPart = order.userId === mover.id ? 'customer' : 'guest';
+  const part = callsOffOwn ? ownPart : found(partIn(order, mover));
 
+  if (part === 'guest') throw new Refusal('forbidden');
   if (!allowedMoves(order, part).includes(status)) {
     if (callsOffOwn && mover.role === 'staff') throw new Refusal('own_order');
     if (part !== 'staff' && !everMadeBy[part].includes(status)) throw new Refusal('forbidden');

@@ -10,18 +10,11 @@ import { orderLines, orders, shifts } from './tables';
 
 /** Everything an order keeps, frozen at checkout. */
 export type OrderDraft = Totals &
-  Pick<
-    OrderRow,
-    | 'fulfilment'
-    | 'addressId'
-    | 'address'
-    | 'recipientName'
-    | 'recipientPhone'
-    | 'giftNote'
-    | 'offer'
-    | 'usedStampReward'
+  Pick<OrderRow, 'fulfilment' | 'addressId' | 'address' | 'usedStampReward'> &
+  Partial<
+    Pick<OrderRow, 'recipientName' | 'recipientPhone' | 'giftNote' | 'offer' | 'groupId' | 'guestIds'>
   > & {
-    lines: PricedLine[];
+    lines: (PricedLine & { participantId?: string; personId?: string })[];
   };
 
 const insertOrder = preparedInsert(orders);
@@ -46,11 +39,11 @@ const giveNumber = prepared((db) => {
 export async function placeOrder(
   ctx: Context,
   userId: string,
-  { lines, ...draft }: OrderDraft,
+  { lines, guestIds = [], ...draft }: OrderDraft,
 ): Promise<string> {
   const now = isoTime(ctx.clock);
   const shiftDate = shiftAt(await branchSettings(ctx), now).date;
-  const order = { id: randomUUID(), userId, driverId: null, status: 'placed' } as const;
+  const order = { id: randomUUID(), userId, guestIds, driverId: null, status: 'placed' } as const;
   const stampEffect = draft.usedStampReward ? 'reward' : 'none';
 
   await insertOrder(ctx, {

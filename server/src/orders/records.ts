@@ -23,17 +23,20 @@ export async function findOrder(ctx: Context, id: string): Promise<OrderRow> {
   return found((await selectById(ctx, { id }))[0]);
 }
 
-export function partIn(order: OrderRow, { id, role }: Reader): Account['role'] | null {
+export type Part = Account['role'] | 'guest';
+
+export function partIn(order: OrderRow, { id, role }: Reader): Part | null {
   if (role === 'staff') return 'staff';
   if (role === 'driver' && order.driverId === id) return 'driver';
-  return order.userId === id ? 'customer' : null;
+  if (order.userId === id) return 'customer';
+  return order.guestIds.includes(id) ? 'guest' : null;
 }
 
 export async function reachOrder(
   ctx: Context,
   reader: Reader,
   id: string,
-): Promise<{ order: OrderRow; part: Account['role'] }> {
+): Promise<{ order: OrderRow; part: Part }> {
   const order = await findOrder(ctx, id);
   return { order, part: found(partIn(order, reader)) };
 }
@@ -55,8 +58,14 @@ export async function updateOrder(
 
 export function announceOrder(
   ctx: Context,
-  { id, userId, driverId, status }: Pick<OrderRow, 'id' | 'userId' | 'driverId' | 'status'>,
+  {
+    id,
+    userId,
+    guestIds = [],
+    driverId,
+    status,
+  }: Pick<OrderRow, 'id' | 'userId' | 'driverId' | 'status'> & { guestIds?: string[] },
 ): void {
-  const people = [userId, driverId ?? []].flat().map(rooms.user);
+  const people = [userId, guestIds, driverId ?? []].flat().map(rooms.user);
   ctx.realtime.emit([rooms.order(id), rooms.staff, ...people], 'order:status', { orderId: id, status });
 }

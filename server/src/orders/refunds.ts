@@ -18,6 +18,10 @@ import { sweepEach } from '../platform/sweeps';
 import { announceOrder, findOrder, lockOrder } from './records';
 import { undoStampEffect } from './stamp-effect';
 
+/** A guest's share of a group order is guarded by the host's lock. */
+const lockOwner = (ctx: Context, payerId: string, orderId: string | null): Promise<unknown> =>
+  orderId ? lockOrder(ctx, orderId) : lockAccount(ctx, payerId);
+
 async function followRefund(ctx: Context, orderId: string | null): Promise<void> {
   if (!orderId) return;
   const order = await findOrder(ctx, orderId);
@@ -28,7 +32,7 @@ async function followRefund(ctx: Context, orderId: string | null): Promise<void>
 export function applyRefundAnswer(ctx: Context, answer: RefundAnswer): Promise<void> {
   return ctx.transaction(async () => {
     const { userId, orderId } = found(await findPayment(ctx, answer.charge.id));
-    await lockAccount(ctx, userId);
+    await lockOwner(ctx, userId, orderId);
     if (await recordCardRefunds(ctx, answer)) await followRefund(ctx, orderId);
   });
 }
@@ -64,11 +68,12 @@ export async function refundOrder(
     if (!claim.isNew) return findRefund(ctx, claim.id);
 
     const { order } = await lockOrder(ctx, orderId);
-    if (order.userId === key.userId) throw new Refusal('own_order');
+    if ([order.userId, ...order.guestIds].includes(key.userId)) throw new Refusal('own_order');
     const { amount, to, reason, paymentId: chosenId } = request;
-    const payment = (await paymentsOfOrders(ctx, [orderId])).find(
+    const [payment, another] = (await paymentsOfOrders(ctx, [orderId])).filter(
       (paid) => !chosenId || paid.id === chosenId,
     );
+    if (another) throw new Refusal('payment_required');
     if (!payment) throw new Refusal(chosenId ? 'not_found' : 'refund_too_large');
 
     const refund = await refundPayment(ctx, payment.id, {
@@ -94,7 +99,7 @@ export function sendFailedRefundToBalance(
   return ctx.transaction(async () => {
     const { userId, orderId } = found(await findPayment(ctx, (await findRefund(ctx, refundId)).paymentId));
     if (userId === staffId) throw new Refusal('own_order');
-    await lockAccount(ctx, userId);
+    await lockOwner(ctx, userId, orderId);
     const replacement = await replaceFailedRefund(ctx, refundId, staffId);
     await followRefund(ctx, orderId);
     return replacement;

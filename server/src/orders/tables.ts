@@ -30,6 +30,8 @@ export const orders = pgTable(
       .notNull()
       .references(() => users.id),
     groupId: uuid(),
+    /** The people besides the host who may follow a group's order. */
+    guestIds: uuid().array().notNull(),
     fulfilment: text({ enum: fulfilments }).notNull(),
     addressId: uuid(),
     address: jsonb().$type<Destination>(),
@@ -66,6 +68,9 @@ export const orders = pgTable(
     index('orders_active')
       .on(table.seq)
       .where(sql`${table.status} not in ('completed', 'rejected', 'cancelled')`),
+    index('orders_guests')
+      .using('gin', table.guestIds)
+      .where(sql`${table.groupId} is not null`),
     oneOf('orders_status', table.status, orderStatuses),
     check(
       'orders_total',
@@ -103,18 +108,6 @@ export const orderLines = pgTable(
       sql`${table.qty} between 1 and 20 and ${table.lineTotal} >= ${table.unitPrice} * ${table.qty}`,
     ),
   ],
-);
-
-/** The people besides the host who may follow a group's order. */
-export const orderGuests = pgTable(
-  'order_guests',
-  {
-    orderId,
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-  },
-  (table) => [primaryKey({ columns: [table.orderId, table.userId] }), index().on(table.userId)],
 );
 
 /** Every move after placing. `byId` is null when the server made it. */

@@ -2,8 +2,12 @@ import { fromRiyadhTime, paymentMethods, shiftAt, sum, type Takings } from '@bur
 import { findAccounts } from '../accounts/service';
 import { branchSettings } from '../branch/service';
 import { cashOwed, paymentsTaken, refundsMadeOrUnfinished } from '../payments/reports';
+import type { PaymentRow } from '../payments/service';
 import type { Context } from '../platform/context';
 import { findOrders } from './views';
+
+const isForFood = ({ orderId, participantId }: PaymentRow): boolean =>
+  orderId !== null || participantId !== null;
 
 const totalOf = (records: { amount: number }[]): number => sum(records.map(({ amount }) => amount));
 
@@ -35,9 +39,12 @@ export async function takingsOf(ctx: Context, date?: string): Promise<Takings> {
   }));
   const inShift = ({ createdAt }: { createdAt: string }): boolean =>
     period.from <= createdAt && createdAt < period.to;
-  const counted = refunds.filter((refund) => refund.orderId && refund.status !== 'failed' && inShift(refund));
+  const forFood = new Set(made.filter(({ payment }) => isForFood(payment)).map(({ refund }) => refund.id));
+  const counted = refunds.filter(
+    (refund) => forFood.has(refund.id) && refund.status !== 'failed' && inShift(refund),
+  );
   const methods = paymentMethods.map((method) => {
-    const paid = taken.filter((payment) => payment.orderId && payment.method === method);
+    const paid = taken.filter((payment) => isForFood(payment) && payment.method === method);
     const refundedTo = (target: string): number =>
       totalOf(counted.filter((refund) => refund.method === method && refund.to === target));
     return {
@@ -51,7 +58,7 @@ export async function takingsOf(ctx: Context, date?: string): Promise<Takings> {
   const reversed = new Set(
     refunds.filter(({ cause }) => cause === 'reversal').map(({ paymentId }) => paymentId),
   );
-  const topUps = taken.filter(({ id, orderId }) => !orderId && !reversed.has(id));
+  const topUps = taken.filter((payment) => !isForFood(payment) && !reversed.has(payment.id));
   const cash = methods.filter(({ method }) => method === 'cash');
 
   return {

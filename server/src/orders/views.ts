@@ -38,23 +38,27 @@ const selectRatings = prepared((db) =>
     .where(sql`${ratings.orderId} = ${anyId}`),
 );
 
-/** Contact details are shared between customer and driver only while the order is under way. */
-function hideFrom(reader: Reader, row: OrderRow, order: Order): Order {
+/** Each person sees their own payments. Customer and driver see each other's details only while the order is under way. */
+function hideFrom(reader: Reader, row: OrderRow, payerIds: Map<string, string>, order: Order): Order {
   const part = partIn(row, reader);
   if (part === 'staff') return order;
-  if (part === 'customer') {
-    const refunds = order.refunds.map((refund) => ({ ...refund, reason: '' }));
-    return { ...order, refunds, driver: isActive(order.status) ? order.driver : null };
-  }
-  const forDriver = { ...order, payments: [], refunds: [], rating: null };
-  if (isActive(order.status)) return forDriver;
+
+  const payments = order.payments.filter(({ id }) => payerIds.get(id) === reader.id);
+  const refunds = order.refunds
+    .filter(({ paymentId }) => payerIds.get(paymentId) === reader.id)
+    .map((refund) => ({ ...refund, reason: '' }));
+  const own = { ...order, payments, refunds, driver: isActive(order.status) ? order.driver : null };
+  if (part === 'customer') return own;
+  if (part === 'driver' && isActive(order.status)) return own;
   return {
-    ...forDriver,
+    ...own,
     customer: null,
+    addressId: null,
     address: null,
     recipientName: null,
     recipientPhone: null,
     giftNote: null,
+    rating: null,
   };
 }
 
@@ -70,7 +74,7 @@ export async function showOrders(ctx: Context, reader: Reader, all: OrderRow[]):
     paymentsOfOrders(ctx, ids),
     findAccounts(
       ctx,
-      rows.flatMap(({ userId, driverId }) => [userId, driverId]),
+      rows.flatMap(({ userId, guestIds, driverId }) => [userId, ...guestIds, driverId]),
     ),
   ]);
   const refunds = await refundsOfPayments(
@@ -82,10 +86,12 @@ export async function showOrders(ctx: Context, reader: Reader, all: OrderRow[]):
     return account && !account.deletedAt ? asPerson(account) : null;
   };
 
+  const payerIds = new Map(payments.map(({ id, userId }) => [id, userId]));
+
   return rows.map((row) => {
     const isOwn = ({ orderId }: { orderId: string | null }): boolean => orderId === row.id;
     const paid = payments.filter(isOwn);
-    return hideFrom(reader, row, {
+    return hideFrom(reader, row, payerIds, {
       ...row,
       customer: person(row.userId),
       driver: person(row.driverId),

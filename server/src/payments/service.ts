@@ -9,6 +9,9 @@ import { payments } from './tables';
 
 export type PaymentRow = typeof payments.$inferSelect;
 
+/** Neither is set for a top-up. */
+export type PaidFor = { orderId?: string; participantId?: string };
+
 // Written into the statement, so that a prepared plan can use the index of pending payments.
 const isPending = sql`${payments.status} = 'pending'`;
 
@@ -27,7 +30,7 @@ const insertPayment = preparedInsert(payments);
 /** The balance is taken on the spot; cash and cards are pending until the money is in hand. */
 export async function recordPayment(
   ctx: Context,
-  payment: Pick<PaymentRow, 'id' | 'userId' | 'orderId' | 'method' | 'amount'>,
+  payment: Pick<PaymentRow, 'id' | 'userId' | 'method' | 'amount'> & PaidFor,
 ): Promise<void> {
   const now = isoTime(ctx.clock);
   const taken = payment.method === 'balance';
@@ -56,7 +59,8 @@ const selectOfOrders = prepared((db) =>
   db
     .select()
     .from(payments)
-    .where(sql`${payments.orderId} = any(${param('orderIds')})`),
+    .where(sql`${payments.orderId} = any(${param('orderIds')})`)
+    .orderBy(payments.userId),
 );
 
 export const paymentsOfOrders = (ctx: Context, orderIds: string[]): Promise<PaymentRow[]> =>

@@ -1,5 +1,6 @@
 import { eraseAccount, lockLiveAccount } from '../accounts/service';
 import { eraseAddresses } from '../addresses/service';
+import { eraseShares, isInOpenGroup } from '../groups/service';
 import { erasePhotos } from '../media/service';
 import { eraseOrderDetails, hasOrdersUnderWay } from '../orders/service';
 import { removeCards } from '../payments/cards';
@@ -10,12 +11,13 @@ import { Refusal } from '../platform/errors';
 import { eraseStampCard } from '../stamps/service';
 import { debit, lockBalance } from '../wallet/service';
 
-const unfinishedBusiness = [hasOrdersUnderWay, hasOpenPayments, hasUnfinishedRefunds];
+const unfinishedBusiness = [hasOrdersUnderWay, hasOpenPayments, hasUnfinishedRefunds, isInOpenGroup];
 
 const erasures: ((ctx: Context, userId: string) => Promise<unknown>)[] = [
   eraseOrderDetails,
   eraseAddresses,
   eraseStampCard,
+  eraseShares,
   removeCards,
   erasePhotos,
 ];

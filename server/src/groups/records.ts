@@ -1,0 +1,73 @@
+import { eq, sql } from 'drizzle-orm';
+import { isoTime } from '../platform/clock';
+import type { Context } from '../platform/context';
+import { found, Refusal } from '../platform/errors';
+import { rooms } from '../platform/realtime';
+import { groups, participants } from './tables';
+
+export type Member = typeof participants.$inferSelect;
+export type Group = typeof groups.$inferSelect & { members: Member[] };
+
+export async function findGroup(ctx: Context, id: string): Promise<Group> {
+  const [group] = await ctx.db.select().from(groups).where(eq(groups.id, id));
+  const members = await ctx.db
+    .select()
+    .from(participants)
+    .where(eq(participants.groupId, id))
+    .orderBy(participants.seq);
+  return { ...found(group), members };
+}
+
+export async function lockGroup(ctx: Context, id: string): Promise<Group> {
+  await ctx.db.select({ id: groups.id }).from(groups).where(eq(groups.id, id)).for('no key update');
+  return findGroup(ctx, id);
+}
+
+export const isOpen = (ctx: Context, { status, expiresAt }: Group): boolean =>
+  status === 'open' && expiresAt > isoTime(ctx.clock);
+
+export const memberOf = (group: Group, userId: string): Member =>
+  found(group.members.find((member) => member.userId === userId));
+
+export function announceGroup(ctx: Context, { id, members }: Group): void {
+  ctx.realtime.emit(
+    members.map(({ userId }) => rooms.user(userId)),
+    'group:changed',
+    { groupId: id },
+  );
+}
+
+/** Runs a member's change under the group's lock, and tells everyone afterwards. */
+export function changeGroup<T>(
+  ctx: Context,
+  userId: string,
+  id: string,
+  change: (group: Group, member: Member) => Promise<T>,
+): Promise<T> {
+  return ctx.transaction(async () => {
+    const group = await lockGroup(ctx, id);
+    const member = memberOf(group, userId);
+    if (!isOpen(ctx, group)) throw new Refusal('group_closed');
+    announceGroup(ctx, group);
+    return change(group, member);
+  });
+}
+
+export function requireHost(group: Group, userId: string): void {
+  if (group.hostId !== userId) throw new Refusal('forbidden');
+}
+
+export async function updateGroup(
+  ctx: Context,
+  id: string,
+  change: Partial<typeof groups.$inferSelect>,
+): Promise<void> {
+  await ctx.db.update(groups).set(change).where(eq(groups.id, id));
+}
+
+export async function updateMember(ctx: Context, id: string, change: Partial<Member>): Promise<void> {
+  await ctx.db
+    .update(participants)
+    .set({ ...change, revision: sql`${participants.revision} + 1` })
+    .where(eq(participants.id, id));
+}

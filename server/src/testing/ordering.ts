@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import { auditMoney } from '../audit/service';
+import { answerBank, APPROVED_CARD, RETURN_URL } from '../demo/sandbox/testing/rig';
+import { startTestServer } from './server';
+
+export { answerBank };
+
+export const withKey = (key: string = randomUUID()) => ({ 'idempotency-key': key });
+
+export const applePay = (result = 'approved') => ({
+  method: 'applepay',
+  token: { simulated: true, result, network: 'mada', nonce: randomUUID() },
+});
+
+/** A test server with the steps that ordering tests share. One Classic Burger costs 2500. */
+export async function openRestaurant() {
+  const server = await startTestServer();
+  const staff = await server.signIn('staff');
+  const { items, offers } = (await server.anonymous.get('/menu')).body;
+  const burger = items.find((item) => item.nameEn === 'Classic Burger');
+  const cola = burger.optionGroups.find((group) => group.kind === 'drink').options[0];
+
+  const request = (payment, qty = 1, cart = {}, expectedTotal = 2500 * qty) => ({
+    cart: { lines: [{ itemId: burger.id, qty, optionIds: [cola.id] }], fulfilment: 'pickup', ...cart },
+    expectedTotal,
+    payment,
+  });
+
+  async function tokenise(details) {
+    const response = await fetch(`${server.sandbox.url}/tokens`, {
+      method: 'POST',
+      headers: {
+        authorization: `Basic ${btoa(`${server.sandbox.keys.publishableKey}:`)}`,
+        'content-type': 'application/json',
+      },
+      body: JSON.stringify({
+        name: 'Sara Ali',
+        month: '09',
+        year: '39',
+        cvc: '123',
+        callback_url: RETURN_URL,
+        ...details,
+      }),
+    });
+    return response.json();
+  }
+
+  const move = (orderId, status, more = {}) => staff.post(`/orders/${orderId}/status`, { status, ...more });
+
+  async function complete(orderId) {
+    for (const status of ['accepted', 'preparing', 'ready', 'completed'])
+      expect((await move(orderId, status)).status).toBe(200);
+  }
+
+  const order = async (customer, payment, qty = 1) =>
+    (await customer.post('/checkouts', request(payment, qty))).body.orderId;
+
+  return {
+    ...server,
+    staff,
+    burger,
+    offers,
+    request,
+    move,
+    complete,
+    order,
+    newCard: async (number = APPROVED_CARD) => ({
+      method: 'card',
+      token: (await tokenise({ number, save_only: true })).id,
+    }),
+    async cardToSave(verified = true) {
+      const token = await tokenise({ number: APPROVED_CARD });
+      if (verified) await answerBank(token.verification_url);
+      return { method: 'card', token: token.id, saveCard: true };
+    },
+    async customerWith(amount) {
+      const customer = await server.signIn();
+      await customer.post('/topups', { amount, payment: applePay() });
+      return customer;
+    },
+    async customerWithReward() {
+      const customer = await server.signIn();
+      for (let meal = 0; meal < 10; meal++) await complete(await order(customer, { method: 'cash' }));
+      return customer;
+    },
+    wallet: async (customer) => (await customer.get('/wallet')).body,
+    ordersOf: async (customer) => (await customer.get('/orders')).body.orders,
+    held: (id) => server.sandbox.payments().find((payment) => payment.id === id)?.held,
+  };
+}
+
+/** One restaurant for a file, whose books must be clean after every test. */
+export function useRestaurant() {
+  const restaurant = {} as Awaited<ReturnType<typeof openRestaurant>>;
+  beforeAll(async () => void Object.assign(restaurant, await openRestaurant()));
+  afterEach(async () => {
+    restaurant.sandbox.clearFaults();
+    restaurant.sandbox.holdWebhooks(false);
+    expect(await auditMoney(restaurant.ctx)).toEqual([]);
+  });
+  afterAll(() => restaurant.close());
+  return restaurant;
+}
