@@ -4,6 +4,8 @@ import { sweepSessions } from './accounts/sessions';
 import { addressRoutes } from './addresses/routes';
 import { branchRoutes } from './branch/routes';
 import { maySeePrivatePhoto } from './chat/access';
+import { deliveryRoutes } from './delivery/routes';
+import { sweepLocations } from './delivery/service';
 import { mediaRoutes } from './media/routes';
 import { sweepUnusedPhotos } from './media/service';
 import { menuRoutes } from './menu/routes';
@@ -45,6 +47,7 @@ export const routes: Routes[] = [
   offerRoutes,
   addressRoutes,
   pricingRoutes,
+  deliveryRoutes,
 ];
 
 export const sweeps: Sweep[] = [
@@ -57,4 +60,5 @@ export const sweeps: Sweep[] = [
   sweepSessions,
   sweepMenu,
   sweepUnusedPhotos,
+  sweepLocations,
 ];

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AccountDataScreen } from '../screens/customer/account/AccountDataScreen';
 import { DeliveriesScreen } from '../screens/driver/DeliveriesScreen';
 import { DriverWatchers } from '../screens/driver/DriverWatchers';
+import { LocationSharing } from '../screens/driver/LocationSharing';
 import { SettingsScreen } from '../screens/shared/settings/SettingsScreen';
 import { Stack, stackOptions, useTabOptions } from './options';
 import type { DriverTabs } from './routes';
@@ -20,12 +21,12 @@ function Rounds(): ReactNode {
 
 export function DriverNavigator(): ReactNode {
   return (
-    <>
+    <LocationSharing>
       <DriverWatchers />
       <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="Rounds" component={Rounds} />
         <Stack.Screen name="AccountData" component={AccountDataScreen} />
       </Stack.Navigator>
-    </>
+    </LocationSharing>
   );
 }

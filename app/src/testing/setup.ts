@@ -55,11 +55,20 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   useLastNotificationResponse: () => null,
 }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  ActivityType: { AutomotiveNavigation: 2 },
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  startLocationUpdatesAsync: jest.fn(async () => undefined),
+  hasStartedLocationUpdatesAsync: jest.fn(async () => true),
+  stopLocationUpdatesAsync: jest.fn(async () => undefined),
+}));
 jest.mock('react-native-share', () => ({ __esModule: true, default: { open: jest.fn(async () => ({})) } }));
 jest.mock('react-native-webview', () => ({ __esModule: true, default: 'WebView', WebView: 'WebView' }));
 jest.mock('react-native-maps', () => ({
   __esModule: true,
-  default: 'MapView',
+  default: require('./mapView').MapView,
   Marker: 'Marker',
   Circle: 'Circle',
   Polyline: 'Polyline',

@@ -21,3 +21,9 @@ export const isInZone = (zone: Zone, point: Point): boolean =>
 
 export const travelMinutes = (from: Point, to: Point): number =>
   HANDOVER_MINUTES + Math.ceil((distanceKm(from, to) / DELIVERY_KM_PER_HOUR) * 60);
+
+/** Degrees clockwise from north, over distances within a city. */
+export function bearing(from: Point, to: Point): number {
+  const east = (to.lng - from.lng) * Math.cos(radians(from.lat));
+  return ((Math.atan2(east, to.lat - from.lat) * 180) / Math.PI + 360) % 360;
+}

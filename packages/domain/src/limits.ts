@@ -11,6 +11,7 @@ export const limits = {
   chatMessage: 2000,
   groupPeople: 30,
   addresses: 20,
+  pastedPlace: 1000,
   optionGroups: 12,
   groupOptions: 40,
   price: 100_000,

@@ -1,5 +1,6 @@
 import { chat } from './chat';
 import { checkout } from './checkout';
+import { delivery } from './delivery';
 import { driver } from './driver';
 import { editor } from './editor';
 import { notices } from './notices';
@@ -8,4 +9,4 @@ import { settings } from './settings';
 import { staff } from './staff';
 import { wallet } from './wallet';
 
-export const en = { chat, checkout, driver, editor, notices, receipt, settings, staff, wallet };
+export const en = { chat, checkout, delivery, driver, editor, notices, receipt, settings, staff, wallet };

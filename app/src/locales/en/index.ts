@@ -1,6 +1,5 @@
 import { cart } from './cart';
 import { common } from './common';
-import { delivery } from './delivery';
 import { demo } from './demo';
 import { errors } from './errors';
 import { favourites } from './favourites';
@@ -14,7 +13,6 @@ import { stamps } from './stamps';
 export const en = {
   cart,
   common,
-  delivery,
   demo,
   errors,
   favourites,

@@ -23,7 +23,7 @@ export const deliveryProgressSchema = z.object({
 export type DeliveryProgress = z.infer<typeof deliveryProgressSchema>;
 
 export const placeQuerySchema = z.object({
-  q: text(limits.description)
+  q: text(limits.pastedPlace)
     .default('')
     .describe('Part of a name, or coordinates. Empty lists every district'),
 });

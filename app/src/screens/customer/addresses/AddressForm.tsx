@@ -1,0 +1,115 @@
+import { distanceKm, isInZone, type Address, type Zone } from '@burger/domain';
+import { addressInputSchema } from '@burger/domain/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Banner, ErrorBanner } from '../../../components/Banner';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { FormField } from '../../../components/FormField';
+import { PillButton } from '../../../components/PillButton';
+import { Screen } from '../../../components/Screen';
+import { Column, Row } from '../../../components/Stack';
+import { useI18n } from '../../../locales';
+import { useSaveAddress } from '../../../queries/addresses';
+import { useAppDispatch } from '../../../store';
+import { cartChanged } from '../../../store/cart';
+import { SpotPicker, type Spot } from './SpotPicker';
+
+const resolver = zodResolver(addressInputSchema.omit({ lat: true, lng: true }));
+const blank = { label: '', line: '', building: '', floor: '', notes: '' };
+
+/** Leaves the screen once saved, and asks before unsaved work is left behind. */
+function Exit({ unsaved, saved }: { unsaved: boolean; saved: boolean }): ReactNode {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(unsaved && !saved, ({ data }) => setLeaving(data.action));
+  useEffect(() => {
+    if (saved) navigation.goBack();
+  }, [saved, navigation]);
+  if (!leaving) return null;
+  return (
+    <ConfirmDialog
+      danger
+      title={t('delivery.discardTitle')}
+      confirmLabel={t('delivery.discard')}
+      cancelLabel={t('delivery.keepEditing')}
+      onConfirm={() => navigation.dispatch(leaving)}
+      onDismiss={() => setLeaving(undefined)}
+    />
+  );
+}
+
+function SpotProblem({ spot, zone, submitted }: { spot: Spot; zone: Zone; submitted: boolean }): ReactNode {
+  const { t, errorText } = useI18n();
+  if (isInZone(zone, spot))
+    return submitted && spot.kind !== 'door' && <Banner tone="danger" message={t('delivery.pinFirst')} />;
+  // Rounded up, so that a spot just past the edge never reads as being on it.
+  const km = Math.ceil(distanceKm(zone, spot) * 10) / 10;
+  return (
+    <Banner
+      tone="danger"
+      title={errorText('outside_zone')}
+      message={t('delivery.outsideZone', { km, radius: zone.deliveryRadiusKm })}
+    />
+  );
+}
+
+export function AddressForm({ address, zone }: { address?: Address; zone: Zone }): ReactNode {
+  const { t } = useI18n();
+  const dispatch = useAppDispatch();
+  const save = useSaveAddress();
+  const { control, handleSubmit, formState, getFieldState, setValue } = useForm({
+    resolver,
+    defaultValues: address ?? blank,
+  });
+  const [moved, setMoved] = useState<Spot>();
+  const spot: Spot = moved ?? (address ? { ...address, kind: 'door' } : { ...zone, kind: 'branch' });
+
+  const submit = handleSubmit((details) => {
+    if (spot.kind !== 'door') return;
+    save.mutate(
+      { ...details, id: address?.id, lat: spot.lat, lng: spot.lng },
+      { onSuccess: ({ id }) => address ?? dispatch(cartChanged({ addressId: id })) },
+    );
+  });
+  function suggestLine(district: string): void {
+    if (!address && !getFieldState('line').isDirty) setValue('line', district);
+  }
+
+  const foot = (
+    <>
+      <SpotProblem spot={spot} zone={zone} submitted={formState.isSubmitted} />
+      <ErrorBanner error={save.error} />
+      <PillButton
+        label={t('delivery.saveAddress')}
+        disabled={!isInZone(zone, spot)}
+        loading={save.isPending}
+        onPress={() => void submit()}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('common.screens.AddressPicker')} foot={foot}>
+      <SpotPicker spot={spot} zone={zone} onChange={setMoved} onDistrict={suggestLine} />
+      <FormField
+        control={control}
+        name="label"
+        label={t('delivery.label')}
+        placeholder={t('delivery.labelHint')}
+      />
+      <FormField control={control} name="line" label={t('delivery.line')} autoComplete="street-address" />
+      <Row gap="md" style={{ alignItems: 'flex-start' }}>
+        <Column fill>
+          <FormField control={control} name="building" label={t('delivery.building')} />
+        </Column>
+        <Column fill>
+          <FormField control={control} name="floor" label={t('delivery.floor')} />
+        </Column>
+      </Row>
+      <FormField multiline control={control} name="notes" label={t('delivery.notes')} />
+      <Exit unsaved={Object.keys(formState.dirtyFields).length > 0} saved={save.isSuccess} />
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Place } from '@burger/domain';
+import debounce from 'lodash.debounce';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { ErrorBanner } from '../../../components/Banner';
+import { ListRow } from '../../../components/ListRow';
+import { Loading } from '../../../components/QueryState';
+import { SearchField } from '../../../components/SearchField';
+import { Column } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useI18n } from '../../../locales';
+import { usePlaces } from '../../../queries/addresses';
+
+const TYPING_PAUSE = 250;
+const MOST_SHOWN = 5;
+
+type Props = { onChoose: (place: Place) => void };
+
+function Matches({ search, onChoose }: Props & { search: string }): ReactNode {
+  const { t, name } = useI18n();
+  const { data, error, refetch } = usePlaces(search);
+  if (error) return <ErrorBanner error={error} onRetry={() => void refetch()} />;
+  if (!data) return <Loading />;
+  if (data.length === 0)
+    return (
+      <Text role="status" variant="label" color="muted">
+        {t('delivery.noPlaces')}
+      </Text>
+    );
+  return data
+    .slice(0, MOST_SHOWN)
+    .map((place) => (
+      <ListRow
+        key={place.nameEn}
+        icon={place.approximate ? 'map-marker-radius-outline' : 'map-marker-outline'}
+        label={`\u2068${name(place)}\u2069`}
+        description={t(place.approximate ? 'delivery.approximate' : 'delivery.exact')}
+        onPress={() => onChoose(place)}
+      />
+    ));
+}
+
+export function PlaceSearch({ onChoose }: Props): ReactNode {
+  const { t } = useI18n();
+  const [typed, setTyped] = useState('');
+  const [search, setSearch] = useState('');
+  const [searchSoon] = useState(() => debounce(setSearch, TYPING_PAUSE));
+  useEffect(() => () => searchSoon.cancel(), [searchSoon]);
+
+  function type(text: string): void {
+    setTyped(text);
+    searchSoon(text.trim());
+    if (!text) searchSoon.flush();
+  }
+  function choose(place: Place): void {
+    type('');
+    Keyboard.dismiss();
+    onChoose(place);
+  }
+  return (
+    <Column gap="xs">
+      <SearchField label={t('delivery.search')} value={typed} onChangeText={type} />
+      {search ? <Matches search={search} onChoose={choose} /> : null}
+    </Column>
+  );
+}

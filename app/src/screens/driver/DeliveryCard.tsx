@@ -1,0 +1,93 @@
+import { formatPhone, sum, type Destination, type Order } from '@burger/domain';
+import { statusTones } from '@burger/theme';
+import type { ReactNode } from 'react';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { DeliveryMap } from '../../components/DeliveryMap';
+import { describeAddress } from '../../components/describeAddress';
+import { ListRow } from '../../components/ListRow';
+import { PillButton } from '../../components/PillButton';
+import { Column, Row } from '../../components/Stack';
+import { StatusPill } from '../../components/StatusPill';
+import { Heading, Text } from '../../components/Text';
+import { showToast } from '../../components/toast';
+import { dial, openDirections } from '../../device/handOff';
+import { useI18n } from '../../locales';
+import { NextStep } from './NextStep';
+
+function useHandOff(): (opening: Promise<unknown>) => void {
+  const { t } = useI18n();
+  return (opening) => void opening.catch(() => showToast({ kind: 'error', message: t('driver.cannotOpen') }));
+}
+
+function Door({ address }: { address: Destination }): ReactNode {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const handOff = useHandOff();
+  return (
+    <>
+      <ListRow
+        icon="map-marker-outline"
+        label={address.label}
+        description={describeAddress(address, i18n)}
+        trailing={
+          <PillButton
+            small
+            variant="secondary"
+            icon="navigation-variant-outline"
+            label={t('driver.navigate')}
+            onPress={() => handOff(openDirections(address))}
+          />
+        }
+      />
+      {address.notes ? <Banner tone="warning" icon="note-text-outline" message={address.notes} /> : null}
+    </>
+  );
+}
+
+function Contact({ name, phone, note }: { name: string; phone: string; note?: string }): ReactNode {
+  const { t } = useI18n();
+  const handOff = useHandOff();
+  return (
+    <ListRow
+      icon={note ? 'gift-outline' : 'account-outline'}
+      label={name}
+      description={[`\u2066${formatPhone(phone)}\u2069`, note].filter(Boolean).join(' · ')}
+      trailing={
+        <PillButton
+          small
+          variant="secondary"
+          icon="phone-outline"
+          label={t('driver.call')}
+          aria-label={t('driver.callNamed', { name })}
+          onPress={() => handOff(dial(phone))}
+        />
+      }
+    />
+  );
+}
+
+export function DeliveryCard({ order }: { order: Order }): ReactNode {
+  const { t } = useI18n();
+  const { address, customer, recipientName, recipientPhone } = order;
+  return (
+    <Card stripe={statusTones[order.status]} testID={`delivery-${order.number}`}>
+      <Row spread>
+        <Column fill>
+          <Heading>{t('common.orderNumber', { number: order.number })}</Heading>
+          <Text variant="label" color="muted">
+            {t('common.items', { count: sum(order.lines.map(({ qty }) => qty)) })} · {t('driver.paid')}
+          </Text>
+        </Column>
+        <StatusPill status={order.status} />
+      </Row>
+      <DeliveryMap order={order} />
+      {address && <Door address={address} />}
+      {recipientName && recipientPhone ? (
+        <Contact name={recipientName} phone={recipientPhone} note={t('driver.recipient')} />
+      ) : null}
+      {customer?.phone ? <Contact name={customer.name} phone={customer.phone} /> : null}
+      <NextStep order={order} />
+    </Card>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { Banner } from '../../components/Banner';
+import { useI18n } from '../../locales';
+import { useLocationSharing } from './LocationSharing';
+
+export function SharingBanner(): ReactNode {
+  const { t } = useI18n();
+  const { state, retry } = useLocationSharing();
+  if (state === 'idle') return null;
+  if (state !== 'failed') return <Banner icon="crosshairs-gps" message={t(`driver.${state}`)} />;
+  return (
+    <Banner
+      tone="warning"
+      message={t('driver.locationOff')}
+      action={retry && { label: t('common.retry'), onPress: retry }}
+    />
+  );
+}
