@@ -128,6 +128,8 @@ export const size = {
   tallMap: 300,
   sidebar: 200,
   rail: 64,
+  /** The narrowest column of kitchen tickets. */
+  ticket: 270,
   form: 420,
   dialog: 560,
   content: 800,

@@ -1,0 +1,25 @@
+import type { DriverInput, Order, OrderPage, Person, Refund, RefundRequest, Takings } from '@burger/domain';
+import { api } from './client';
+
+export type RefundOrder = RefundRequest & { orderId: string; key: string };
+export type Assignment = { orderId: string; driverId: string | null };
+
+export const fetchQueue = async (): Promise<Order[]> =>
+  (await api.get<{ orders: Order[] }>('/staff/queue')).orders;
+export const searchOrders = (q: string, cursor: string | null): Promise<OrderPage> =>
+  api.get('/staff/orders', { params: { q: q || undefined, cursor } });
+export const setPaused = (isPaused: boolean): Promise<unknown> => api.patch('/staff/branch', { isPaused });
+
+export const refundOrder = ({ orderId, key, ...request }: RefundOrder): Promise<Refund> =>
+  api.post(`/orders/${orderId}/refunds`, request, { headers: { 'Idempotency-Key': key } });
+export const sendRefundToBalance = (id: string): Promise<unknown> =>
+  api.post(`/staff/refunds/${id}/to-balance`);
+export const fetchTakings = (date?: string): Promise<Takings> =>
+  api.get('/staff/takings', { params: { date } });
+
+export const fetchDrivers = async (): Promise<Person[]> =>
+  (await api.get<{ drivers: Person[] }>('/staff/drivers')).drivers;
+export const addDriver = (driver: DriverInput): Promise<unknown> => api.post('/staff/drivers', driver);
+export const removeDriver = (id: string): Promise<unknown> => api.delete(`/staff/drivers/${id}`);
+export const assignDriver = ({ orderId, driverId }: Assignment): Promise<Order> =>
+  api.put(`/staff/orders/${orderId}/driver`, { driverId });

@@ -1,0 +1,106 @@
+import { formatPhone, isActive, type Order } from '@burger/domain';
+import { size, space, statusTones } from '@burger/theme';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Banner } from '../../../components/Banner';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { Column, Row } from '../../../components/Stack';
+import { StatusPill, Tag } from '../../../components/StatusPill';
+import { Heading, Text } from '../../../components/Text';
+import { makeStyles } from '../../../components/theme';
+import { useI18n } from '../../../locales';
+import { DriverRow } from './DriverRow';
+import { TicketActions } from './TicketActions';
+import { TicketLine } from './TicketLine';
+import { Waiting } from './Waiting';
+
+function Contact({ name, phone }: { name: string; phone: string | null }): ReactNode {
+  return (
+    <Row spread wrap>
+      <Text bold>{name}</Text>
+      {phone ? (
+        <Text ltr selectable variant="label" color="muted">
+          {formatPhone(phone)}
+        </Text>
+      ) : null}
+    </Row>
+  );
+}
+
+function Gift({ order: { recipientName, recipientPhone, giftNote } }: { order: Order }): ReactNode {
+  const { t } = useI18n();
+  if (!recipientName) return null;
+  // The isolate keeps the groups of digits in order inside Arabic text.
+  const phone = recipientPhone && `\u2066${formatPhone(recipientPhone)}\u2069`;
+  return (
+    <Banner
+      tone="ready"
+      icon="gift-outline"
+      title={t('staff.ticket.giftFor', { name: recipientName })}
+      message={[phone, giftNote].filter(Boolean).join('\n')}
+    />
+  );
+}
+
+function Payment({ order }: { order: Order }): ReactNode {
+  const { t, money } = useI18n();
+  const cash = order.payments.find(({ method, status }) => method === 'cash' && status === 'pending');
+  return (
+    <Row>
+      {cash ? (
+        <Tag tone="warning" icon="cash" label={t('staff.ticket.collect', { amount: money(cash.amount) })} />
+      ) : (
+        <Tag tone="success" icon="check" label={t('staff.ticket.paid', { amount: money(order.total) })} />
+      )}
+    </Row>
+  );
+}
+
+/** All that the kitchen needs to make an order and move it on. */
+export function Ticket({ order, onOpen }: { order: Order; onOpen?: () => void }): ReactNode {
+  const styles = useStyles();
+  const { t } = useI18n();
+  const { number, status, fulfilment, customer } = order;
+  const active = isActive(status);
+  return (
+    <Card role="group" aria-label={t('common.orderNumber', { number })} stripe={statusTones[status]}>
+      <Row>
+        <Heading ltr aria-level={3} variant="display">{`#${number}`}</Heading>
+        <Row fill wrap gap="xs">
+          <StatusPill status={status} />
+          <Tag
+            label={t(`common.fulfilment.${fulfilment}`)}
+            tone={fulfilment === 'delivery' ? 'info' : 'neutral'}
+          />
+        </Row>
+        {onOpen && (
+          <IconButton
+            icon="chevron-right"
+            label={t('staff.ticket.open', { number })}
+            onPress={onOpen}
+            style={styles.open}
+          />
+        )}
+      </Row>
+      {active && <Waiting order={order} />}
+      <Contact name={customer?.name || t('common.roles.customer')} phone={customer?.phone ?? null} />
+      <View style={styles.rule} />
+      <Column gap="md">
+        {order.lines.map((line) => (
+          <TicketLine key={line.id} line={line} />
+        ))}
+      </Column>
+      <Gift order={order} />
+      <View style={styles.rule} />
+      {fulfilment === 'delivery' && <DriverRow order={order} />}
+      {active && <Payment order={order} />}
+      <TicketActions order={order} />
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  rule: { height: size.hairline, backgroundColor: colors.hairline },
+  open: { marginEnd: -space.md },
+}));
