@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ApiError } from '../api/errors';
 import { uploadPhoto } from '../api/media';
@@ -6,10 +6,15 @@ import type { PickedPhoto } from '../device/photos';
 
 export type PhotoUpload = UseMutationResult<string, ApiError, PickedPhoto> & { progress: number };
 
+const mutationKey = ['photoUpload'];
+
+export const useIsUploadingPhoto = (): boolean => useIsMutating({ mutationKey }) > 0;
+
 /** Answers with the photo's key. After a failure `variables` still holds the photo, for another try. */
 export function useUploadPhoto(): PhotoUpload {
   const [progress, setProgress] = useState(0);
   const upload = useMutation({
+    mutationKey,
     mutationFn: (photo: PickedPhoto) => uploadPhoto(photo, setProgress),
     onMutate: () => setProgress(0),
   });

@@ -18,6 +18,7 @@ export const errorMessages = {
   amount_ambiguous:
     'That could be thousands or halalas. Leave out the thousands mark and use at most two decimals.',
   number_invalid: 'Enter a whole number.',
+  distance_invalid: 'Enter a distance in kilometres, such as 8 or 7.5.',
   time_invalid: 'Enter a time such as 18:00.',
 
   code_invalid: 'Enter the six digits of the code.',

@@ -22,6 +22,7 @@ export const errors: Translation<typeof english> = {
   amount_ambiguous:
     'ما اتضح إذا المقصود آلاف أو هللات. اكتب المبلغ بدون فاصلة الآلاف وبخانتين عشريتين كحد أقصى.',
   number_invalid: 'أدخل رقمًا صحيحًا بدون كسور.',
+  distance_invalid: 'اكتب المسافة بالكيلومتر، مثل 8 أو 7.5.',
   time_invalid: 'أدخل الوقت بهذا الشكل: 18:00.',
 
   code_invalid: 'أدخل رمز التحقق المكوّن من 6 أرقام.',
