@@ -8,7 +8,7 @@ export const cart: Translation<typeof english> = {
   note: 'ملاحظة: %{note}',
   freeMeal: 'الوجبة المجانية',
   empty: 'سلتك فارغة',
-  emptyHelp: 'اختر ما يعجبك من القائمة وستجده هنا.',
+  emptyHelp: 'اختر ما يعجبك من المنيو وستجده هنا.',
   addMore: 'أضف المزيد',
   editNamed: 'تعديل %{name}',
   removed: 'تم حذف %{name}',

@@ -18,6 +18,7 @@ export const menu = {
   percentOff: '%{value}% off',
   amountOff: '%{amount} off',
   offerFrom: '%{saving} orders from %{minimum}',
+  offerAny: '%{saving} any order',
   useOffer: 'Use offer',
   offerChosen: 'Applied',
 };

@@ -6,6 +6,7 @@ import { useTheme } from '../../../components/theme';
 import { layOutRows, type MenuRow, type RowHeights } from './rows';
 
 const LARGEST_TEXT = 2;
+const OFFER_PHOTO_RATIO = 2.4;
 
 /** Leaves the edge of the next offer showing. */
 export function useOfferWidth(): number {
@@ -20,7 +21,8 @@ function useRowHeights(): RowHeights {
   return useMemo(() => {
     const line = (variant: keyof typeof sizes): number => Math.ceil(sizes[variant].lineHeight * scale);
     return {
-      offers: Math.ceil(offerWidth / 3) + line('body') + line('caption') + space.xxl + space.sm,
+      offers:
+        Math.ceil(offerWidth / OFFER_PHOTO_RATIO) + line('body') + line('caption') + space.xxl + space.sm,
       pills: Math.max(size.target, line('label')) + space.lg,
       heading: line('heading') + space.lg,
       item: 2 * line('body') + 2 * line('label') + Math.max(size.target, line('body')) + space.md,
