@@ -40,6 +40,8 @@ export default defineConfig(
       '@typescript-eslint/explicit-module-boundary-types': 'off',
       '@typescript-eslint/no-non-null-assertion': 'off',
       '@typescript-eslint/no-require-imports': 'off',
+      // Playwright reads a fixture's needs from its first parameter, also when it has none.
+      'no-empty-pattern': 'off',
     },
   },
 );

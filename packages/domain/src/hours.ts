@@ -1,5 +1,5 @@
 import dayjs, { type Dayjs } from 'dayjs';
-import utc from 'dayjs/plugin/utc';
+import utc from 'dayjs/plugin/utc.js';
 import { DAY, HOUR, MINUTE } from './limits';
 import type { BranchSettings } from './schemas';
 import type { Locale } from './vocabulary';

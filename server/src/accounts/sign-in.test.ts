@@ -119,10 +119,10 @@ describe('a sign-in', () => {
   test('ends at once on sign-out, on its socket too', async () => {
     const user = await server.signIn();
     const socket = connect(user.token);
-    await expect.poll(() => socket.connected, { timeout: 20_000 }).toBe(true);
+    await expect.poll(() => socket.connected).toBe(true);
     await user.post('/auth/sign-out');
     expect((await user.get('/me')).status).toBe(401);
-    await expect.poll(() => socket.connected, { timeout: 20_000 }).toBe(false);
+    await expect.poll(() => socket.connected).toBe(false);
   });
 
   test("follows a change of role at once, and can't choose its own", async () => {

@@ -1,10 +1,16 @@
+import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import type { Context } from './context';
 import type { Api } from './http';
 
 export async function sendSecurityHeaders(app: Api, { config, processor }: Context): Promise<void> {
   const processorOrigin = processor ? [new URL(processor.publicConfig.processorUrl).origin] : [];
+  const appOrigin = config.appUrl ? [new URL(config.appUrl).origin] : [];
+  if (config.appUrl)
+    await app.register(cors, { origin: appOrigin, methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
+
   await app.register(helmet, {
+    crossOriginResourcePolicy: !config.appUrl,
     strictTransportSecurity: config.mode === 'production',
     // Browsers ignore these two over plain http and complain in the console.
     crossOriginOpenerPolicy: config.mode === 'production',
@@ -19,7 +25,7 @@ export async function sendSecurityHeaders(app: Api, { config, processor }: Conte
         connectSrc: ["'self'", 'blob:', 'data:', ...processorOrigin],
         // 3-D Secure goes on to the card's own bank, at an address that nobody knows beforehand.
         frameSrc: ["'self'", 'https:', ...processorOrigin],
-        frameAncestors: ["'self'"],
+        frameAncestors: ["'self'", ...appOrigin],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],
         formAction: ["'self'"],

@@ -1,0 +1,100 @@
+import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import path from 'node:path';
+import { ensureServerBuilt, ensureWebBuilt } from './build.js';
+import { ensureChromium } from './chromium.js';
+import { findPostgres, startPostgres } from './postgres.js';
+import { expoSettings, root, succeeds } from './run.js';
+
+/** @typedef {{ passed: number, failed: number, skipped: number, note?: string }} Tally */
+
+const report = path.join(root, '.cache/report.json');
+const workers = `--maxWorkers=${Math.min(availableParallelism(), 4)}`;
+
+/** @type {(command: string[], options?: import('./run.js').Options) => Promise<Tally>} */
+async function check(command, options) {
+  const passed = Number(await succeeds(command, options));
+  return { passed, failed: 1 - passed, skipped: 0 };
+}
+
+/**
+ * Reads the runner's report. A runner that fails outside any test still counts as a failure.
+ * @param {string[]} command
+ * @param {import('./run.js').Options} [options]
+ * @returns {Promise<Tally>}
+ */
+async function suite(command, options) {
+  mkdirSync(path.dirname(report), { recursive: true });
+  rmSync(report, { force: true });
+  const ok = await succeeds(command, options);
+  if (!existsSync(report)) return { passed: 0, failed: 1, skipped: 0, note: 'no report' };
+
+  // Playwright writes `stats`. Vitest's report has the shape of Jest's.
+  const { stats, numPassedTests, numFailedTests, numPendingTests, numTodoTests } = JSON.parse(
+    readFileSync(report, 'utf8'),
+  );
+  const tally = stats
+    ? { passed: stats.expected, failed: stats.unexpected + stats.flaky, skipped: stats.skipped }
+    : { passed: numPassedTests, failed: numFailedTests, skipped: numPendingTests + numTodoTests };
+  return { ...tally, failed: Math.max(tally.failed, ok ? 0 : 1) };
+}
+
+/** @type {(folders: string[], databaseUrl: string) => Promise<Tally>} */
+const vitest = (folders, databaseUrl) =>
+  suite(
+    [
+      'npx',
+      'vitest',
+      'run',
+      ...folders,
+      workers,
+      '--reporter=default',
+      '--reporter=json',
+      `--outputFile=${report}`,
+    ],
+    {
+      env: { TEST_DATABASE_URL: databaseUrl },
+    },
+  );
+
+/** @type {Record<string, () => Promise<Tally>>} */
+export const stages = {
+  format: () => check(['npx', 'prettier', '--check', '.', '--log-level=warn']),
+  lint: () => check(['npm', 'run', '--silent', 'lint']),
+  imports: () => check(['npm', 'run', '--silent', 'imports']),
+  types: () => check(['npm', 'run', '--silent', 'types']),
+  async server() {
+    await ensureServerBuilt();
+    return vitest([], '');
+  },
+  async postgres() {
+    const programs = findPostgres();
+    if (!programs) return { passed: 0, failed: 0, skipped: 1, note: 'PostgreSQL is not installed' };
+    await ensureServerBuilt();
+    const { url, stop } = startPostgres(programs);
+    process.once('exit', stop);
+    return vitest(['server/'], url);
+  },
+  app: () =>
+    suite(['npx', 'jest', workers, '--json', `--outputFile=${report}`], { cwd: path.join(root, 'app') }),
+  async browser() {
+    await ensureChromium();
+    await ensureWebBuilt();
+    return suite(['npx', 'playwright', 'test', '--reporter=list,json'], {
+      env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
+    });
+  },
+};
+
+/** @type {typeof stages} */
+export const ciStages = {
+  // Hermes's compiler does not run on Arm Linux, and the bundles prove the imports without it.
+  phones: () =>
+    check(
+      ['npx', 'expo', 'export', '--platform=ios', '--platform=android', '--no-bytecode', '--output-dir=dist'],
+      {
+        cwd: path.join(root, 'app'),
+        env: expoSettings,
+      },
+    ),
+};
