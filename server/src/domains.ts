@@ -6,6 +6,7 @@ import { branchRoutes } from './branch/routes';
 import { maySeePrivatePhoto } from './chat/access';
 import { deliveryRoutes } from './delivery/routes';
 import { sweepLocations } from './delivery/service';
+import { favouriteRoutes } from './favourites/routes';
 import { mediaRoutes } from './media/routes';
 import { sweepUnusedPhotos } from './media/service';
 import { menuRoutes } from './menu/routes';
@@ -46,6 +47,7 @@ export const routes: Routes[] = [
   itemRoutes,
   offerRoutes,
   addressRoutes,
+  favouriteRoutes,
   pricingRoutes,
   deliveryRoutes,
 ];

@@ -53,7 +53,11 @@ jest.mock('expo-notifications', () => ({
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(async () => 'notification'),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-  useLastNotificationResponse: () => null,
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
+  cancelScheduledNotificationAsync: jest.fn(async () => undefined),
+  cancelAllScheduledNotificationsAsync: jest.fn(async () => undefined),
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse: jest.fn(),
 }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({

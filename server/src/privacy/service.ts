@@ -1,6 +1,7 @@
 import { eraseAccount, lockLiveAccount } from '../accounts/service';
 import { eraseAddresses } from '../addresses/service';
 import { eraseShares, isInOpenGroup } from '../groups/service';
+import { eraseFavourites } from '../favourites/service';
 import { erasePhotos } from '../media/service';
 import { eraseOrderDetails, hasOrdersUnderWay } from '../orders/service';
 import { removeCards } from '../payments/cards';
@@ -16,6 +17,7 @@ const unfinishedBusiness = [hasOrdersUnderWay, hasOpenPayments, hasUnfinishedRef
 const erasures: ((ctx: Context, userId: string) => Promise<unknown>)[] = [
   eraseOrderDetails,
   eraseAddresses,
+  eraseFavourites,
   eraseStampCard,
   eraseShares,
   removeCards,

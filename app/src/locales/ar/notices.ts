@@ -1,4 +1,6 @@
 import type { notices as english } from '../en/notices';
 import type { Translation } from '../types';
 
-export const notices: Translation<typeof english> = {};
+export const notices: Translation<typeof english> = {
+topic: 'تحديثات الطلب', due: { pickup: 'المتوقع أن طلبك جاهز الآن.', delivery: 'المتوقع أن طلبك على وصول.' },
+};

@@ -1,4 +1,17 @@
 import type { settings as english } from '../en/settings';
 import type { Translation } from '../types';
 
-export const settings: Translation<typeof english> = {};
+export const settings: Translation<typeof english> = {
+editName: 'تعديل الاسم', language: 'اللغة', theme: 'المظهر', themes: { system: 'حسب الجهاز', light: 'فاتح', dark: 'داكن' },
+account: 'الحساب', notifications: 'الإشعارات', notificationsHelp: 'عند كل تحديث على طلبك',
+blocked: 'الإشعارات موقوفة من إعدادات جوالك. طلباتك تتحدث داخل التطبيق كالعادة.', unblock: 'فعّلها',
+delete: { action: 'حذف الحساب', title: 'تبي تحذف حسابك؟', message: 'تُحذف بياناتك وعناوينك وبطاقاتك ومفضلتك وأختامك نهائيًا. تبقى سجلات الدفع بدون اسمك.',
+balanceTitle: 'باقي في رصيدك %{amount}', balanceMessage: 'يضيع هذا الرصيد مع حذف الحساب. اضغط إلغاء إذا تبي تستخدمه أولًا.', forfeit: 'تنازل عن %{amount} واحذف' },
+data: { intro: 'هذه البيانات التي يحفظها المطعم مرتبطة بالحساب.',
+contact: { title: 'بيانات التواصل', detail: 'اسمك ورقم جوالك، واسم ورقم من تطلب له.' },
+purchases: { title: 'المشتريات', detail: 'الطلبات والمدفوعات والرصيد والأختام. نحفظ من البطاقة نوعها وتاريخ انتهائها وآخر أربعة أرقام، ولا نحفظ رقمها الكامل.' },
+location: { title: 'الموقع', detail: 'مواقع التوصيل التي تحفظها. موقع المندوب يُحفظ أثناء التوصيل فقط.' },
+content: { title: 'ما تكتبه وتحفظه', detail: 'المحادثات وصورها والملاحظات والتقييمات والمفضلة.' },
+identifiers: { title: 'المعرّفات', detail: 'رقم حسابك وجلسات دخولك. لا نستخدم شيئًا منها للإعلانات أو التتبع.' },
+deletion: 'حذف حسابك من الإعدادات يمسح بياناتك الشخصية. تبقى سجلات الدفع بدون اسمك.', staff: 'حسابات الموظفين يحذفها مسؤول النظام في المطعم.' },
+};

@@ -1,1 +1,3 @@
-export const notices = {};
+export const notices = {
+topic: 'Order updates', due: { pickup: 'Your order should be ready about now.', delivery: 'Your order should arrive about now.' },
+};

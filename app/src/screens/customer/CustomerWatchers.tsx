@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { OrderNotices } from './notices/OrderNotices';
 
 /** Mounted above every customer screen: the place for what must run, or show, whichever screen is open. */
 export function CustomerWatchers(): ReactNode {
-  return null;
+  return <OrderNotices />;
 }

@@ -1,9 +1,45 @@
+import { space } from '@burger/theme';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { ErrorBanner } from '../../../components/Banner';
+import { EmptyState } from '../../../components/EmptyState';
+import { PillButton } from '../../../components/PillButton';
+import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SettingsButton } from '../../../components/SettingsButton';
+import { Column } from '../../../components/Stack';
 import { useI18n } from '../../../locales';
+import { useOrders } from '../../../queries/orders';
+import { OrderCard } from './OrderCard';
 
 export function OrdersScreen(): ReactNode {
   const { t } = useI18n();
-  return <Screen title={t('common.screens.Orders')} actions={<SettingsButton />} />;
+  const navigation = useNavigation();
+  const history = useOrders();
+  const browse = { label: t('common.browseMenu'), onPress: () => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true }) };
+  const more = history.hasNextPage ? (
+    <Column gap="sm">
+      {history.isFetchNextPageError && <ErrorBanner error={history.error} />}
+      <PillButton variant="secondary" label={t('common.showMore')} loading={history.isFetchingNextPage} onPress={() => void history.fetchNextPage()} />
+    </Column>
+  ) : null;
+  return (
+    <Screen title={t('common.screens.Orders')} actions={<SettingsButton />} scroll={false}>
+      <QueryState query={history}>
+        {(orders) => (
+          <FlatList
+            data={orders}
+            renderItem={({ item }) => <OrderCard order={item} />}
+            contentContainerStyle={styles.list}
+            keyboardShouldPersistTaps="handled"
+            ListEmptyComponent={<EmptyState icon="receipt" title={t('orders.empty')} message={t('orders.emptyHelp')} action={browse} />}
+            ListFooterComponent={more}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ list: { flexGrow: 1, gap: space.md, padding: space.page, paddingTop: space.sm } });

@@ -1,8 +1,59 @@
+import { allowedMoves, isActive, isCalledOff, type Order } from '@burger/domain';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { DeliveryMap } from '../../../components/DeliveryMap';
+import { FavouriteButton } from '../../../components/FavouriteButton';
+import { ListRow } from '../../../components/ListRow';
+import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { useI18n } from '../../../locales';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useOrder } from '../../../queries/orders';
+import { useNoticePermission } from '../../../queries/push';
+import { RateButton } from '../orders/RateButton';
+import { ReorderButton } from '../orders/ReorderButton';
+import { CancelButton } from './CancelButton';
+import { MoneyNotes } from './MoneyNotes';
+import { OrderContents } from './OrderContents';
+import { OrderHeadline } from './OrderHeadline';
+import { Timeline } from './Timeline';
 
-export function TrackingScreen(): ReactNode {
+function Tracking({ order }: { order: Order }): ReactNode {
   const { t } = useI18n();
-  return <Screen title={t('common.screens.Tracking')} />;
+  const navigation = useNavigation();
+  // Asked here, where the reason for notifications is plain.
+  useNoticePermission(isActive(order.status));
+  return (
+    <>
+      <OrderHeadline order={order} />
+      <MoneyNotes order={order} />
+      <RateButton order={order} />
+      {order.fulfilment === 'delivery' && isActive(order.status) && <DeliveryMap order={order} />}
+      <Timeline order={order} />
+      <OrderContents order={order} />
+      {!isCalledOff(order.status) || order.refunds.length > 0 ? (
+        <ListRow icon="receipt" label={t('common.screens.Receipt')} onPress={() => navigation.navigate('Receipt', { orderId: order.id })} />
+      ) : null}
+    </>
+  );
+}
+
+function footFor(order: Order): ReactNode {
+  if (allowedMoves(order, 'customer').includes('cancelled')) return <CancelButton order={order} />;
+  return isActive(order.status) ? null : <ReorderButton order={order} />;
+}
+
+export function TrackingScreen({ route }: ScreenProps<'Tracking'>): ReactNode {
+  const { t } = useI18n();
+  const query = useOrder(route.params.orderId);
+  const order = query.data;
+  return (
+    <Screen
+      title={order ? t('common.orderNumber', { number: order.number }) : t('common.screens.Tracking')}
+      actions={order && <FavouriteButton orderId={order.id} />}
+      foot={order && footFor(order)}
+    >
+      <QueryState query={query}>{(loaded) => <Tracking order={loaded} />}</QueryState>
+    </Screen>
+  );
 }

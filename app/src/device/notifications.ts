@@ -1,0 +1,47 @@
+import * as Notifications from 'expo-notifications';
+
+export type OrderNotification = { key: string; title: string; body: string; orderId: string };
+
+const channelId = 'orders';
+
+// An open app shows its own notice, so the system's goes quietly to the list.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({ shouldShowBanner: false, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+});
+
+export async function allowNotifications(channelName: string): Promise<boolean> {
+  // Android asks for permission only once a channel exists.
+  await Notifications.setNotificationChannelAsync(channelId, { name: channelName, importance: Notifications.AndroidImportance.HIGH });
+  return (await Notifications.requestPermissionsAsync()).granted;
+}
+
+export async function areNotificationsBlocked(): Promise<boolean> {
+  return (await Notifications.getPermissionsAsync()).status === 'denied';
+}
+
+/** Replaces any notification with the same key. Does nothing without permission. */
+export async function notify({ key, title, body, orderId }: OrderNotification, inSeconds?: number): Promise<void> {
+  if (!(await Notifications.getPermissionsAsync()).granted) return;
+  await Notifications.scheduleNotificationAsync({
+    identifier: key,
+    content: { title, body, data: { orderId } },
+    trigger: inSeconds ? { type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL, seconds: inSeconds, channelId } : { channelId },
+  });
+}
+
+export const cancelNotification = (key: string): Promise<void> => Notifications.cancelScheduledNotificationAsync(key);
+
+export const cancelAllNotifications = (): Promise<void> => Notifications.cancelAllScheduledNotificationsAsync();
+
+/** Also reports the tap that started the app. */
+export function onNotificationTap(listener: (orderId: string) => void): () => void {
+  function report(response: Notifications.NotificationResponse | null): void {
+    const orderId = response?.notification.request.content.data?.orderId;
+    if (typeof orderId !== 'string') return;
+    Notifications.clearLastNotificationResponse();
+    listener(orderId);
+  }
+  report(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(report);
+  return () => subscription.remove();
+}

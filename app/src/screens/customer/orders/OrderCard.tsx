@@ -1,0 +1,63 @@
+import { isActive, type Order } from '@burger/domain';
+import { statusTones } from '@burger/theme';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Card } from '../../../components/Card';
+import { FavouriteButton } from '../../../components/FavouriteButton';
+import { PillButton } from '../../../components/PillButton';
+import { Column, Row } from '../../../components/Stack';
+import { StatusPill } from '../../../components/StatusPill';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useI18n } from '../../../locales';
+import { RateButton } from './RateButton';
+import { ReorderButton } from './ReorderButton';
+
+const SHOWN_LINES = 2;
+
+function FirstLines({ order: { lines } }: { order: Order }): ReactNode {
+  const { t, name } = useI18n();
+  const count = lines.length - SHOWN_LINES;
+  return (
+    <Column>
+      {lines.slice(0, SHOWN_LINES).map((line) => (
+        <Text key={line.id} numberOfLines={1}>{t('orders.line', { qty: line.qty, name: name(line) })}</Text>
+      ))}
+      {count > 0 && <Text variant="label" color="muted">{t('orders.moreLines', { count })}</Text>}
+    </Column>
+  );
+}
+
+export function OrderCard({ order }: { order: Order }): ReactNode {
+  const { t, money, dateTime } = useI18n();
+  const navigation = useNavigation();
+  const open = (): void => navigation.navigate('Tracking', { orderId: order.id });
+  return (
+    <Card stripe={statusTones[order.status]} testID="order-card">
+      <Touchable onPress={open}>
+        <Column gap="sm">
+          <Row spread wrap>
+            <Text variant="heading">{t('common.orderNumber', { number: order.number })}</Text>
+            <StatusPill status={order.status} />
+          </Row>
+          <Text variant="label" color="muted">
+            {dateTime(order.createdAt)} · {t(`common.fulfilment.${order.fulfilment}`)}
+          </Text>
+          <Row gap="md">
+            <Column fill>
+              <FirstLines order={order} />
+            </Column>
+            <Text bold>{money(order.total)}</Text>
+          </Row>
+        </Column>
+      </Touchable>
+      <Row>
+        <Row fill wrap>
+          {isActive(order.status) ? <PillButton small label={t('orders.track')} onPress={open} /> : <ReorderButton small order={order} />}
+          <RateButton small order={order} />
+        </Row>
+        <FavouriteButton orderId={order.id} />
+      </Row>
+    </Card>
+  );
+}
