@@ -6,12 +6,20 @@ const channelId = 'orders';
 
 // An open app shows its own notice, so the system's goes quietly to the list.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({ shouldShowBanner: false, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+  handleNotification: async () => ({
+    shouldShowBanner: false,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
 });
 
 export async function allowNotifications(channelName: string): Promise<boolean> {
   // Android asks for permission only once a channel exists.
-  await Notifications.setNotificationChannelAsync(channelId, { name: channelName, importance: Notifications.AndroidImportance.HIGH });
+  await Notifications.setNotificationChannelAsync(channelId, {
+    name: channelName,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
@@ -20,18 +28,25 @@ export async function areNotificationsBlocked(): Promise<boolean> {
 }
 
 /** Replaces any notification with the same key. Does nothing without permission. */
-export async function notify({ key, title, body, orderId }: OrderNotification, inSeconds?: number): Promise<void> {
+export async function notify(
+  { key, title, body, orderId }: OrderNotification,
+  inSeconds?: number,
+): Promise<void> {
   if (!(await Notifications.getPermissionsAsync()).granted) return;
   await Notifications.scheduleNotificationAsync({
     identifier: key,
     content: { title, body, data: { orderId } },
-    trigger: inSeconds ? { type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL, seconds: inSeconds, channelId } : { channelId },
+    trigger: inSeconds
+      ? { type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL, seconds: inSeconds, channelId }
+      : { channelId },
   });
 }
 
-export const cancelNotification = (key: string): Promise<void> => Notifications.cancelScheduledNotificationAsync(key);
+export const cancelNotification = (key: string): Promise<void> =>
+  Notifications.cancelScheduledNotificationAsync(key);
 
-export const cancelAllNotifications = (): Promise<void> => Notifications.cancelAllScheduledNotificationsAsync();
+export const cancelAllNotifications = (): Promise<void> =>
+  Notifications.cancelAllScheduledNotificationsAsync();
 
 /** Also reports the tap that started the app. */
 export function onNotificationTap(listener: (orderId: string) => void): () => void {

@@ -19,7 +19,10 @@ export function useNoticePermission(needed: boolean): void {
   const topic = useI18n().t('notices.topic');
   const wanted = useAppSelector((state) => state.settings.notifications);
   useEffect(() => {
-    if (needed && wanted) pushService.register(topic).then(() => queryClient.invalidateQueries({ queryKey: blockedKey }), console.warn);
+    if (needed && wanted)
+      pushService
+        .register(topic)
+        .then(() => queryClient.invalidateQueries({ queryKey: blockedKey }), console.warn);
   }, [needed, wanted, topic]);
 }
 

@@ -12,7 +12,11 @@ import { favourites } from './tables';
 type Target = 'itemId' | 'savedOrderId';
 
 export async function listFavourites(ctx: Context, owner: Reader): Promise<Favourites> {
-  const rows = await ctx.db.select().from(favourites).where(eq(favourites.userId, owner.id)).orderBy(desc(favourites.seq));
+  const rows = await ctx.db
+    .select()
+    .from(favourites)
+    .where(eq(favourites.userId, owner.id))
+    .orderBy(desc(favourites.seq));
   const orderIds = rows.flatMap((row) => row.savedOrderId ?? []);
   const orders = await showOrdersById(ctx, owner, orderIds);
   return {
@@ -24,7 +28,10 @@ export async function listFavourites(ctx: Context, owner: Reader): Promise<Favou
 function save(ctx: Context, userId: string, target: Target, id: string): Promise<void> {
   return ctx.transaction(async () => {
     await lockLiveAccount(ctx, userId);
-    await ctx.db.insert(favourites).values({ id: randomUUID(), userId, [target]: id, createdAt: isoTime(ctx.clock) }).onConflictDoNothing();
+    await ctx.db
+      .insert(favourites)
+      .values({ id: randomUUID(), userId, [target]: id, createdAt: isoTime(ctx.clock) })
+      .onConflictDoNothing();
   });
 }
 
@@ -39,7 +46,12 @@ export async function saveUsual(ctx: Context, owner: Reader, orderId: string): P
   await save(ctx, owner.id, 'savedOrderId', orderId);
 }
 
-export async function removeFavourite(ctx: Context, userId: string, target: Target, id: string): Promise<void> {
+export async function removeFavourite(
+  ctx: Context,
+  userId: string,
+  target: Target,
+  id: string,
+): Promise<void> {
   await ctx.db.delete(favourites).where(and(eq(favourites.userId, userId), eq(favourites[target], id)));
 }
 

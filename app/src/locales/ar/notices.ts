@@ -2,5 +2,6 @@ import type { notices as english } from '../en/notices';
 import type { Translation } from '../types';
 
 export const notices: Translation<typeof english> = {
-topic: 'تحديثات الطلب', due: { pickup: 'المتوقع أن طلبك جاهز الآن.', delivery: 'المتوقع أن طلبك على وصول.' },
+  topic: 'تحديثات الطلب',
+  due: { pickup: 'المتوقع أن طلبك جاهز الآن.', delivery: 'المتوقع أن طلبك على وصول.' },
 };

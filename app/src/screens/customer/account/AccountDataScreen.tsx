@@ -23,10 +23,17 @@ export function AccountDataScreen(): ReactNode {
       <Text>{t('settings.data.intro')}</Text>
       <Column>
         {kinds.map(({ kind, icon }) => (
-          <ListRow key={kind} icon={icon} label={t(`settings.data.${kind}.title`)} description={t(`settings.data.${kind}.detail`)} />
+          <ListRow
+            key={kind}
+            icon={icon}
+            label={t(`settings.data.${kind}.title`)}
+            description={t(`settings.data.${kind}.detail`)}
+          />
         ))}
       </Column>
-      <Text variant="label" color="muted">{t(role === 'staff' ? 'settings.data.staff' : 'settings.data.deletion')}</Text>
+      <Text variant="label" color="muted">
+        {t(role === 'staff' ? 'settings.data.staff' : 'settings.data.deletion')}
+      </Text>
     </Screen>
   );
 }

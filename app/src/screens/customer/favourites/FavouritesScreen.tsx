@@ -15,19 +15,33 @@ import { UsualCard } from './UsualCard';
 function SavedThings({ favourites: { itemIds, usuals } }: { favourites: Favourites }): ReactNode {
   const { t } = useI18n();
   const navigation = useNavigation();
-  const browse = { label: t('common.browseMenu'), onPress: () => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true }) };
+  const browse = {
+    label: t('common.browseMenu'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true }),
+  };
   return (
     <QueryState query={useMenu()}>
       {(menu) => {
         const items = itemIds.flatMap((id) => menu.items.filter((item) => item.id === id));
         if (items.length + usuals.length === 0)
-          return <EmptyState icon="heart-outline" title={t('favourites.empty')} message={t('favourites.emptyHelp')} action={browse} />;
+          return (
+            <EmptyState
+              icon="heart-outline"
+              title={t('favourites.empty')}
+              message={t('favourites.emptyHelp')}
+              action={browse}
+            />
+          );
         return (
           <>
             {usuals.length > 0 && <Heading>{t('favourites.usuals')}</Heading>}
-            {usuals.map((order) => <UsualCard key={order.id} order={order} />)}
+            {usuals.map((order) => (
+              <UsualCard key={order.id} order={order} />
+            ))}
             {items.length > 0 && <Heading>{t('favourites.items')}</Heading>}
-            {items.map((item) => <FavouriteItem key={item.id} item={item} />)}
+            {items.map((item) => (
+              <FavouriteItem key={item.id} item={item} />
+            ))}
           </>
         );
       }}

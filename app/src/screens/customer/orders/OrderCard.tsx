@@ -21,9 +21,15 @@ function FirstLines({ order: { lines } }: { order: Order }): ReactNode {
   return (
     <Column>
       {lines.slice(0, SHOWN_LINES).map((line) => (
-        <Text key={line.id} numberOfLines={1}>{t('orders.line', { qty: line.qty, name: name(line) })}</Text>
+        <Text key={line.id} numberOfLines={1}>
+          {t('orders.line', { qty: line.qty, name: name(line) })}
+        </Text>
       ))}
-      {count > 0 && <Text variant="label" color="muted">{t('orders.moreLines', { count })}</Text>}
+      {count > 0 && (
+        <Text variant="label" color="muted">
+          {t('orders.moreLines', { count })}
+        </Text>
+      )}
     </Column>
   );
 }
@@ -53,7 +59,11 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
       </Touchable>
       <Row>
         <Row fill wrap>
-          {isActive(order.status) ? <PillButton small label={t('orders.track')} onPress={open} /> : <ReorderButton small order={order} />}
+          {isActive(order.status) ? (
+            <PillButton small label={t('orders.track')} onPress={open} />
+          ) : (
+            <ReorderButton small order={order} />
+          )}
           <RateButton small order={order} />
         </Row>
         <FavouriteButton orderId={order.id} />

@@ -17,11 +17,19 @@ export function OrdersScreen(): ReactNode {
   const { t } = useI18n();
   const navigation = useNavigation();
   const history = useOrders();
-  const browse = { label: t('common.browseMenu'), onPress: () => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true }) };
+  const browse = {
+    label: t('common.browseMenu'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true }),
+  };
   const more = history.hasNextPage ? (
     <Column gap="sm">
       {history.isFetchNextPageError && <ErrorBanner error={history.error} />}
-      <PillButton variant="secondary" label={t('common.showMore')} loading={history.isFetchingNextPage} onPress={() => void history.fetchNextPage()} />
+      <PillButton
+        variant="secondary"
+        label={t('common.showMore')}
+        loading={history.isFetchingNextPage}
+        onPress={() => void history.fetchNextPage()}
+      />
     </Column>
   ) : null;
   return (
@@ -33,7 +41,14 @@ export function OrdersScreen(): ReactNode {
             renderItem={({ item }) => <OrderCard order={item} />}
             contentContainerStyle={styles.list}
             keyboardShouldPersistTaps="handled"
-            ListEmptyComponent={<EmptyState icon="receipt" title={t('orders.empty')} message={t('orders.emptyHelp')} action={browse} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon="receipt"
+                title={t('orders.empty')}
+                message={t('orders.emptyHelp')}
+                action={browse}
+              />
+            }
             ListFooterComponent={more}
           />
         )}
@@ -42,4 +57,6 @@ export function OrdersScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ list: { flexGrow: 1, gap: space.md, padding: space.page, paddingTop: space.sm } });
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: space.md, padding: space.page, paddingTop: space.sm },
+});

@@ -21,7 +21,10 @@ function RatingForm({ order, small }: Props): ReactNode {
   const { t } = useI18n();
   const [open, setOpen] = useState(false);
   const rate = useRateOrder(order.id);
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(ratingInputSchema), defaultValues: { stars: 0, comment: '' } });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(ratingInputSchema),
+    defaultValues: { stars: 0, comment: '' },
+  });
   const { field: stars } = useController({ control, name: 'stars' });
 
   function thank(): void {
@@ -33,12 +36,26 @@ function RatingForm({ order, small }: Props): ReactNode {
 
   return (
     <>
-      <PillButton small={small} variant="secondary" icon="star-outline" label={t('orders.rating.action')} onPress={() => setOpen(true)} />
+      <PillButton
+        small={small}
+        variant="secondary"
+        icon="star-outline"
+        label={t('orders.rating.action')}
+        onPress={() => setOpen(true)}
+      />
       <AppDialog
         visible={open}
         title={t('orders.rating.title')}
         onDismiss={() => setOpen(false)}
-        actions={<PillButton small label={t('orders.rating.send')} disabled={stars.value === 0} loading={rate.isPending} onPress={() => void send()} />}
+        actions={
+          <PillButton
+            small
+            label={t('orders.rating.send')}
+            disabled={stars.value === 0}
+            loading={rate.isPending}
+            onPress={() => void send()}
+          />
+        }
       >
         <StarPicker stars={stars.value} onChange={stars.onChange} />
         <FormField multiline control={control} name="comment" label={t('orders.rating.comment')} />

@@ -25,14 +25,31 @@ export function ReorderButton({ order, small }: { order: Order; small?: boolean 
 
   const choices = (
     <>
-      <PillButton small variant="secondary" label={t('orders.reorder.replace')} onPress={() => fillCart(linesReplaced)} />
-      {linesInCart + order.lines.length <= limits.cartLines && <PillButton small label={t('orders.reorder.add')} onPress={() => fillCart(linesAdded)} />}
+      <PillButton
+        small
+        variant="secondary"
+        label={t('orders.reorder.replace')}
+        onPress={() => fillCart(linesReplaced)}
+      />
+      {linesInCart + order.lines.length <= limits.cartLines && (
+        <PillButton small label={t('orders.reorder.add')} onPress={() => fillCart(linesAdded)} />
+      )}
     </>
   );
   return (
     <>
-      <PillButton small={small} icon="repeat" label={t('orders.reorder.action')} onPress={() => (linesInCart > 0 ? setAsking(true) : fillCart(linesReplaced))} />
-      <AppDialog visible={asking} title={t('orders.reorder.title')} actions={choices} onDismiss={() => setAsking(false)}>
+      <PillButton
+        small={small}
+        icon="repeat"
+        label={t('orders.reorder.action')}
+        onPress={() => (linesInCart > 0 ? setAsking(true) : fillCart(linesReplaced))}
+      />
+      <AppDialog
+        visible={asking}
+        title={t('orders.reorder.title')}
+        actions={choices}
+        onDismiss={() => setAsking(false)}
+      >
         <Text>{t('orders.reorder.question')}</Text>
       </AppDialog>
     </>

@@ -11,7 +11,13 @@ const scale = [1, 2, 3, 4, 5];
 export function Stars({ stars }: { stars: number }): ReactNode {
   const { t } = useI18n();
   return (
-    <Row gap="xs" accessible role="img" aria-label={t('orders.rating.given', { stars })} style={styles.centred}>
+    <Row
+      gap="xs"
+      accessible
+      role="img"
+      aria-label={t('orders.rating.given', { stars })}
+      style={styles.centred}
+    >
       {scale.map((star) => (
         <Icon key={star} name={star <= stars ? 'star' : 'star-outline'} color="green" size={size.iconSmall} />
       ))}
@@ -19,12 +25,24 @@ export function Stars({ stars }: { stars: number }): ReactNode {
   );
 }
 
-export function StarPicker({ stars, onChange }: { stars: number; onChange: (stars: number) => void }): ReactNode {
+export function StarPicker({
+  stars,
+  onChange,
+}: {
+  stars: number;
+  onChange: (stars: number) => void;
+}): ReactNode {
   const { t } = useI18n();
   return (
     <Row gap="xs" role="radiogroup" aria-label={t('orders.rating.title')} style={styles.centred}>
       {scale.map((star) => (
-        <Touchable key={star} role="radio" aria-checked={star === stars} aria-label={t('orders.rating.stars', { count: star })} onPress={() => onChange(star)}>
+        <Touchable
+          key={star}
+          role="radio"
+          aria-checked={star === stars}
+          aria-label={t('orders.rating.stars', { count: star })}
+          onPress={() => onChange(star)}
+        >
           <Icon name={star <= stars ? 'star' : 'star-outline'} color="green" size={size.target} />
         </Touchable>
       ))}

@@ -16,7 +16,9 @@ export function CancelButton({ order }: { order: Order }): ReactNode {
   const cancel = (): void =>
     void move
       .mutateAsync({ id: order.id, status: 'cancelled' })
-      .catch((error: unknown) => showToast({ kind: 'error', title: t('orders.cancel.failed'), message: errorText(error) }))
+      .catch((error: unknown) =>
+        showToast({ kind: 'error', title: t('orders.cancel.failed'), message: errorText(error) }),
+      )
       .finally(() => setAsking(false));
 
   return (

@@ -9,11 +9,22 @@ export function MoneyNotes({ order }: { order: Order }): ReactNode {
   const cash = order.payments.find(({ method, status }) => method === 'cash' && status === 'pending');
   return (
     <>
-      {cash && isActive(order.status) && <Banner icon="cash" message={t('orders.cashDue', { amount: money(cash.amount) })} />}
+      {cash && isActive(order.status) && (
+        <Banner icon="cash" message={t('orders.cashDue', { amount: money(cash.amount) })} />
+      )}
       {refundTargets.map((target) => {
         const refunds = order.refunds.filter(({ to, status }) => to === target && status === 'succeeded');
         const amount = money(sum(refunds.map((refund) => refund.amount)));
-        return refunds.length > 0 && <Banner key={target} tone="success" icon="cash-refund" message={t(`orders.refunded.${target}`, { amount })} />;
+        return (
+          refunds.length > 0 && (
+            <Banner
+              key={target}
+              tone="success"
+              icon="cash-refund"
+              message={t(`orders.refunded.${target}`, { amount })}
+            />
+          )
+        );
       })}
     </>
   );

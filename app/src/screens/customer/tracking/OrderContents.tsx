@@ -24,7 +24,13 @@ function Handover({ order: { fulfilment, address, recipientName, giftNote } }: {
         label={t(`common.fulfilment.${fulfilment}`)}
         description={pickup ? branch && name(branch) : destination}
       />
-      {recipientName && <ListRow icon="gift-outline" label={t('orders.giftFor', { name: recipientName })} description={giftNote ?? undefined} />}
+      {recipientName && (
+        <ListRow
+          icon="gift-outline"
+          label={t('orders.giftFor', { name: recipientName })}
+          description={giftNote ?? undefined}
+        />
+      )}
     </Column>
   );
 }
@@ -37,7 +43,10 @@ export function OrderContents({ order }: { order: Order }): ReactNode {
         <Heading>{t('common.screens.Tracking')}</Heading>
         {order.lines.map((line) => (
           <Column key={line.id}>
-            <AmountRow label={t('orders.line', { qty: line.qty, name: name(line) })} amount={line.lineTotal} />
+            <AmountRow
+              label={t('orders.line', { qty: line.qty, name: name(line) })}
+              amount={line.lineTotal}
+            />
             <LineChoices line={line} />
           </Column>
         ))}

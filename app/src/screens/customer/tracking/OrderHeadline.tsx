@@ -51,4 +51,6 @@ export function OrderHeadline({ order }: { order: Order }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ tile: { alignItems: 'center', gap: space.md, paddingVertical: space.xl } });
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', gap: space.md, paddingVertical: space.xl },
+});

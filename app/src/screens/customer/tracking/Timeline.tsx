@@ -11,13 +11,19 @@ import { useI18n } from '../../../locales';
 
 function Mark({ status, reached }: { status: OrderStatus; reached: boolean }): ReactNode {
   if (isCalledOff(status)) return <Icon name="close-circle" color="error" />;
-  return reached ? <Icon name="check-circle" color="green" /> : <Icon name="circle-outline" color="outline" />;
+  return reached ? (
+    <Icon name="check-circle" color="green" />
+  ) : (
+    <Icon name="circle-outline" color="outline" />
+  );
 }
 
 export function Timeline({ order }: { order: Order }): ReactNode {
   const styles = useStyles();
   const { t, time } = useI18n();
-  const steps = isCalledOff(order.status) ? order.timeline.map((step) => step.status) : statusPath(order.fulfilment);
+  const steps = isCalledOff(order.status)
+    ? order.timeline.map((step) => step.status)
+    : statusPath(order.fulfilment);
   return (
     <Card role="list" aria-label={t('orders.progress')} style={styles.card}>
       {steps.map((status, index) => {
@@ -32,7 +38,11 @@ export function Timeline({ order }: { order: Order }): ReactNode {
               <Text bold={status === order.status} color={at ? 'text' : 'muted'} style={styles.name}>
                 {t(`common.status.${status}`)}
               </Text>
-              {at && <Text variant="label" color="muted">{time(at)}</Text>}
+              {at && (
+                <Text variant="label" color="muted">
+                  {time(at)}
+                </Text>
+              )}
             </Row>
           </View>
         );
@@ -43,7 +53,12 @@ export function Timeline({ order }: { order: Order }): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   card: { gap: 0 },
-  link: { width: size.hairline * 2, height: space.lg, marginStart: size.icon / 2 - size.hairline, backgroundColor: colors.hairline },
+  link: {
+    width: size.hairline * 2,
+    height: space.lg,
+    marginStart: size.icon / 2 - size.hairline,
+    backgroundColor: colors.hairline,
+  },
   passed: { backgroundColor: colors.green },
   name: { flex: 1 },
 }));

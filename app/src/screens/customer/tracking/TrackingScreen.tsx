@@ -32,7 +32,11 @@ function Tracking({ order }: { order: Order }): ReactNode {
       <Timeline order={order} />
       <OrderContents order={order} />
       {!isCalledOff(order.status) || order.refunds.length > 0 ? (
-        <ListRow icon="receipt" label={t('common.screens.Receipt')} onPress={() => navigation.navigate('Receipt', { orderId: order.id })} />
+        <ListRow
+          icon="receipt"
+          label={t('common.screens.Receipt')}
+          onPress={() => navigation.navigate('Receipt', { orderId: order.id })}
+        />
       ) : null}
     </>
   );

@@ -12,11 +12,14 @@ export function DeleteAccountDialog({ onDismiss }: { onDismiss: () => void }): R
   const amount = money(balance ?? 0);
 
   const confirm = (): void =>
-    deletion.mutate({ forfeitBalance }, {
-      onError: ({ code, details }) => {
-        if (code === 'balance_remains') setBalance(details.balanceHalalas);
+    deletion.mutate(
+      { forfeitBalance },
+      {
+        onError: ({ code, details }) => {
+          if (code === 'balance_remains') setBalance(details.balanceHalalas);
+        },
       },
-    });
+    );
 
   return (
     <ConfirmDialog

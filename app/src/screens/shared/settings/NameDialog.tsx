@@ -11,11 +11,29 @@ export function NameDialog({ onDismiss }: { onDismiss: () => void }): ReactNode 
   const { t } = useI18n();
   const { name } = useMe();
   const update = useUpdateMe();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(userPatchSchema), defaultValues: { name } });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(userPatchSchema),
+    defaultValues: { name },
+  });
   const save = (): void => void handleSubmit((patch) => update.mutate(patch, { onSuccess: onDismiss }))();
   return (
-    <ConfirmDialog title={t('settings.editName')} confirmLabel={t('common.save')} loading={update.isPending} error={update.error} onConfirm={save} onDismiss={onDismiss}>
-      <FormField autoFocus control={control} name="name" label={t('signIn.name')} autoComplete="name" autoCapitalize="words" onSubmitEditing={save} />
+    <ConfirmDialog
+      title={t('settings.editName')}
+      confirmLabel={t('common.save')}
+      loading={update.isPending}
+      error={update.error}
+      onConfirm={save}
+      onDismiss={onDismiss}
+    >
+      <FormField
+        autoFocus
+        control={control}
+        name="name"
+        label={t('signIn.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+        onSubmitEditing={save}
+      />
     </ConfirmDialog>
   );
 }

@@ -22,8 +22,20 @@ export function NotificationsRow(): ReactNode {
 
   return (
     <>
-      <SwitchRow icon="bell-outline" label={t('settings.notifications')} description={t('settings.notificationsHelp')} checked={wanted} onChange={change} />
-      {wanted && blocked && <Banner tone="warning" message={t('settings.blocked')} action={{ label: t('settings.unblock'), onPress: () => void openSettings() }} />}
+      <SwitchRow
+        icon="bell-outline"
+        label={t('settings.notifications')}
+        description={t('settings.notificationsHelp')}
+        checked={wanted}
+        onChange={change}
+      />
+      {wanted && blocked && (
+        <Banner
+          tone="warning"
+          message={t('settings.blocked')}
+          action={{ label: t('settings.unblock'), onPress: () => void openSettings() }}
+        />
+      )}
     </>
   );
 }

@@ -22,11 +22,23 @@ export function Preferences(): ReactNode {
     <>
       <Column gap="sm">
         <Heading>{t('settings.language')}</Heading>
-        <FilterPills wrap label={t('settings.language')} options={languages} value={settings.locale} onChange={(locale) => dispatch(settingsChanged({ locale }))} />
+        <FilterPills
+          wrap
+          label={t('settings.language')}
+          options={languages}
+          value={settings.locale}
+          onChange={(locale) => dispatch(settingsChanged({ locale }))}
+        />
       </Column>
       <Column gap="sm">
         <Heading>{t('settings.theme')}</Heading>
-        <FilterPills wrap label={t('settings.theme')} options={themes} value={settings.theme} onChange={(theme) => dispatch(settingsChanged({ theme }))} />
+        <FilterPills
+          wrap
+          label={t('settings.theme')}
+          options={themes}
+          value={settings.theme}
+          onChange={(theme) => dispatch(settingsChanged({ theme }))}
+        />
       </Column>
     </>
   );

@@ -27,10 +27,17 @@ export function SettingsScreen(): ReactNode {
           <Column fill>
             <Text variant="heading">{name}</Text>
             <Row>
-              <Text ltr color="muted">{formatPhone(phone)}</Text>
+              <Text ltr color="muted">
+                {formatPhone(phone)}
+              </Text>
             </Row>
           </Column>
-          <IconButton icon="pencil-outline" color="green" label={t('settings.editName')} onPress={() => setDialog('name')} />
+          <IconButton
+            icon="pencil-outline"
+            color="green"
+            label={t('settings.editName')}
+            onPress={() => setDialog('name')}
+          />
         </Row>
       </Card>
       <Preferences />
@@ -39,13 +46,33 @@ export function SettingsScreen(): ReactNode {
         {role === 'customer' && (
           <>
             <NotificationsRow />
-            <ListRow icon="credit-card-outline" label={t('common.screens.SavedCards')} onPress={() => navigation.navigate('SavedCards')} />
-            <ListRow icon="map-marker-outline" label={t('common.screens.Addresses')} onPress={() => navigation.navigate('Addresses')} />
+            <ListRow
+              icon="credit-card-outline"
+              label={t('common.screens.SavedCards')}
+              onPress={() => navigation.navigate('SavedCards')}
+            />
+            <ListRow
+              icon="map-marker-outline"
+              label={t('common.screens.Addresses')}
+              onPress={() => navigation.navigate('Addresses')}
+            />
           </>
         )}
-        <ListRow icon="shield-account-outline" label={t('common.screens.AccountData')} onPress={() => navigation.navigate('AccountData')} />
+        <ListRow
+          icon="shield-account-outline"
+          label={t('common.screens.AccountData')}
+          onPress={() => navigation.navigate('AccountData')}
+        />
         <ListRow icon="logout" label={t('common.signOut')} trailing={null} onPress={signOut} />
-        {role !== 'staff' && <ListRow danger icon="trash-can-outline" label={t('settings.delete.action')} trailing={null} onPress={() => setDialog('delete')} />}
+        {role !== 'staff' && (
+          <ListRow
+            danger
+            icon="trash-can-outline"
+            label={t('settings.delete.action')}
+            trailing={null}
+            onPress={() => setDialog('delete')}
+          />
+        )}
       </Column>
       {dialog === 'name' && <NameDialog onDismiss={close} />}
       {dialog === 'delete' && <DeleteAccountDialog onDismiss={close} />}
