@@ -1,6 +1,6 @@
 import type { ErrorBody, ErrorCode } from '@burger/domain';
 
-export type ApiErrorCode = ErrorCode | 'offline' | 'timeout';
+export type ApiErrorCode = ErrorCode | 'offline' | 'timeout' | 'bank_unreachable';
 
 export class ApiError extends Error {
   override readonly name = 'ApiError';

@@ -9,7 +9,7 @@ import { Column, Row } from './Stack';
 import { Heading, Text } from './Text';
 import { TotalsRows } from './TotalsRows';
 
-export function ReceiptLine({ line }: { line: PricedLine }): ReactNode {
+function ReceiptLine({ line }: { line: PricedLine }): ReactNode {
   const { t, name, money } = useI18n();
   return (
     <Column>

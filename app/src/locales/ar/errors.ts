@@ -2,6 +2,15 @@ import type { errors as english } from '../en/errors';
 import type { Translation } from '../types';
 
 export const errors: Translation<typeof english> = {
+  card_number_invalid: 'تأكد من رقم البطاقة.',
+  card_brand_unsupported: 'نقبل مدى وفيزا وماستركارد.',
+  card_expiry_invalid: 'أدخل تاريخًا ساريًا، مثل 08/30.',
+  card_code_invalid: 'أدخل الأرقام الثلاثة خلف البطاقة.',
+  card_name_invalid: 'اكتب الاسم الأول والأخير بالإنجليزي كما في البطاقة.',
+  card_not_verified: 'البنك ما أكّد هذه البطاقة. لم يُخصم أي مبلغ.',
+  bank_unreachable: 'تعذر الاتصال بالبنك. لم يُخصم أي مبلغ، حاول مرة ثانية.',
+  payment_not_sent: 'انقطع الاتصال قبل ما توصلنا عملية الدفع. لم يُخصم أي مبلغ.',
+  apple_pay_failed: 'تعذر تشغيل Apple Pay. لم يُخصم أي مبلغ، جرّب وسيلة دفع ثانية.',
   offline: 'تعذر الاتصال. تأكد من الإنترنت وحاول مرة ثانية.',
   timeout: 'تأخر الرد. حاول مرة ثانية.',
   invalid_input: 'تأكد من البيانات وحاول مرة ثانية.',

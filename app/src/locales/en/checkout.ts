@@ -1,1 +1,50 @@
-export const checkout = {};
+export const checkout = {
+  payWith: 'Pay with',
+  newCard: 'New card',
+  brands: 'mada, Visa or Mastercard',
+  cashHelp: 'Pay when you pick up',
+  available: '%{amount} available',
+  balanceShort: '%{amount} available, not enough for this',
+  freeMeal: 'Use my free meal',
+  freeMealHelp: 'Your lowest-priced meal is on us',
+  giftFor: 'A gift for %{name}',
+  nothingToPay: 'There is nothing to pay for this order.',
+  placeOrder: 'Place order',
+  topUp: 'Top up',
+  placed: 'Order placed',
+  placedHelp: 'We have sent it to the kitchen.',
+  toppedUp: 'Balance topped up',
+  toppedUpHelp: '%{amount} was added to your balance.',
+  card: {
+    number: 'Card number',
+    expiry: 'Expiry date',
+    code: 'Security code',
+    name: 'Name on card',
+    save: 'Save this card',
+    saveHelp: 'The payment provider keeps it. We never see its full number.',
+    testCards: 'Demo: fill in a test card',
+    test: { approved: 'Working card', declined: 'Declined card', insufficient_funds: 'Empty card' },
+  },
+  bank: {
+    title: 'Confirm with your bank',
+    cancel: 'Cancel payment',
+    verifying: 'To save the card, your bank first holds 1 SAR and releases it. The payment comes next.',
+  },
+  waiting: {
+    sending: { title: 'Confirming your payment', help: 'This takes a few seconds.' },
+    slow: {
+      title: 'This is taking longer than usual',
+      help: 'We are still waiting for an answer. There is no need to pay again.',
+    },
+    lost: {
+      title: 'The connection was lost',
+      help: 'We will check on your payment as soon as it is back. You will not be charged twice.',
+    },
+  },
+  simulated: {
+    title: 'Simulated Apple Pay',
+    help: 'This is the demo, not Apple Pay. No real money moves.',
+    approve: 'Approve',
+    decline: 'Decline',
+  },
+};

@@ -1,8 +1,82 @@
-import type { ReactNode } from 'react';
+import { closedReason, type PaymentConfig } from '@burger/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { AmountRow } from '../../../components/AmountRow';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { Loading, QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { useI18n } from '../../../locales';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useBranch, useServerNow } from '../../../queries/branch';
+import { useCartQuote } from '../../../queries/cart';
+import { useAttempt } from '../../../queries/checkout';
+import { useMenu } from '../../../queries/menu';
+import { usePaymentConfig } from '../../../queries/payments';
+import { useAppDispatch } from '../../../store';
+import { outcomeSeen } from '../../../store/payment';
+import { topUpProblem } from '../wallet/topUpRules';
+import { CartSummary } from './CartSummary';
+import { Paid } from './Paid';
+import { PayForm } from './PayForm';
 
-export function CheckoutScreen(): ReactNode {
+function CartCheckout({ config }: { config: PaymentConfig }): ReactNode {
   const { t } = useI18n();
-  return <Screen title={t('common.screens.Checkout')} />;
+  const navigation = useNavigation();
+  const priced = useCartQuote();
+  const menu = useMenu();
+  const branch = useBranch().data;
+  const now = useServerNow();
+
+  if (!priced || priced.cart.lines.length === 0) {
+    const browse = { label: t('common.browseMenu'), onPress: () => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true }) };
+    return (
+      <Screen title={t('common.screens.Checkout')}>
+        <QueryState query={menu}>
+          {() => (priced ? <EmptyState icon="cart-outline" title={t('errors.cart_empty')} action={browse} /> : <Loading />)}
+        </QueryState>
+      </Screen>
+    );
+  }
+  const { cart, quote } = priced;
+  return (
+    <PayForm
+      config={config}
+      purchase={{ purpose: 'cart', amount: quote.total, fulfilment: cart.fulfilment, cart }}
+      obstacle={(branch && closedReason(branch, now)) ?? quote.problems[0]?.code}
+    >
+      <CartSummary cart={cart} quote={quote} />
+    </PayForm>
+  );
+}
+
+function TopUpCheckout({ amount, config }: { amount: number; config: PaymentConfig }): ReactNode {
+  const { t } = useI18n();
+  return (
+    <PayForm config={config} purchase={{ purpose: 'topup', amount }} obstacle={topUpProblem(amount)}>
+      <Card tile>
+        <AmountRow variant="total" label={t('wallet.entries.topup')} amount={amount} />
+      </Card>
+    </PayForm>
+  );
+}
+
+export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): ReactNode {
+  const { t } = useI18n();
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const config = usePaymentConfig();
+  useEffect(() => () => void dispatch(outcomeSeen()), [dispatch]);
+
+  if (attempt?.status === 'succeeded') return <Paid attempt={attempt} />;
+  if (!config.data) {
+    return (
+      <Screen title={t('common.screens.Checkout')}>
+        <QueryState query={config}>{() => null}</QueryState>
+      </Screen>
+    );
+  }
+  // A link can carry any amount, or none.
+  if (params.purpose === 'topup') return <TopUpCheckout amount={params.amount || 0} config={config.data} />;
+  return <CartCheckout config={config.data} />;
 }

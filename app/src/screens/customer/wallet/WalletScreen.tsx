@@ -1,24 +1,70 @@
+import type { BalanceEntry, BalanceEntryType } from '@burger/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../../components/EmptyState';
+import { ErrorBanner } from '../../../components/Banner';
+import type { IconName } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { PillButton } from '../../../components/PillButton';
+import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SettingsButton } from '../../../components/SettingsButton';
+import { Column } from '../../../components/Stack';
+import { StampCard } from '../../../components/StampCard';
+import { Heading, Text } from '../../../components/Text';
 import { useI18n } from '../../../locales';
+import { useWallet } from '../../../queries/wallet';
+import { BalanceTile } from './BalanceTile';
+
+const icons: Record<BalanceEntryType, IconName> = {
+  topup: 'wallet-plus-outline',
+  spend: 'hamburger',
+  refund: 'cash-refund',
+  returned: 'credit-card-refund-outline',
+  forfeit: 'wallet-outline',
+};
+
+function EntryRow({ entry: { type, amount, orderId, createdAt } }: { entry: BalanceEntry }): ReactNode {
+  const { t, money, dateTime } = useI18n();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon={icons[type]}
+      label={t(`wallet.entries.${type}`)}
+      description={dateTime(createdAt)}
+      trailing={
+        <Text bold color={amount > 0 ? 'green' : 'text'}>
+          {money(amount)}
+        </Text>
+      }
+      onPress={orderId ? () => navigation.navigate('Receipt', { orderId }) : undefined}
+    />
+  );
+}
 
 export function WalletScreen(): ReactNode {
   const { t } = useI18n();
-  const navigation = useNavigation();
+  const wallet = useWallet();
   return (
     <Screen title={t('common.screens.Wallet')} actions={<SettingsButton />}>
-      <EmptyState
-        icon="wallet-outline"
-        title={t('wallet.emptyTitle')}
-        message={t('wallet.emptyMessage')}
-        action={{
-          label: t('common.browseMenu'),
-          onPress: () => navigation.navigate('Tabs', { screen: 'Menu' }),
-        }}
-      />
+      <QueryState query={wallet}>
+        {({ balanceHalalas, stampCard, transactions }) => (
+          <>
+            <BalanceTile balance={balanceHalalas} />
+            <StampCard card={stampCard} />
+            <Column gap="xs">
+              <Heading>{t('wallet.history')}</Heading>
+              {transactions.length === 0 && <Text color="muted">{t('wallet.noHistory')}</Text>}
+              {transactions.map((entry) => (
+                <EntryRow key={entry.id} entry={entry} />
+              ))}
+            </Column>
+            <ErrorBanner error={wallet.isFetchNextPageError && wallet.error} />
+            {wallet.hasNextPage && (
+              <PillButton variant="secondary" label={t('common.showMore')} loading={wallet.isFetchingNextPage} onPress={() => wallet.fetchNextPage()} />
+            )}
+          </>
+        )}
+      </QueryState>
     </Screen>
   );
 }

@@ -1,0 +1,84 @@
+import { SECOND, type Checkout, type CheckoutRequest, type TopUpRequest } from '@burger/domain';
+import { nanoid } from '@reduxjs/toolkit';
+import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { ApiError } from '../api/errors';
+import { cancelCheckout, fetchCheckout, resolveKey, startCheckout } from '../api/payments';
+import { store, useAppSelector } from '../store';
+import { cartCleared } from '../store/cart';
+import { attemptChanged, type Attempt, type PayTarget, type Progress } from '../store/payment';
+import { storeSaved } from '../store/persistence';
+import { queryClient } from './client';
+
+// Plain calls, not mutations, so that no cache ever holds a card's details.
+export { bankReturnUrl, tokeniseCard, validateMerchant } from '../api/processor';
+
+/** Asking about a key closes it, so nobody asks while its request is still on its way. */
+let sending: Promise<unknown> = Promise.resolve();
+
+const currentAttempt = (): Attempt | null => store.getState().payment.attempt;
+
+export const useAttempt = (): Attempt | null => useAppSelector((state) => state.payment.attempt);
+
+const progressOf = ({ id, status, orderId, actionUrl, failureCode }: Checkout): Progress => ({
+  id,
+  status,
+  orderId,
+  actionUrl,
+  failure: failureCode,
+});
+
+/** The first final answer stands, however late the others come. */
+function record(key: string, progress: Progress): void {
+  const attempt = currentAttempt();
+  if (attempt?.key !== key || attempt.status !== 'pending') return;
+  if (progress.status === 'succeeded' && attempt.target.purpose === 'cart') store.dispatch(cartCleared());
+  store.dispatch(attemptChanged({ ...attempt, ...progress }));
+  if (progress.status !== 'pending') void queryClient.invalidateQueries();
+}
+
+async function send(key: string, request: CheckoutRequest | TopUpRequest): Promise<void> {
+  await storeSaved();
+  try {
+    record(key, progressOf(await startCheckout(key, request)));
+  } catch (error) {
+    // After anything but a refusal the money may have moved, so the attempt stays pending.
+    if (error instanceof ApiError && error.isRefusal) record(key, { status: 'failed', failure: error.code });
+  }
+}
+
+/** Pays once, unless an earlier payment is still unanswered. True if it succeeded at once. */
+export async function pay(userId: string, request: CheckoutRequest | TopUpRequest): Promise<boolean> {
+  if (currentAttempt()?.status === 'pending') return false;
+  const key = nanoid();
+  const target: PayTarget = 'cart' in request ? { purpose: 'cart' } : { purpose: 'topup', amount: request.amount };
+  store.dispatch(attemptChanged({ key, userId, target, status: 'pending' }));
+  sending = send(key, request);
+  await sending;
+  return currentAttempt()?.status === 'succeeded';
+}
+
+async function ask(): Promise<null> {
+  await sending;
+  const attempt = currentAttempt();
+  if (attempt?.status !== 'pending') return null;
+  const checkout = await (attempt.id ? fetchCheckout(attempt.id) : resolveKey(attempt.key));
+  record(attempt.key, checkout ? progressOf(checkout) : { status: 'failed', failure: 'payment_not_sent' });
+  return null;
+}
+
+/** Keeps asking what became of a pending attempt, also one from before a restart. */
+export function useFollowAttempt(): void {
+  const attempt = useAttempt();
+  useQuery({
+    queryKey: ['attempt', attempt?.key],
+    queryFn: ask,
+    enabled: attempt?.status === 'pending',
+    refetchInterval: 1.5 * SECOND,
+    gcTime: 0,
+  });
+}
+
+/** The answer may be a success: money that has already arrived wins. */
+export function useCancelAttempt(key: string): UseMutationResult<Checkout, ApiError, string> {
+  return useMutation({ mutationFn: cancelCheckout, onSuccess: (checkout) => record(key, progressOf(checkout)) });
+}

@@ -1,0 +1,50 @@
+import { sum, type Cart, type Quote } from '@burger/domain';
+import type { ReactNode } from 'react';
+import { Card } from '../../../components/Card';
+import { SwitchRow } from '../../../components/ChoiceRows';
+import { ListRow } from '../../../components/ListRow';
+import { TotalsRows } from '../../../components/TotalsRows';
+import { useI18n } from '../../../locales';
+import { useAddresses } from '../../../queries/addresses';
+import { useWallet } from '../../../queries/wallet';
+import { useAppDispatch } from '../../../store';
+import { cartChanged } from '../../../store/cart';
+
+function FreeMeal({ used, hasMeal }: { used: boolean; hasMeal: boolean }): ReactNode {
+  const { t, errorText } = useI18n();
+  const dispatch = useAppDispatch();
+  const rewards = useWallet().data?.stampCard.rewardsAvailable;
+  if (!rewards && !used) return null;
+  return (
+    <SwitchRow
+      icon="gift-outline"
+      label={t('checkout.freeMeal')}
+      description={hasMeal ? t('checkout.freeMealHelp') : errorText('reward_needs_meal')}
+      checked={used}
+      disabled={!hasMeal && !used}
+      onChange={(useStampReward) => dispatch(cartChanged({ useStampReward }))}
+    />
+  );
+}
+
+export function CartSummary({ cart, quote }: { cart: Cart; quote: Quote }): ReactNode {
+  const { t } = useI18n();
+  const delivery = cart.fulfilment === 'delivery';
+  const address = useAddresses().data?.find(({ id }) => delivery && id === cart.addressId);
+  const details = [
+    t('common.items', { count: sum(quote.lines.map((line) => line.qty)) }),
+    address?.label,
+    cart.recipientName && t('checkout.giftFor', { name: cart.recipientName }),
+  ];
+  return (
+    <Card>
+      <ListRow
+        icon={delivery ? 'moped-outline' : 'storefront-outline'}
+        label={t(`common.fulfilment.${cart.fulfilment}`)}
+        description={details.filter(Boolean).join(' · ')}
+      />
+      <FreeMeal used={cart.useStampReward === true} hasMeal={quote.lines.some((line) => line.countsForStamp)} />
+      <TotalsRows totals={quote} />
+    </Card>
+  );
+}
