@@ -16,13 +16,20 @@ const permissionTexts = {
 /** Without it, Android shows the app's own drawn map. */
 const androidMapsKey = process.env.ANDROID_MAPS_KEY;
 
+/** Without it, an iPhone offers no Apple Pay. */
+const appleMerchantId = process.env.EXPO_PUBLIC_APPLE_MERCHANT_ID;
+
 const config: ExpoConfig = {
   name: 'Burger',
   slug: 'burger-ordering',
   version: '1.0.0',
   scheme: 'burger',
   userInterfaceStyle: 'automatic',
-  ios: { supportsTablet: true },
+  ios: {
+    supportsTablet: true,
+    // Set here because the payments library's own plugin would also turn on Google Pay for Android.
+    entitlements: appleMerchantId ? { 'com.apple.developer.in-app-payments': [appleMerchantId] } : {},
+  },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   locales: { en: { ios: permissionTexts.en }, ar: { ios: permissionTexts.ar } },
   extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },

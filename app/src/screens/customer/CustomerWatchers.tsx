@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { PaymentWatcher } from './checkout/PaymentWatcher';
 import { OrderNotices } from './notices/OrderNotices';
 
 /** Mounted above every customer screen: the place for what must run, or show, whichever screen is open. */
 export function CustomerWatchers(): ReactNode {
-  return <OrderNotices />;
+  return <><PaymentWatcher /><OrderNotices /></>;
 }

@@ -2,6 +2,7 @@ import { sum, type Cart, type Quote } from '@burger/domain';
 import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { SwitchRow } from '../../../components/ChoiceRows';
+import { describeAddress } from '../../../components/describeAddress';
 import { ListRow } from '../../../components/ListRow';
 import { TotalsRows } from '../../../components/TotalsRows';
 import { useI18n } from '../../../locales';
@@ -28,12 +29,13 @@ function FreeMeal({ used, hasMeal }: { used: boolean; hasMeal: boolean }): React
 }
 
 export function CartSummary({ cart, quote }: { cart: Cart; quote: Quote }): ReactNode {
-  const { t } = useI18n();
+  const i18n = useI18n();
+  const { t } = i18n;
   const delivery = cart.fulfilment === 'delivery';
   const address = useAddresses().data?.find(({ id }) => delivery && id === cart.addressId);
   const details = [
     t('common.items', { count: sum(quote.lines.map((line) => line.qty)) }),
-    address?.label,
+    address && describeAddress(address, i18n),
     cart.recipientName && t('checkout.giftFor', { name: cart.recipientName }),
   ];
   return (
@@ -43,7 +45,10 @@ export function CartSummary({ cart, quote }: { cart: Cart; quote: Quote }): Reac
         label={t(`common.fulfilment.${cart.fulfilment}`)}
         description={details.filter(Boolean).join(' · ')}
       />
-      <FreeMeal used={cart.useStampReward === true} hasMeal={quote.lines.some((line) => line.countsForStamp)} />
+      <FreeMeal
+        used={cart.useStampReward === true}
+        hasMeal={quote.lines.some((line) => line.countsForStamp)}
+      />
       <TotalsRows totals={quote} />
     </Card>
   );
