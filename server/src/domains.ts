@@ -28,6 +28,7 @@ import type { Routes } from './platform/http';
 import type { Sweep } from './platform/sweeps';
 import { pricingRoutes } from './pricing/routes';
 import { privacyRoutes } from './privacy/routes';
+import { stampRoutes } from './stamps/routes';
 import { walletRoutes } from './wallet/routes';
 
 export const routes: Routes[] = [
@@ -37,6 +38,7 @@ export const routes: Routes[] = [
   checkoutRoutes,
   groupRoutes,
   privacyRoutes,
+  stampRoutes,
   healthRoutes,
   accountRoutes,
   walletRoutes,

@@ -5,3 +5,4 @@ const inPackage = (path: string): string => fileURLToPath(new URL(`../../../${pa
 
 export const migrationsFolder = inPackage('server/migrations');
 export const webFolder = inPackage('dist/web');
+export const iconFile = inPackage('app/assets/icon.png');

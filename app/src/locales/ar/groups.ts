@@ -1,4 +1,39 @@
 import type { groups as english } from '../en/groups';
 import type { Translation } from '../types';
 
-export const groups: Translation<typeof english> = {};
+export const groups: Translation<typeof english> = {
+  start: 'ابدأ طلب جماعي',
+  addCart: 'أضف للطلب الجماعي',
+  addCartHelp: 'أنت في المجموعة %{code}. نضيف السلة لحصتك؟',
+  join: 'انضم',
+  code: 'رمز المجموعة',
+  codeHelp: 'اكتب الرمز من 8 خانات، أو الصق الرابط.',
+  unknownCode: 'ما لقينا مجموعة بهذا الرمز. تأكد منه مع المضيف.',
+  named: 'مجموعة %{code}',
+  openUntil: 'مفتوحة حتى %{time}',
+  share: 'شارك الدعوة',
+  invitation: 'أضف أكلك لطلبنا: %{link} (الرمز %{code})',
+  copied: 'تم نسخ الدعوة.',
+  host: 'المضيف',
+  paid: 'مدفوع',
+  unpaid: 'لم يُدفع',
+  nothingYet: 'ما أضاف شيء بعد',
+  shareTotal: 'الحصة',
+  addFood: 'أضف من المنيو',
+  pay: 'ادفع حصتي',
+  withdraw: 'استرجع دفعتي',
+  submit: 'اقفل وأرسل الطلب',
+  waitingForShares: 'تقدر ترسل الطلب بعد ما يدفع الجميع.',
+  waitingForHost: 'يرسل المضيف الطلب بعد ما يدفع الجميع.',
+  leave: 'غادر المجموعة',
+  cancel: 'ألغِ الطلب الجماعي',
+  refundNotice: 'أي مبلغ مدفوع يرجع لرصيد صاحبه.',
+  causedBy: '%{name}: %{cause}',
+  track: 'تتبّع الطلب',
+  ended: {
+    locked: 'جارٍ إرسال الطلب.',
+    submitted: 'تم إرسال الطلب للمطبخ.',
+    expired: 'انتهت مدة المجموعة، ورجعت الحصص المدفوعة لأرصدة أصحابها.',
+    cancelled: 'ألغى المضيف المجموعة، ورجعت الحصص المدفوعة لأرصدة أصحابها.',
+  },
+};

@@ -3,6 +3,8 @@ import type { Translation } from '../types';
 
 export const stamps: Translation<typeof english> = {
   title: 'بطاقة الأختام',
+  addToWallet: 'أضف إلى Apple Wallet',
+  demoPass: 'النسخة التجريبية توقّع البطاقة بشهادة ذاتية لا يقبلها الآيفون.',
   progress: '%{stamps} من %{total} أختام',
   toGo: {
     one: 'باقي لك ختم واحد على الوجبة المجانية.',

@@ -1,5 +1,7 @@
 export const stamps = {
   title: 'Stamp card',
+  addToWallet: 'Add to Apple Wallet',
+  demoPass: 'The demo signs the pass with a self-made certificate, which an iPhone will not accept.',
   progress: '%{stamps} of %{total} stamps',
   toGo: {
     one: 'One more order with a meal earns a free one.',

@@ -10,8 +10,10 @@ import { useI18n } from '../../../locales';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useBranch } from '../../../queries/branch';
 import { useCartQuote } from '../../../queries/cart';
+import { useOpenGroups } from '../../../queries/groups';
 import { useMenu } from '../../../queries/menu';
 import { useAppSelector } from '../../../store';
+import { CartToGroup } from '../group/CartToGroup';
 import { CartLineCard } from './CartLineCard';
 import { CheckoutFoot } from './CheckoutFoot';
 import { FulfilmentSection } from './FulfilmentSection';
@@ -56,8 +58,10 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactNode {
 
 function CartContents({ quote }: { quote: Quote }): ReactNode {
   const lines = useAppSelector(({ cart }) => cart.lines);
+  const group = useOpenGroups().data?.at(-1);
   return (
     <>
+      {group && <CartToGroup group={group} />}
       {lines.map((line, position) => (
         <CartLineCard
           key={line.key}
@@ -73,6 +77,7 @@ function CartContents({ quote }: { quote: Quote }): ReactNode {
       <Card tile>
         <TotalsRows totals={quote} />
       </Card>
+      {!group && <CartToGroup />}
     </>
   );
 }

@@ -1,0 +1,64 @@
+import type { Cart, GroupInput, GroupOrder, Line, Participant } from '@burger/domain';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import type { ApiError } from '../api/errors';
+import {
+  fetchGroup,
+  fetchOpenGroups,
+  joinGroup,
+  removeParticipant,
+  setGroupFulfilment,
+  setGroupLines,
+  startGroup,
+  takeGroupStep,
+  type GroupStep,
+} from '../api/groups';
+import { queryClient } from './client';
+import { useMe } from './me';
+import { useRefreshOn } from './socket';
+
+const groupsKey = ['groups'];
+
+type Change<Input, Answer = GroupOrder> = UseMutationResult<Answer, ApiError, Input>;
+
+export const participantOf = (group: GroupOrder, userId: string): Participant | undefined =>
+  group.participants.find((participant) => participant.userId === userId);
+
+function useLive<Data>(name: string, queryFn: () => Promise<Data>): UseQueryResult<Data> {
+  const queryKey = [...groupsKey, name];
+  useRefreshOn('group:changed', queryKey);
+  useRefreshOn('menu:changed', queryKey);
+  return useQuery({ queryKey, queryFn, staleTime: 0 });
+}
+
+function useChange<Input, Answer>(mutationFn: (input: Input) => Promise<Answer>): Change<Input, Answer> {
+  return useMutation({
+    mutationFn,
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: groupsKey }),
+  });
+}
+
+export const useGroup = (id: string): UseQueryResult<GroupOrder> => useLive(id, () => fetchGroup(id));
+
+export const useOpenGroups = (): UseQueryResult<GroupOrder[]> => useLive('open', fetchOpenGroups);
+
+export const useJoinGroup = (): Change<string> => useChange(joinGroup);
+
+/** Adds the cart's lines to the person's share, starting a group if none is given. */
+export function useAddCartToGroup(): Change<{ cart: Cart; group?: GroupOrder }> {
+  const me = useMe();
+  return useChange(async ({ cart: { lines, fulfilment, addressId }, group: joined }) => {
+    const group = joined ?? (await startGroup({ fulfilment, addressId }));
+    return setGroupLines(group.id, [...(participantOf(group, me.id)?.lines ?? []), ...lines]);
+  });
+}
+
+export const useSetGroupLines = (id: string): Change<Line[]> =>
+  useChange((lines) => setGroupLines(id, lines));
+
+export const useSetGroupFulfilment = (id: string): Change<GroupInput> =>
+  useChange((input) => setGroupFulfilment(id, input));
+
+export const useGroupStep = (id: string): Change<GroupStep> => useChange((step) => takeGroupStep(id, step));
+
+export const useRemoveParticipant = (id: string): Change<string, unknown> =>
+  useChange((participantId) => removeParticipant(id, participantId));
