@@ -48,3 +48,13 @@ export function parseWholeNumber(typed: string): Parsed<number> {
   const number = visibleNumber(typed);
   return /^\d{1,9}$/.test(number) ? { value: Number(number) } : { error: 'number_invalid' };
 }
+
+/** A time of day as HH:mm, from 18:00, 1800, 18.00 or 6:00 PM. */
+export function parseTimeOfDay(typed: string): Parsed<string> {
+  const [, hour, minutes = '00', half] =
+    /^(\d{1,2})(?:[:.,٫]?([0-5]\d))?\s*(am|pm|ص|م)?$/.exec(visibleNumber(typed).toLowerCase()) ?? [];
+  if (!hour || Number(hour) > (half ? 12 : 24)) return { error: 'time_invalid' };
+  const afternoon = half === 'pm' || half === 'م' ? 12 : 0;
+  const hours = (Number(hour) % (half ? 12 : 24)) + afternoon;
+  return { value: `${String(hours).padStart(2, '0')}:${minutes}` };
+}

@@ -122,8 +122,6 @@ export const editor = {
     },
     published: 'Published',
     publishedHint: 'Switch off to hide it from customers.',
-    terms: '%{discount} off any order',
-    termsFrom: '%{discount} off orders from %{minimum}',
     between: '%{start} to %{end}',
     stages: {
       running: 'Running',

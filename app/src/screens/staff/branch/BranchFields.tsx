@@ -5,7 +5,7 @@ import { Card } from '../../../components/Card';
 import { PinMap } from '../../../components/PinMap';
 import { useI18n } from '../../../locales';
 import { AmountField, BilingualFields, NumberField, Section, SideBySide } from '../editing/fields';
-import { TimeField } from '../editing/pickers';
+import { TimeField } from '../editing/timeFields';
 import { parseKilometres, type BranchValues } from './branchForm';
 
 export function BranchFields(): ReactNode {

@@ -1,7 +1,7 @@
 import { formatAmount, parseAmount, type Branch } from '@burger/domain';
 import { branchSettingsSchema } from '@burger/domain/schemas';
 import { z } from 'zod';
-import { accept, typedAmount } from '../editing/typedNumbers';
+import { accept, typedAmount, typedTime } from '../editing/typedValues';
 
 /** Typed like an amount: any digits, and at most two decimals after a point or a comma. */
 export function parseKilometres(typed: string): number | undefined {
@@ -18,6 +18,8 @@ const { shape } = branchSettingsSchema;
 
 // Pausing has its own switch, so that saving this form never resumes orders.
 export const branchFormSchema = branchSettingsSchema.omit({ isPaused: true }).extend({
+  openTime: typedTime,
+  closeTime: typedTime,
   deliveryRadiusKm: typedKilometres.pipe(shape.deliveryRadiusKm),
   deliveryFeeHalalas: typedAmount.pipe(shape.deliveryFeeHalalas),
   minOrderHalalas: typedAmount.pipe(shape.minOrderHalalas),

@@ -2,7 +2,6 @@ import { limits, type OptionKind } from '@burger/domain';
 import { size, space } from '@burger/theme';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { ErrorBanner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
@@ -10,6 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { PillButton } from '../../../components/PillButton';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { makeStyles } from '../../../components/theme';
 import { useI18n } from '../../../locales';
 import { AmountField, BilingualFields, Field, Labelled, NumberField, SideBySide } from '../editing/fields';
 import { blankOption, type ItemValues } from './itemForm';
@@ -17,6 +17,7 @@ import { blankOption, type ItemValues } from './itemForm';
 type Props = { index: number; kind: OptionKind; onRemove: () => void; onMoveUp: () => void };
 
 export function GroupCard({ index, kind, onRemove, onMoveUp }: Props): ReactNode {
+  const styles = useStyles();
   const { t } = useI18n();
   const path = `optionGroups.${index}` as const;
   const options = useFieldArray<ItemValues, `optionGroups.${number}.options`>({ name: `${path}.options` });
@@ -81,6 +82,7 @@ export function GroupCard({ index, kind, onRemove, onMoveUp }: Props): ReactNode
 type RowProps = { path: string; number: number; priced: boolean; onRemove: () => void };
 
 function OptionRow({ path, number, priced, onRemove }: RowProps): ReactNode {
+  const styles = useStyles();
   const { t } = useI18n();
   const label = t('editor.groups.option', { number });
   const named = (text: string) => ({ hideLabel: true, label: text, placeholder: text, style: styles.name });
@@ -107,10 +109,15 @@ function OptionRow({ path, number, priced, onRemove }: RowProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   card: { gap: space.md },
-  option: { alignItems: 'flex-start', paddingVertical: space.xs },
+  option: {
+    alignItems: 'flex-start',
+    paddingVertical: space.sm,
+    borderBottomWidth: size.hairline,
+    borderColor: colors.outline,
+  },
   name: { flexGrow: 3, flexShrink: 1, flexBasis: size.sidebar },
   price: { flexGrow: 1, flexBasis: size.photo },
   remove: { marginTop: space.xs },
-});
+}));

@@ -7,7 +7,7 @@ import {
   typedAmountOrZero,
   typedWholeNumber,
   typedWholeNumberOrNull,
-} from '../editing/typedNumbers';
+} from '../editing/typedValues';
 
 // No form holds `available`, so that saving never undoes a sold-out mark made while it was open.
 const optionFormSchema = optionGroupInputSchema.shape.options.element

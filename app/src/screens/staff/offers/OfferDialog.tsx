@@ -16,7 +16,7 @@ import {
   SwitchField,
 } from '../editing/fields';
 import { PhotoField } from '../editing/PhotoField';
-import { DateField, TimeField } from '../editing/pickers';
+import { DateField, TimeField } from '../editing/timeFields';
 import { offerFormSchema, offerValues, proposedMinimum, type OfferValues } from './offerForm';
 
 export function OfferDialog({ offer, onClose }: { offer: Partial<Offer>; onClose: () => void }): ReactNode {

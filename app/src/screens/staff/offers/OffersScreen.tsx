@@ -1,6 +1,7 @@
 import type { Offer } from '@burger/domain';
 import { useState, type ReactNode } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
+import { offerTerms } from '../../../components/offerTerms';
 import { PillButton } from '../../../components/PillButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
@@ -50,13 +51,9 @@ export function OffersScreen(): ReactNode {
 }
 
 function OfferRow({ offer, onEdit }: { offer: Offer; onEdit: () => void }): ReactNode {
-  const { t, localised, money, dateTime } = useI18n();
+  const i18n = useI18n();
+  const { t, localised, dateTime } = i18n;
   const stage = stageOf(offer, useServerNow());
-  const discount = offer.type === 'fixed' ? money(offer.value) : `${offer.value}%`;
-  const terms = t(offer.minSubtotalHalalas ? 'editor.offers.termsFrom' : 'editor.offers.terms', {
-    discount,
-    minimum: money(offer.minSubtotalHalalas),
-  });
   const period = (
     <Row wrap>
       <Tag label={t(`editor.offers.stages.${stage}`)} tone={stageTones[stage]} />
@@ -68,7 +65,7 @@ function OfferRow({ offer, onEdit }: { offer: Offer; onEdit: () => void }): Reac
   return (
     <RecordRow
       title={localised(offer, 'title')}
-      detail={terms}
+      detail={offerTerms(offer, i18n)}
       photoKey={offer.photoKey}
       tag={period}
       onEdit={onEdit}

@@ -9,10 +9,10 @@ import {
 } from '@burger/domain';
 import { offerFieldsSchema, offerInputSchema } from '@burger/domain/schemas';
 import { z } from 'zod';
-import { accept, typedAmountOrZero } from '../editing/typedNumbers';
+import { accept, typedAmountOrZero, typedTime } from '../editing/typedValues';
 
 const riyadhMoment = z
-  .object({ date: z.string(), time: z.string() })
+  .object({ date: z.string(), time: typedTime })
   .transform(({ date, time }) => fromRiyadhTime(date, time).toISOString());
 
 export const offerFormSchema = offerFieldsSchema

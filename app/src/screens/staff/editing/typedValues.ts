@@ -1,4 +1,4 @@
-import { parseAmount, parseWholeNumber, type Parsed } from '@burger/domain';
+import { parseAmount, parseTimeOfDay, parseWholeNumber, type Parsed } from '@burger/domain';
 import { z } from 'zod';
 
 /** The parsed value, or an issue whose message is the parser's error code. */
@@ -13,6 +13,8 @@ export const typedAmount = z.string().transform((typed, context) => accept(parse
 export const typedWholeNumber = z
   .string()
   .transform((typed, context) => accept(parseWholeNumber(typed), context));
+
+export const typedTime = z.string().transform((typed, context) => accept(parseTimeOfDay(typed), context));
 
 export const typedAmountOrZero = z
   .string()
