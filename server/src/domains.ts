@@ -7,6 +7,7 @@ import { maySeePrivatePhoto } from './chat/access';
 import { deliveryRoutes } from './delivery/routes';
 import { sweepLocations } from './delivery/service';
 import { favouriteRoutes } from './favourites/routes';
+import { chatRoutes } from './chat/routes';
 import { mediaRoutes } from './media/routes';
 import { sweepUnusedPhotos } from './media/service';
 import { menuRoutes } from './menu/routes';
@@ -51,6 +52,7 @@ export const routes: Routes[] = [
   addressRoutes,
   favouriteRoutes,
   pricingRoutes,
+  chatRoutes,
   deliveryRoutes,
 ];
 

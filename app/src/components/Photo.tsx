@@ -16,6 +16,8 @@ type Props = {
   size?: number;
   /** Leave out where the text beside the photo already names it. */
   label?: string;
+  /** The sign-in's token, for a photo that is not public. */
+  token?: string | null;
   fit?: ImageContentFit;
   style?: StyleProp<ViewStyle>;
 };
@@ -25,6 +27,7 @@ export function Photo({
   variant = 'list',
   size,
   label = '',
+  token,
   fit = 'cover',
   style,
 }: Props): ReactNode {
@@ -39,11 +42,14 @@ export function Photo({
     >
       {photoKey && failedAttempt !== attempt ? (
         <Image
-          source={{ uri: mediaUrl(photoKey, variant) }}
+          source={{
+            uri: mediaUrl(photoKey, variant),
+            headers: token ? { Authorization: `Bearer ${token}` } : undefined,
+          }}
           accessibilityLabel={label}
           contentFit={fit}
           recyclingKey={photoKey}
-          cachePolicy="memory-disk"
+          cachePolicy={token ? 'memory' : 'memory-disk'}
           onError={() => setFailedAttempt(attempt)}
           style={StyleSheet.absoluteFill}
         />

@@ -26,7 +26,7 @@ export async function renderSizes(source: Buffer): Promise<Renditions> {
   return { list, detail };
 }
 
-function refuseUnreadable(): never {
+export function refuseUnreadable(): never {
   throw new Refusal('photo_invalid');
 }
 

@@ -1,11 +1,12 @@
 import { limits, photoSizes } from '@burger/domain';
 import { idSchema } from '@burger/domain/schemas';
 import multipart from '@fastify/multipart';
-import type { FastifyError, FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
 import { isPublic, type Routes } from '../platform/http';
+import { refuseUnreadable } from './pictures';
 import { type PhotoAccess, readPhoto, uploadPhoto } from './service';
 
 export type PrivatePhotoGuard = (
@@ -15,14 +16,10 @@ export type PrivatePhotoGuard = (
 ) => Promise<boolean>;
 
 async function uploadedFile(request: FastifyRequest): Promise<Buffer> {
-  const file = await request
-    .file()
-    .then((part) => part?.toBuffer())
-    .catch(({ code }: FastifyError) => {
-      throw new Refusal(code === 'FST_REQ_FILE_TOO_LARGE' ? 'photo_too_large' : 'photo_invalid');
-    });
-  if (!file) throw new Refusal('photo_invalid');
-  return file;
+  const part = (await request.file().catch(refuseUnreadable)) ?? refuseUnreadable();
+  const bytes = await part.toBuffer().catch(() => null);
+  if (part.file.truncated) throw new Refusal('photo_too_large');
+  return bytes ?? refuseUnreadable();
 }
 
 export const mediaRoutes =

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, limits, type PhotoSize, type Role } from '@burger/domain';
-import { and, eq, gt, lt, ne, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, ne, or, type SQL } from 'drizzle-orm';
 import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
@@ -76,6 +76,10 @@ export const attachPhoto = (ctx: Context, key: string, userId: string, orderId: 
 
 export async function erasePhotos(ctx: Context, userId: string): Promise<void> {
   await ctx.db.delete(photos).where(and(eq(photos.ownerId, userId), ne(photos.audience, 'public')));
+}
+
+export async function eraseOrderPhotos(ctx: Context, orderIds: string[]): Promise<void> {
+  await ctx.db.delete(photos).where(inArray(photos.orderId, orderIds));
 }
 
 export const sweepUnusedPhotos: Sweep = async (ctx) => {

@@ -2,6 +2,7 @@ import { eraseAccount, lockLiveAccount } from '../accounts/service';
 import { eraseAddresses } from '../addresses/service';
 import { eraseShares, isInOpenGroup } from '../groups/service';
 import { eraseFavourites } from '../favourites/service';
+import { eraseChat } from '../chat/service';
 import { erasePhotos } from '../media/service';
 import { eraseOrderDetails, hasOrdersUnderWay } from '../orders/service';
 import { removeCards } from '../payments/cards';
@@ -21,6 +22,7 @@ const erasures: ((ctx: Context, userId: string) => Promise<unknown>)[] = [
   eraseStampCard,
   eraseShares,
   removeCards,
+  eraseChat,
   erasePhotos,
 ];
 

@@ -1,1 +1,16 @@
-export const chat = {};
+export const chat = {
+  unread: { one: '1 new message', other: '%{count} new messages' },
+  empty: 'No messages yet',
+  emptyForCustomer: 'Ask the restaurant anything about this order.',
+  emptyForStaff: 'Write to the customer about this order.',
+  message: 'Message',
+  send: 'Send',
+  addPhoto: 'Add a photo',
+  removePhoto: 'Remove the photo',
+  photo: 'Photo',
+  sent: 'Sent',
+  read: 'Read',
+  inboxEmpty: 'No chats yet',
+  inboxEmptyHelp: 'When a customer writes about an order, it shows here.',
+  ourReply: 'You: %{text}',
+};

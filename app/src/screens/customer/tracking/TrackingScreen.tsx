@@ -1,6 +1,7 @@
 import { allowedMoves, isActive, isCalledOff, type Order } from '@burger/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { ChatButton } from '../../../components/ChatButton';
 import { DeliveryMap } from '../../../components/DeliveryMap';
 import { FavouriteButton } from '../../../components/FavouriteButton';
 import { ListRow } from '../../../components/ListRow';
@@ -8,6 +9,7 @@ import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { useI18n } from '../../../locales';
 import type { ScreenProps } from '../../../navigation/routes';
+import { useMe } from '../../../queries/me';
 import { useOrder } from '../../../queries/orders';
 import { useNoticePermission } from '../../../queries/push';
 import { RateButton } from '../orders/RateButton';
@@ -21,6 +23,7 @@ import { Timeline } from './Timeline';
 function Tracking({ order }: { order: Order }): ReactNode {
   const { t } = useI18n();
   const navigation = useNavigation();
+  const isOwn = useMe().id === order.userId;
   // Asked here, where the reason for notifications is plain.
   useNoticePermission(isActive(order.status));
   return (
@@ -29,6 +32,7 @@ function Tracking({ order }: { order: Order }): ReactNode {
       <MoneyNotes order={order} />
       <RateButton order={order} />
       {order.fulfilment === 'delivery' && isActive(order.status) && <DeliveryMap order={order} />}
+      {isOwn && <ChatButton orderId={order.id} />}
       <Timeline order={order} />
       <OrderContents order={order} />
       {!isCalledOff(order.status) || order.refunds.length > 0 ? (

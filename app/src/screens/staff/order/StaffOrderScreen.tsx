@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
+import { ChatButton } from '../../../components/ChatButton';
 import { QueryState } from '../../../components/QueryState';
 import { ReceiptBody } from '../../../components/ReceiptBody';
 import { Screen } from '../../../components/Screen';
@@ -53,6 +54,7 @@ function OrderDetails({ order }: { order: Order }): ReactNode {
           <Banner tone="warning" title={t('staff.reason')} message={order.rejectReason} />
         ) : null}
         <Ticket order={order} />
+        {order.customer && <ChatButton orderId={order.id} />}
         {order.rating && <RatingCard rating={order.rating} />}
         <History order={order} />
       </Column>

@@ -1,0 +1,15 @@
+import type { ChatMessage, Inbox, InboxEntry, MessageInput, Thread } from '@burger/domain';
+import { api } from './client';
+
+const threadUrl = (orderId: string): string => `/orders/${encodeURIComponent(orderId)}/messages`;
+
+export const fetchMessages = async (orderId: string): Promise<ChatMessage[]> =>
+  (await api.get<Thread>(threadUrl(orderId))).messages;
+
+export const postMessage = (orderId: string, message: MessageInput, key: string): Promise<ChatMessage> =>
+  api.post(threadUrl(orderId), message, { headers: { 'Idempotency-Key': key } });
+
+export const markRead = (orderId: string, upToId: string): Promise<unknown> =>
+  api.post(`${threadUrl(orderId)}/read`, { upToId });
+
+export const fetchInbox = async (): Promise<InboxEntry[]> => (await api.get<Inbox>('/staff/chats')).chats;

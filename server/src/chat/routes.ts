@@ -1,0 +1,66 @@
+import {
+  chatMessageSchema,
+  idempotencyHeadersSchema,
+  idParamsSchema as params,
+  inboxSchema,
+  messageInputSchema,
+  okSchema,
+  readMarkSchema,
+  threadSchema,
+} from '@burger/domain/schemas';
+import type { Routes } from '../platform/http';
+import { listInbox } from './inbox';
+import { listMessages, markRead, sendMessage } from './service';
+
+export const chatRoutes: Routes = (api, ctx) => {
+  api.get(
+    '/orders/:id/messages',
+    {
+      schema: {
+        summary: "Read an order's whole chat, oldest first",
+        params,
+        response: { 200: threadSchema },
+      },
+    },
+    async ({ caller, params }) => ({ messages: await listMessages(ctx, caller, params.id) }),
+  );
+
+  api.post(
+    '/orders/:id/messages',
+    {
+      schema: {
+        summary: 'Send a message. With an Idempotency-Key, a retry never doubles it',
+        params,
+        headers: idempotencyHeadersSchema.partial(),
+        body: messageInputSchema,
+        response: { 200: chatMessageSchema },
+      },
+    },
+    ({ caller, params, body, headers }) =>
+      sendMessage(ctx, caller, params.id, body, headers['idempotency-key']),
+  );
+
+  api.post(
+    '/orders/:id/messages/read',
+    {
+      schema: {
+        summary: "Mark the other side's messages as read",
+        params,
+        body: readMarkSchema,
+        response: { 200: okSchema },
+      },
+    },
+    async ({ caller, params, body }) => {
+      await markRead(ctx, caller, params.id, body.upToId);
+      return { ok: true } as const;
+    },
+  );
+
+  api.get(
+    '/staff/chats',
+    { schema: { summary: 'List the chats, unread ones first', response: { 200: inboxSchema } } },
+    async () => ({
+      chats: await listInbox(ctx),
+    }),
+  );
+};
