@@ -4,7 +4,7 @@ import { findChromium } from './scripts/lib/chromium.js';
 
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: './e2e/testing/global-setup.ts',
+  globalSetup: './server/src/testing/global-setup.ts',
   workers: availableParallelism() >= 6 ? 3 : 2,
   forbidOnly: true,
   timeout: 120_000,

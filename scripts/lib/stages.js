@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import { ensureServerBuilt, ensureWebBuilt } from './build.js';
+import { ensureWebBuilt } from './build.js';
 import { ensureChromium } from './chromium.js';
 import { findPostgres, startPostgres } from './postgres.js';
 import { expoSettings, root, succeeds } from './run.js';
@@ -10,6 +10,9 @@ import { expoSettings, root, succeeds } from './run.js';
 
 const report = path.join(root, '.cache/report.json');
 const workers = `--maxWorkers=${Math.min(availableParallelism(), 4)}`;
+
+/** These tests never touch the database that is under test, so one run of them is enough. */
+const withoutPostgres = ['demo/{sample-menu,sandbox}/**', 'demo/start.test.ts', 'payments/moyasar*'];
 
 /** @type {(command: string[], options?: import('./run.js').Options) => Promise<Tally>} */
 async function check(command, options) {
@@ -39,14 +42,14 @@ async function suite(command, options) {
   return { ...tally, failed: Math.max(tally.failed, ok ? 0 : 1) };
 }
 
-/** @type {(folders: string[], databaseUrl: string) => Promise<Tally>} */
-const vitest = (folders, databaseUrl) =>
+/** @type {(filters: string[], databaseUrl: string) => Promise<Tally>} */
+const vitest = (filters, databaseUrl) =>
   suite(
     [
       'npx',
       'vitest',
       'run',
-      ...folders,
+      ...filters,
       workers,
       '--reporter=default',
       '--reporter=json',
@@ -63,17 +66,13 @@ export const stages = {
   lint: () => check(['npm', 'run', '--silent', 'lint']),
   imports: () => check(['npm', 'run', '--silent', 'imports']),
   types: () => check(['npm', 'run', '--silent', 'types']),
-  async server() {
-    await ensureServerBuilt();
-    return vitest([], '');
-  },
+  server: () => vitest([], ''),
   async postgres() {
     const programs = findPostgres();
     if (!programs) return { passed: 0, failed: 0, skipped: 1, note: 'PostgreSQL is not installed' };
-    await ensureServerBuilt();
     const { url, stop } = startPostgres(programs);
     process.once('exit', stop);
-    return vitest(['server/'], url);
+    return vitest(['server/', ...withoutPostgres.map((files) => `--exclude=server/src/${files}`)], url);
   },
   app: () =>
     suite(['npx', 'jest', workers, '--json', `--outputFile=${report}`], { cwd: path.join(root, 'app') }),

@@ -38,7 +38,7 @@ export async function createServer(
   const sweeper = createSweeper(ctx, sweeps);
   await sendSecurityHeaders(app, ctx);
   await serveOpenApi(app);
-  await serveWebApp(app);
+  await serveWebApp(app, ctx.config);
 
   guardSockets(ctx);
   await app.register(

@@ -35,6 +35,8 @@ export type Realtime = {
   /** Takes the sockets of one room out of another. */
   evict(who: string, from: string): void;
   disconnect(room: string): void;
+  /** Resolves once the other servers have been told of each disconnection. For a process about to end. */
+  flush(): Promise<unknown>;
 };
 
 export function createRealtime({ pool, afterCommit }: Database, log: Logger): Realtime {
@@ -50,6 +52,12 @@ export function createRealtime({ pool, afterCommit }: Database, log: Logger): Re
   }
   io.on('announce', announceHere);
 
+  let disconnecting: Promise<unknown> = Promise.resolve();
+  function disconnect(room: string): void {
+    const sent = io.sockets.adapter.disconnectSockets({ rooms: new Set([room]), except: new Set() }, true);
+    disconnecting = disconnecting.then(() => sent);
+  }
+
   return {
     io,
     // To Socket.IO, no rooms means everyone.
@@ -62,6 +70,7 @@ export function createRealtime({ pool, afterCommit }: Database, log: Logger): Re
       }),
     revision: (topic) => revisions[topic],
     evict: (who, from) => afterCommit(() => io.in(who).socketsLeave(from)),
-    disconnect: (room) => afterCommit(() => io.in(room).disconnectSockets(true)),
+    disconnect: (room) => afterCommit(() => disconnect(room)),
+    flush: () => disconnecting,
   };
 }

@@ -17,17 +17,25 @@ export const logLevel = z.enum(
   'must be debug, info, warn, error or silent',
 );
 
-/** Names every missing or wrong setting at once, and never repeats a value. An empty one counts as unset. */
-export function readSettings<Schema extends z.ZodType>(schema: Schema, env: Environment): z.output<Schema> {
+/**
+ * Names every missing or wrong setting at once, and never repeats a value. An empty one counts as unset.
+ * Each of `allOrNone` is a set of optional settings that only work together.
+ */
+export function readSettings<Schema extends z.ZodType>(
+  schema: Schema,
+  env: Environment,
+  allOrNone: string[][] = [],
+): z.output<Schema> {
   const given = Object.fromEntries(
     Object.entries(env).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : [])),
   );
   const result = schema.safeParse(given);
-  if (result.success) return result.data;
+  const faults = new Map(result.error?.issues.map(({ path, message }) => [String(path[0]), message]));
+  for (const names of allOrNone.filter((set) => set.some((name) => name in given))) {
+    for (const name of names) if (!(name in given)) faults.set(name, '');
+  }
+  if (result.success && faults.size === 0) return result.data;
 
-  const lines = result.error.issues.map(({ path: [name], message, code }) => {
-    const isUnset = !(String(name) in given) && code !== 'custom';
-    return `  ${String(name)} ${isUnset ? 'is not set' : message}`;
-  });
-  throw new SetupError(['Fix these settings (see docs/operating.md):', ...new Set(lines)].join('\n'));
+  const lines = [...faults].map(([name, fault]) => `  ${name} ${name in given ? fault : 'is not set'}`);
+  throw new SetupError(['Fix these settings (see docs/operating.md):', ...lines].join('\n'));
 }

@@ -1,11 +1,16 @@
 import fastifyStatic from '@fastify/static';
+import type { Config } from './config';
 import { Refusal } from './errors';
 import type { Api } from './http';
 import { webFolder } from './paths';
 
 const hasContentHash = (path: string): boolean => /[.-][0-9a-f]{32}\b/.test(path);
 
-export async function serveWebApp(app: Api): Promise<void> {
+export async function serveWebApp(app: Api, { applePayDomainAssociation }: Config): Promise<void> {
+  if (applePayDomainAssociation) {
+    app.get('/.well-known/apple-developer-merchantid-domain-association', () => applePayDomainAssociation);
+  }
+
   await app.register(fastifyStatic, {
     root: webFolder,
     preCompressed: true,

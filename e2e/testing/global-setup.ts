@@ -1,1 +1,0 @@
-export { ensureServerBuilt as default } from '../../scripts/lib/build.js';

@@ -1,0 +1,1 @@
+export { ensureServerBuilt as default } from '../../../scripts/lib/build.js';
