@@ -41,8 +41,9 @@ export async function saveItem(ctx: Context, owner: Reader, itemId: string): Pro
 }
 
 export async function saveUsual(ctx: Context, owner: Reader, orderId: string): Promise<void> {
-  const { order } = await reachOrder(ctx, owner, orderId);
-  if (order.userId !== owner.id) throw new Refusal('forbidden');
+  const { order, part } = await reachOrder(ctx, owner, orderId);
+  // Staff and drivers can reach orders that were never theirs to eat.
+  if (order.userId !== owner.id && (part === 'staff' || part === 'driver')) throw new Refusal('forbidden');
   await save(ctx, owner.id, 'savedOrderId', orderId);
 }
 

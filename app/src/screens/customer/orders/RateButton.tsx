@@ -11,6 +11,7 @@ import { showToast } from '../../../components/toast';
 import { askForStoreReview } from '../../../device/storeReview';
 import { useI18n } from '../../../locales';
 import { useServerNow } from '../../../queries/branch';
+import { useMe } from '../../../queries/me';
 import { useRateOrder } from '../../../queries/orders';
 import { StarPicker, Stars } from './Stars';
 
@@ -68,6 +69,7 @@ function RatingForm({ order, small }: Props): ReactNode {
 /** The button while the order can be rated, and its stars once it has been. */
 export function RateButton({ order, small }: Props): ReactNode {
   const now = useServerNow(MINUTE);
+  if (useMe().id !== order.userId) return null;
   if (order.rating) return <Stars stars={order.rating.stars} />;
   return isRatingOpen(order, now) && <RatingForm order={order} small={small} />;
 }

@@ -1,4 +1,4 @@
-import { limits, type Order } from '@burger/domain';
+import { limits, linesOf, type Order } from '@burger/domain';
 import { pricedLineSchema } from '@burger/domain/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -6,6 +6,7 @@ import { AppDialog } from '../../../components/AppDialog';
 import { PillButton } from '../../../components/PillButton';
 import { Text } from '../../../components/Text';
 import { useI18n } from '../../../locales';
+import { useMe } from '../../../queries/me';
 import { useAppDispatch, useAppSelector } from '../../../store';
 import { linesAdded, linesReplaced } from '../../../store/cart';
 
@@ -16,10 +17,12 @@ export function ReorderButton({ order, small }: { order: Order; small?: boolean 
   const dispatch = useAppDispatch();
   const linesInCart = useAppSelector((state) => state.cart.lines.length);
   const [asking, setAsking] = useState(false);
+  const lines = linesOf(order, useMe().id);
+  if (lines.length === 0) return null;
 
   function fillCart(action: typeof linesAdded | typeof linesReplaced): void {
     setAsking(false);
-    dispatch(action(order.lines.map((line) => pricedLineSchema.parse(line))));
+    dispatch(action(lines.map((line) => pricedLineSchema.parse(line))));
     navigation.navigate('Cart');
   }
 
@@ -31,7 +34,7 @@ export function ReorderButton({ order, small }: { order: Order; small?: boolean 
         label={t('orders.reorder.replace')}
         onPress={() => fillCart(linesReplaced)}
       />
-      {linesInCart + order.lines.length <= limits.cartLines && (
+      {linesInCart + lines.length <= limits.cartLines && (
         <PillButton small label={t('orders.reorder.add')} onPress={() => fillCart(linesAdded)} />
       )}
     </>

@@ -46,20 +46,22 @@ function Tracking({ order }: { order: Order }): ReactNode {
   );
 }
 
-function footFor(order: Order): ReactNode {
-  if (allowedMoves(order, 'customer').includes('cancelled')) return <CancelButton order={order} />;
+function footFor(order: Order, userId: string): ReactNode {
+  if (order.userId === userId && allowedMoves(order, 'customer').includes('cancelled'))
+    return <CancelButton order={order} />;
   return isActive(order.status) ? null : <ReorderButton order={order} />;
 }
 
 export function TrackingScreen({ route }: ScreenProps<'Tracking'>): ReactNode {
   const { t } = useI18n();
+  const me = useMe();
   const query = useOrder(route.params.orderId);
   const order = query.data;
   return (
     <Screen
       title={order ? t('common.orderNumber', { number: order.number }) : t('common.screens.Tracking')}
       actions={order && <FavouriteButton orderId={order.id} />}
-      foot={order && footFor(order)}
+      foot={order && footFor(order, me.id)}
     >
       <QueryState query={query}>{(loaded) => <Tracking order={loaded} />}</QueryState>
     </Screen>
