@@ -31,7 +31,6 @@ export const staff = {
     waiting: 'Waiting %{minutes} min',
     due: 'Due %{time}',
     wasDue: 'Late since %{time}',
-    without: 'No %{name}',
     giftFor: 'Gift for %{name}',
     collect: 'Collect %{amount} in cash',
     paid: 'Paid %{amount}',

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Stack';
 import { StatusPill, Tag } from '../../../components/StatusPill';
@@ -30,14 +31,14 @@ function Contact({ name, phone }: { name: string; phone: string | null }): React
 
 function Gift({ order: { recipientName, recipientPhone, giftNote } }: { order: Order }): ReactNode {
   const { t } = useI18n();
-  if (!recipientName) return null;
+  if (!recipientName && !giftNote) return null;
   // The isolate keeps the groups of digits in order inside Arabic text.
   const phone = recipientPhone && `\u2066${formatPhone(recipientPhone)}\u2069`;
   return (
     <Banner
       tone="ready"
       icon="gift-outline"
-      title={t('staff.ticket.giftFor', { name: recipientName })}
+      title={recipientName ? t('staff.ticket.giftFor', { name: recipientName }) : undefined}
       message={[phone, giftNote].filter(Boolean).join('\n')}
     />
   );
@@ -45,14 +46,13 @@ function Gift({ order: { recipientName, recipientPhone, giftNote } }: { order: O
 
 function Payment({ order }: { order: Order }): ReactNode {
   const { t, money } = useI18n();
-  const cash = order.payments.find(({ method, status }) => method === 'cash' && status === 'pending');
+  const cash = order.payments.some(({ method, status }) => method === 'cash' && status === 'pending');
   return (
     <Row>
-      {cash ? (
-        <Tag tone="warning" icon="cash" label={t('staff.ticket.collect', { amount: money(cash.amount) })} />
-      ) : (
-        <Tag tone="success" icon="check" label={t('staff.ticket.paid', { amount: money(order.total) })} />
-      )}
+      <Icon name={cash ? 'cash' : 'check'} tone={cash ? 'warning' : 'success'} />
+      <Text bold={cash} tone={cash ? 'warning' : 'success'}>
+        {t(cash ? 'staff.ticket.collect' : 'staff.ticket.paid', { amount: money(order.total) })}
+      </Text>
     </Row>
   );
 }
@@ -92,7 +92,7 @@ export function Ticket({ order, onOpen }: { order: Order; onOpen?: () => void })
         ))}
       </Column>
       <Gift order={order} />
-      <View style={styles.rule} />
+      {active && <View style={styles.rule} />}
       {fulfilment === 'delivery' && <DriverRow order={order} />}
       {active && <Payment order={order} />}
       <TicketActions order={order} />

@@ -3,6 +3,7 @@ import { radius, size, space, type Tone } from '@burger/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../../../components/Icon';
+import { choiceText } from '../../../components/LineChoices';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../components/theme';
@@ -28,7 +29,8 @@ function Instruction({ text, tone, icon }: { text: string; tone: Tone; icon: Ico
 
 /** Each choice has a row, a colour and a sign of its own, to be read at arm's length. */
 export function TicketLine({ line }: { line: OrderLine }): ReactNode {
-  const { t, name } = useI18n();
+  const i18n = useI18n();
+  const { name } = i18n;
   return (
     <Column gap="xs">
       <Row>
@@ -37,10 +39,11 @@ export function TicketLine({ line }: { line: OrderLine }): ReactNode {
           {name(line)}
         </Text>
       </Row>
+      {line.person && <Instruction text={line.person.name} tone="neutral" icon="account-outline" />}
       {line.options.map((option) => (
         <Instruction
           key={option.id}
-          text={option.kind === 'remove' ? t('staff.ticket.without', { name: name(option) }) : name(option)}
+          text={option.kind === 'remove' ? choiceText(option, i18n) : name(option)}
           {...marks[option.kind]}
         />
       ))}
