@@ -1,5 +1,6 @@
-import type { Point, Zone } from '@burger/domain';
+import { isInZone, type Point, type Zone } from '@burger/domain';
 import { useState, type ReactNode } from 'react';
+import { cameraAround } from '../device/map/projection';
 import { useI18n } from '../locales';
 import { MapCard } from './MapCard';
 
@@ -20,7 +21,9 @@ export function PinMap({ point: { lat, lng }, zone, onChange }: Props): ReactNod
   const [known, setKnown] = useState({ lat, lng });
   if (!Object.is(known.lat, lat) || !Object.is(known.lng, lng)) {
     setKnown({ lat, lng });
-    setCamera({ lat, lng, spanKm: NEIGHBOURHOOD_KM });
+    // A spot outside the zone is shown together with it, which explains the refusal.
+    const beside = zone && !isInZone(zone, { lat, lng }) ? [zone] : [];
+    setCamera(cameraAround([{ lat, lng }, ...beside], NEIGHBOURHOOD_KM));
   }
 
   function movePin(to: Point): void {

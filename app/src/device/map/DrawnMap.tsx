@@ -1,7 +1,7 @@
 import { fontSize } from '@burger/theme';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import Svg, { Circle, Polyline, Text } from 'react-native-svg';
+import Svg, { Circle, Path, Polyline, Text } from 'react-native-svg';
 import { BranchMarker, DriverMarker, PinMarker } from './markers';
 import { project, zoomed, type Frame, type Pixel } from './projection';
 import type { Camera, MapProps } from './scene';
@@ -25,6 +25,17 @@ function legible<Label extends Pixel>(labels: Label[], markers: Pixel[], { width
     if (inside && !kept.some(crowds(1)) && !markers.some(crowds(0.55))) kept.push(label);
   }
   return kept;
+}
+
+/** Lines fixed to the ground, so that a drag or a zoom shows even where there are no names. */
+function gridPath(origin: Pixel, pixelsPerKm: number, { width, height }: Frame): string {
+  const step = pixelsPerKm * 2 ** Math.ceil(Math.log2(LABEL_ROOM.y / pixelsPerKm));
+  const offsets = (start: number, length: number): number[] =>
+    Array.from({ length: Math.ceil(length / step) + 2 }, (_, index) => (start % step) + (index - 1) * step);
+  return [
+    ...offsets(origin.x, width).map((x) => `M${x} 0V${height}`),
+    ...offsets(origin.y, height).map((y) => `M0 ${y}H${width}`),
+  ].join('');
 }
 
 function Drawing({
@@ -53,6 +64,7 @@ function Drawing({
           strokeWidth={1.5}
         />
       )}
+      {branch && <Path d={gridPath(branch, pixelsPerKm, frame)} stroke={colors.hairline} />}
       {legible(labels, branch ? [branch] : [], frame).map(({ name, x, y }) => (
         <Text
           key={name}

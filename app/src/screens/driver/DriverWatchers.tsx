@@ -1,8 +1,7 @@
 import type { Order } from '@burger/domain';
-import { useAudioPlayer } from 'expo-audio';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import chime from '../../../assets/new-order.wav';
 import { showToast } from '../../components/toast';
+import { useKitchenBell } from '../../device/kitchenBell';
 import { useI18n } from '../../locales';
 import { driverOrdersKey, useDriverOrders } from '../../queries/delivery';
 import { useRefreshOn } from '../../queries/socket';
@@ -10,14 +9,14 @@ import { useRefreshOn } from '../../queries/socket';
 /** Mounted above every driver screen: keeps the deliveries fresh, and announces each new one. */
 export function DriverWatchers(): ReactNode {
   const { t } = useI18n();
-  const player = useAudioPlayer(chime);
+  const ring = useKitchenBell();
   const orders = useDriverOrders().data;
   const known = useRef<Order[]>(undefined);
   useRefreshOn('order:status', driverOrdersKey);
 
   const announce = useEffectEvent(({ number }: Order) => {
     showToast({ kind: 'info', title: t('driver.assigned'), message: t('common.orderNumber', { number }) });
-    void player.seekTo(0).then(() => player.play());
+    void ring();
   });
   useEffect(() => {
     const before = known.current;
