@@ -48,7 +48,7 @@ export const ItemRow = memo(function ItemRow({ item }: { item: MenuItem }): Reac
               {money(item.priceHalalas)}
             </Text>
             <Text variant="caption" color="muted" numberOfLines={1} style={styles.calories}>
-              {item.calories !== null && t('menu.calories', { count: item.calories })}
+              {orderable && item.calories !== null && t('menu.calories', { count: item.calories })}
             </Text>
             {!orderable && <Tag label={t('common.soldOut')} />}
           </Row>

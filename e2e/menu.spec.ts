@@ -1,0 +1,122 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { expect, test } from './testing';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+
+async function chooseBurger(page: Page) {
+  await button(page, 'Add Classic Burger').click();
+  await page.getByRole('radio', { name: 'Cola', exact: true }).click();
+}
+
+async function addAndOpenCart(page: Page) {
+  await button(page, /^Add to cart/).click();
+  await button(page, /^View cart/).click();
+}
+
+test('acceptance check 2: at 02:30 Checkout is disabled under "Opens 6:00 PM"', async ({ openAs, demo }) => {
+  await demo.clock.skipToTime('02:30');
+  const page = await openAs('customer');
+  await chooseBurger(page);
+  await addAndOpenCart(page);
+  await expect(button(page, /^Checkout/)).toBeDisabled();
+  await expect(page.getByRole('status').filter({ hasText: 'Opens 6:00 PM' })).toBeVisible();
+});
+
+test('acceptance check 3: two burgers at 25 SAR with 3 SAR cheese come to 56 SAR', async ({ openAs }) => {
+  const page = await openAs('customer');
+  await chooseBurger(page);
+  await page.getByRole('checkbox', { name: 'No onion' }).click();
+  await page.getByRole('checkbox', { name: /^Cheese/ }).click();
+  await button(page, 'Increase Quantity').click();
+  await addAndOpenCart(page);
+  const line = page.getByTestId('cart-line');
+  await expect(line).toContainText('Cola, No onion, + Cheese');
+  await expect(line).toContainText('56 SAR');
+
+  await button(page, 'Remove Classic Burger').click();
+  await expect(page.getByText('Your cart is empty')).toBeVisible();
+  await button(page, 'Undo').click();
+  await button(page, 'Edit Classic Burger').click();
+  await page.getByRole('checkbox', { name: /^Cheese/, checked: true }).click();
+  await button(page, /^Update cart/).click();
+  await expect(line).toContainText('50 SAR');
+});
+
+test('acceptance check 12: offline, the cached menu opens and Checkout is disabled', async ({ openAs }) => {
+  const page = await openAs('customer');
+  await chooseBurger(page);
+  await button(page, /^Add to cart/).click();
+  await expect.poll(() => page.evaluate('navigator.serviceWorker.controller?.state')).toBe('activated');
+  await expect
+    .poll(async () => JSON.stringify(await page.context().storageState()))
+    .toContain('Double Smash');
+
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(page.getByText('Double Smash', { exact: true })).toBeVisible();
+  await button(page, /^View cart/).click();
+  await expect(button(page, /^Checkout/)).toBeDisabled();
+  await expect(page.getByRole('status').filter({ hasText: 'You are offline' })).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect(button(page, /^Checkout/)).toBeEnabled();
+});
+
+test('a cart shows a new price, and flags a line that has left the menu', async ({ openAs, demo }) => {
+  const staff = await demo.signIn('staff');
+  const { categories } = (await staff.get('/menu')).body;
+  const special = {
+    categoryId: categories[0].id,
+    nameEn: 'Date Special',
+    nameAr: 'طبق التمر',
+    priceHalalas: 1200,
+  };
+  const { id } = (await staff.post('/staff/items', special)).body;
+  const page = await openAs('customer');
+  await page.getByRole('searchbox').fill('طَبق التمر');
+  await button(page, 'Add Date Special').click();
+  await button(page, /^View cart/).click();
+  const line = page.getByTestId('cart-line');
+
+  await staff.patch(`/staff/items/${id}`, { priceHalalas: 1500 });
+  await expect(line).toContainText('The price changed from 12 SAR to 15 SAR.');
+  await expect(button(page, /^Checkout 15/)).toBeEnabled();
+
+  await staff.delete(`/staff/items/${id}`);
+  await expect(line).toContainText('Not available now');
+  await expect(line).toContainText('Date Special');
+  await expect(button(page, /^Checkout/)).toBeDisabled();
+});
+
+async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+}
+
+const labels = {
+  en: { item: 'Add Classic Burger', drink: 'Water', add: /^Add to cart/, cart: /^View cart/ },
+  ar: { item: 'أضف برجر كلاسيك', drink: 'مياه', add: /^أضف للسلة/, cart: /^عرض السلة/ },
+};
+
+for (const locale of ['en', 'ar'] as const) {
+  for (const scheme of ['light', 'dark'] as const) {
+    test(`axe finds nothing serious on Menu, Item and Cart: ${locale}, ${scheme}`, async ({ openAs }) => {
+      const { item, drink, add, cart } = labels[locale];
+      const page = await openAs('customer', { locale, scheme });
+      await expect(page.getByTestId('offers-carousel')).toBeVisible();
+      await expectAccessible(page);
+
+      await button(page, item).click();
+      await page.getByRole('radio', { name: drink }).click();
+      await expectAccessible(page);
+
+      await button(page, add).click();
+      await button(page, cart).click();
+      await expect(page.getByTestId('cart-line')).toBeVisible();
+      // The toast's contrast cannot be judged while it fades.
+      await expect(page.getByRole('alert')).toBeHidden();
+      await expectAccessible(page);
+    });
+  }
+}
