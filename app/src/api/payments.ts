@@ -4,6 +4,7 @@ import type {
   KeyOutcome,
   PaymentConfig,
   SavedCard,
+  ShareRequest,
   TopUpRequest,
 } from '@burger/domain';
 import { api } from './client';
@@ -15,8 +16,15 @@ export const fetchCards = async (): Promise<SavedCard[]> =>
 
 export const deleteCard = (id: string): Promise<unknown> => api.delete(`/cards/${id}`);
 
-export const startCheckout = (key: string, request: CheckoutRequest | TopUpRequest): Promise<Checkout> =>
-  api.post('cart' in request ? '/checkouts' : '/topups', request, { headers: { 'Idempotency-Key': key } });
+export type PayRequest = CheckoutRequest | TopUpRequest | (ShareRequest & { groupId: string });
+
+function pathFor(request: PayRequest): string {
+  if ('groupId' in request) return `/groups/${request.groupId}/payments`;
+  return 'cart' in request ? '/checkouts' : '/topups';
+}
+
+export const startCheckout = (key: string, request: PayRequest): Promise<Checkout> =>
+  api.post(pathFor(request), request, { headers: { 'Idempotency-Key': key } });
 
 export const fetchCheckout = (id: string): Promise<Checkout> => api.get(`/checkouts/${id}`);
 

@@ -1,8 +1,8 @@
-import { SECOND, type Checkout, type CheckoutRequest, type TopUpRequest } from '@burger/domain';
+import { SECOND, type Checkout } from '@burger/domain';
 import { nanoid } from '@reduxjs/toolkit';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { ApiError } from '../api/errors';
-import { cancelCheckout, fetchCheckout, resolveKey, startCheckout } from '../api/payments';
+import { cancelCheckout, fetchCheckout, resolveKey, startCheckout, type PayRequest } from '../api/payments';
 import { store, useAppSelector } from '../store';
 import { cartCleared } from '../store/cart';
 import { attemptChanged, type Attempt, type PayTarget, type Progress } from '../store/payment';
@@ -36,7 +36,7 @@ function record(key: string, progress: Progress): void {
   if (progress.status !== 'pending') void queryClient.invalidateQueries();
 }
 
-async function send(key: string, request: CheckoutRequest | TopUpRequest): Promise<void> {
+async function send(key: string, request: PayRequest): Promise<void> {
   await storeSaved();
   try {
     record(key, progressOf(await startCheckout(key, request)));
@@ -46,12 +46,17 @@ async function send(key: string, request: CheckoutRequest | TopUpRequest): Promi
   }
 }
 
+function targetOf(request: PayRequest): PayTarget {
+  if ('groupId' in request) return { purpose: 'share', groupId: request.groupId };
+  return 'cart' in request ? { purpose: 'cart' } : { purpose: 'topup', amount: request.amount };
+}
+
 /** Pays once, unless an earlier payment is still unanswered. True if it succeeded at once. */
-export async function pay(userId: string, request: CheckoutRequest | TopUpRequest): Promise<boolean> {
+export async function pay(userId: string, request: PayRequest): Promise<boolean> {
   if (currentAttempt()?.status === 'pending') return false;
   const key = nanoid();
-  const target: PayTarget = 'cart' in request ? { purpose: 'cart' } : { purpose: 'topup', amount: request.amount };
-  store.dispatch(attemptChanged({ key, userId, target, status: 'pending' }));
+
+  store.dispatch(attemptChanged({ key, userId, target: targetOf(request), status: 'pending' }));
   sending = send(key, request);
   await sending;
   return currentAttempt()?.status === 'succeeded';
@@ -80,5 +85,8 @@ export function useFollowAttempt(): void {
 
 /** The answer may be a success: money that has already arrived wins. */
 export function useCancelAttempt(key: string): UseMutationResult<Checkout, ApiError, string> {
-  return useMutation({ mutationFn: cancelCheckout, onSuccess: (checkout) => record(key, progressOf(checkout)) });
+  return useMutation({
+    mutationFn: cancelCheckout,
+    onSuccess: (checkout) => record(key, progressOf(checkout)),
+  });
 }

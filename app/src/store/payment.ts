@@ -2,7 +2,8 @@ import type { Checkout } from '@burger/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { signedIn } from './session';
 
-export type PayTarget = { purpose: 'cart' } | { purpose: 'topup'; amount: number };
+export type PayTarget =
+  { purpose: 'cart' } | { purpose: 'topup'; amount: number } | { purpose: 'share'; groupId: string };
 
 /** What is known of a payment. `failure` is an error code. */
 export type Progress = Partial<Pick<Checkout, 'id' | 'orderId' | 'actionUrl'>> &

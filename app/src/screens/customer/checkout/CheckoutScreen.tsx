@@ -19,6 +19,7 @@ import { topUpProblem } from '../wallet/topUpRules';
 import { CartSummary } from './CartSummary';
 import { Paid } from './Paid';
 import { PayForm } from './PayForm';
+import { ShareCheckout } from './ShareCheckout';
 
 function CartCheckout({ config }: { config: PaymentConfig }): ReactNode {
   const { t } = useI18n();
@@ -29,11 +30,20 @@ function CartCheckout({ config }: { config: PaymentConfig }): ReactNode {
   const now = useServerNow();
 
   if (!priced || priced.cart.lines.length === 0) {
-    const browse = { label: t('common.browseMenu'), onPress: () => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true }) };
+    const browse = {
+      label: t('common.browseMenu'),
+      onPress: () => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true }),
+    };
     return (
       <Screen title={t('common.screens.Checkout')}>
         <QueryState query={menu}>
-          {() => (priced ? <EmptyState icon="cart-outline" title={t('errors.cart_empty')} action={browse} /> : <Loading />)}
+          {() =>
+            priced ? (
+              <EmptyState icon="cart-outline" title={t('errors.cart_empty')} action={browse} />
+            ) : (
+              <Loading />
+            )
+          }
         </QueryState>
       </Screen>
     );
@@ -78,5 +88,6 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
   }
   // A link can carry any amount, or none.
   if (params.purpose === 'topup') return <TopUpCheckout amount={params.amount || 0} config={config.data} />;
+  if (params.purpose === 'share') return <ShareCheckout groupId={params.groupId} config={config.data} />;
   return <CartCheckout config={config.data} />;
 }

@@ -8,21 +8,35 @@ import type { Attempt } from '../../../store/payment';
 
 const TICK_SHOWS_FOR = 1.2 * SECOND;
 
-/** The tick, which leads on to the order, or back to the wallet after a top-up. */
-export function Paid({ attempt: { orderId, target } }: { attempt: Attempt }): ReactNode {
+function routesAfter({
+  orderId,
+  target,
+}: Attempt): { name: 'Tabs' | 'Tracking' | 'Group'; params?: object }[] {
+  if (target.purpose === 'topup') return [{ name: 'Tabs', params: { screen: 'Wallet' } }];
+  if (target.purpose === 'share')
+    return [{ name: 'Tabs' }, { name: 'Group', params: { groupId: target.groupId } }];
+  return [{ name: 'Tabs' }, { name: 'Tracking', params: { orderId } }];
+}
+
+/** The tick, which leads on to the order, or back to the wallet or the group. */
+export function Paid({ attempt }: { attempt: Attempt }): ReactNode {
   const { t, money } = useI18n();
   const navigation = useNavigation();
+  const { target } = attempt;
   useEffect(() => {
-    const routes = orderId
-      ? [{ name: 'Tabs' as const }, { name: 'Tracking' as const, params: { orderId } }]
-      : [{ name: 'Tabs' as const, params: { screen: 'Wallet' } }];
+    const routes = routesAfter(attempt);
     const timer = setTimeout(() => navigation.reset({ index: routes.length - 1, routes }), TICK_SHOWS_FOR);
     return () => clearTimeout(timer);
-  }, [navigation, orderId]);
+  }, [navigation, attempt]);
   const words =
     target.purpose === 'topup'
-      ? { title: t('checkout.toppedUp'), message: t('checkout.toppedUpHelp', { amount: money(target.amount) }) }
-      : { title: t('checkout.placed'), message: t('checkout.placedHelp') };
+      ? {
+          title: t('checkout.toppedUp'),
+          message: t('checkout.toppedUpHelp', { amount: money(target.amount) }),
+        }
+      : target.purpose === 'share'
+        ? { title: t('groups.paid') }
+        : { title: t('checkout.placed'), message: t('checkout.placedHelp') };
   return (
     <Screen>
       <EmptyState icon="check-bold" {...words} />

@@ -17,6 +17,8 @@ import { useWays } from './useWays';
 import { Waiting } from './Waiting';
 import { WayRows } from './WayRows';
 
+const payLabels = { cart: 'checkout.placeOrder', topup: 'checkout.topUp', share: 'groups.pay' } as const;
+
 type Props = PropsWithChildren<{
   purchase: Purchase;
   config: PaymentConfig;
@@ -36,14 +38,25 @@ export function PayForm({ purchase, config, obstacle, children }: Props): ReactN
 
   if (attempt?.status === 'pending') return <Waiting attempt={attempt} />;
   if (step?.kind === 'verification') {
-    return <BankPage url={step.url} note={t('checkout.bank.verifying')} onReturn={step.answer} onCancel={() => step.answer(null)} />;
+    return (
+      <BankPage
+        url={step.url}
+        note={t('checkout.bank.verifying')}
+        onReturn={step.answer}
+        onCancel={() => step.answer(null)}
+      />
+    );
   }
 
   const foot = (
     <>
-      {obstacle ? <Banner tone="warning" message={errorText(obstacle)} /> : <ErrorBanner error={payer.failure ?? attempt?.failure} />}
+      {obstacle ? (
+        <Banner tone="warning" message={errorText(obstacle)} />
+      ) : (
+        <ErrorBanner error={payer.failure ?? attempt?.failure} />
+      )}
       <PillButton
-        label={t(purchase.cart ? 'checkout.placeOrder' : 'checkout.topUp')}
+        label={t(payLabels[purchase.purpose])}
         trailing={money(purchase.amount)}
         loading={payer.busy}
         disabled={!online || Boolean(obstacle) || (!free && (ways.loading || !ways.chosen))}
@@ -62,7 +75,14 @@ export function PayForm({ purchase, config, obstacle, children }: Props): ReactN
       ) : (
         <Card>
           <Heading>{t('checkout.payWith')}</Heading>
-          {ways.loading ? <Loading /> : <WayRows ways={ways} cardForm={<CardForm form={payer.form} save={payer.saveCard} onSaveChange={payer.setSaveCard} />} />}
+          {ways.loading ? (
+            <Loading />
+          ) : (
+            <WayRows
+              ways={ways}
+              cardForm={<CardForm form={payer.form} save={payer.saveCard} onSaveChange={payer.setSaveCard} />}
+            />
+          )}
           {!config.methods.includes('card') && <Banner message={errorText('cards_unavailable')} />}
         </Card>
       )}

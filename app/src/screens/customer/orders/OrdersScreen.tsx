@@ -11,6 +11,7 @@ import { SettingsButton } from '../../../components/SettingsButton';
 import { Column } from '../../../components/Stack';
 import { useI18n } from '../../../locales';
 import { useOrders } from '../../../queries/orders';
+import { GroupEntry } from '../group/GroupEntry';
 import { OrderCard } from './OrderCard';
 
 export function OrdersScreen(): ReactNode {
@@ -49,6 +50,7 @@ export function OrdersScreen(): ReactNode {
                 action={browse}
               />
             }
+            ListHeaderComponent={GroupEntry}
             ListFooterComponent={more}
           />
         )}

@@ -1,6 +1,7 @@
 import type { BalanceEntry, BalanceEntryType } from '@burger/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { AddToWalletButton } from '../../../components/AddToWalletButton';
 import { ErrorBanner } from '../../../components/Banner';
 import type { IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
@@ -51,6 +52,7 @@ export function WalletScreen(): ReactNode {
           <>
             <BalanceTile balance={balanceHalalas} />
             <StampCard card={stampCard} />
+            <AddToWalletButton />
             <Column gap="xs">
               <Heading>{t('wallet.history')}</Heading>
               {transactions.length === 0 && <Text color="muted">{t('wallet.noHistory')}</Text>}
@@ -60,7 +62,12 @@ export function WalletScreen(): ReactNode {
             </Column>
             <ErrorBanner error={wallet.isFetchNextPageError && wallet.error} />
             {wallet.hasNextPage && (
-              <PillButton variant="secondary" label={t('common.showMore')} loading={wallet.isFetchingNextPage} onPress={() => wallet.fetchNextPage()} />
+              <PillButton
+                variant="secondary"
+                label={t('common.showMore')}
+                loading={wallet.isFetchingNextPage}
+                onPress={() => wallet.fetchNextPage()}
+              />
             )}
           </>
         )}
