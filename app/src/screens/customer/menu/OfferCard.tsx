@@ -53,6 +53,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.chip,
   },
-  photo: { flex: 1, borderRadius: 0 },
+  // A mouse would otherwise drag the picture out of the page instead of moving the carousel.
+  photo: { flex: 1, borderRadius: 0, pointerEvents: 'none' },
   caption: { paddingStart: space.md, paddingEnd: space.sm, paddingVertical: space.sm },
 }));

@@ -15,6 +15,8 @@ export function OffersCarousel({ offers, width, renderOffer }: CarouselProps): R
       renderItem={({ item }) => renderOffer(item)}
       itemSize={width + space.page}
       loop={false}
+      // Paging springs back from a slow drag, however far it went.
+      snapMode="nearest"
       onConfigurePanGesture={(pan) => {
         // Up and down belongs to the menu's list.
         pan.activeOffsetX([-space.md, space.md]).failOffsetY([-space.md, space.md]);
