@@ -36,7 +36,7 @@ export function signOut(): void {
 
 /** Mounted once while signed in: keeps the user fresh, and tells the server which language to write in. */
 export function useAccountSync(): void {
-  const { data: fetched } = useQuery({ queryKey: meKey, queryFn: fetchMe });
+  const { data: fetched, dataUpdatedAt: fetchedAt } = useQuery({ queryKey: meKey, queryFn: fetchMe });
   useEffect(() => {
     if (fetched) store.dispatch(userChanged(fetched));
   }, [fetched]);
@@ -47,5 +47,6 @@ export function useAccountSync(): void {
   useEffect(() => {
     const { user } = store.getState().session;
     if (online && user && (user.locale !== locale || user.theme !== theme)) mutate({ locale, theme });
-  }, [locale, theme, online, mutate]);
+    // Also after each fetch, since another device may have changed the account.
+  }, [locale, theme, online, mutate, fetchedAt]);
 }

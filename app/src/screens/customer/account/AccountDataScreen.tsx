@@ -9,7 +9,7 @@ import { useMe } from '../../../queries/me';
 
 const kinds = [
   { kind: 'contact', icon: 'account-outline' },
-  { kind: 'purchases', icon: 'receipt' },
+  { kind: 'purchases', icon: 'receipt-text-outline' },
   { kind: 'location', icon: 'map-marker-outline' },
   { kind: 'content', icon: 'message-outline' },
   { kind: 'identifiers', icon: 'key-outline' },

@@ -44,7 +44,7 @@ export function OrdersScreen(): ReactNode {
             keyboardShouldPersistTaps="handled"
             ListEmptyComponent={
               <EmptyState
-                icon="receipt"
+                icon="receipt-text-outline"
                 title={t('orders.empty')}
                 message={t('orders.emptyHelp')}
                 action={browse}

@@ -37,7 +37,7 @@ function Tracking({ order }: { order: Order }): ReactNode {
       <OrderContents order={order} />
       {!isCalledOff(order.status) || order.refunds.length > 0 ? (
         <ListRow
-          icon="receipt"
+          icon="receipt-text-outline"
           label={t('common.screens.Receipt')}
           onPress={() => navigation.navigate('Receipt', { orderId: order.id })}
         />
