@@ -11,6 +11,7 @@ const transpiled = [
   'immer',
   'i18n-js',
   'make-plural',
+  'color',
 ];
 
 const project = (platform) => ({
