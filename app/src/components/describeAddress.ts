@@ -1,16 +1,14 @@
 import type { Destination } from '@burger/domain';
 import type { useI18n } from '../locales';
 
-/** The street, building and floor on one line. */
+/** The street has a line of its own, as it may be typed in the other language. */
 export function describeAddress(
   { line, building, floor }: Destination,
   { t }: ReturnType<typeof useI18n>,
 ): string {
-  return [
-    line,
+  const inside = [
     building && t('delivery.buildingNamed', { building }),
     floor && t('delivery.floorNamed', { floor }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ];
+  return [line, inside.filter(Boolean).join(' · ')].filter(Boolean).join('\n');
 }

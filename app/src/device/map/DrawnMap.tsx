@@ -64,7 +64,9 @@ function Drawing({
           strokeWidth={1.5}
         />
       )}
-      {branch && <Path d={gridPath(branch, pixelsPerKm, frame)} stroke={colors.hairline} />}
+      {branch && (
+        <Path d={gridPath(branch, pixelsPerKm, frame)} stroke={colors.outline} strokeOpacity={0.15} />
+      )}
       {legible(labels, branch ? [branch] : [], frame).map(({ name, x, y }) => (
         <Text
           key={name}

@@ -7,7 +7,7 @@ export type Frame = { width: number; height: number };
 export const KM_PER_DEGREE = 111.195;
 const CLOSEST_SPAN_KM = 0.2;
 const WIDEST_SPAN_KM = 400;
-const MARGIN = 1.6;
+const MARGIN = 1.8;
 
 const clamp = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value));
 const kmPerDegreeEast = (lat: number): number => KM_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
