@@ -27,13 +27,21 @@ async function post<Answer>(config: PaymentConfig, path: string, body: object): 
   }
 }
 
-export async function tokeniseCard(config: PaymentConfig, card: CardDetails, toSave: boolean): Promise<CardToken> {
+export async function tokeniseCard(
+  config: PaymentConfig,
+  card: CardDetails,
+  toSave: boolean,
+): Promise<CardToken> {
   const body = { ...card, callback_url: bankReturnUrl, ...(!toSave && { save_only: true }) };
   const { id, status, verification_url } = await post<TokenAnswer>(config, '/tokens', body);
   return { id, usable: status !== 'inactive', verificationUrl: (toSave && verification_url) || null };
 }
 
-export const validateMerchant = (config: PaymentConfig, merchant: string, validationUrl: string): Promise<unknown> =>
+export const validateMerchant = (
+  config: PaymentConfig,
+  merchant: string,
+  validationUrl: string,
+): Promise<unknown> =>
   post(config, '/applepay/initiate', {
     validation_url: validationUrl,
     display_name: merchant,

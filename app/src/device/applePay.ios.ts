@@ -1,9 +1,18 @@
-import { PaymentComplete, PaymentMethodNameEnum, PaymentRequest, SupportedNetworkEnum } from '@rnw-community/react-native-payments';
+import {
+  PaymentComplete,
+  PaymentMethodNameEnum,
+  PaymentRequest,
+  SupportedNetworkEnum,
+} from '@rnw-community/react-native-payments';
 import { decimalAmount, region, type ApplePay } from './applePaySheet';
 
 const merchantId = (): string => process.env.EXPO_PUBLIC_APPLE_MERCHANT_ID ?? '';
 
-const supportedNetworks = [SupportedNetworkEnum.Mada, SupportedNetworkEnum.Visa, SupportedNetworkEnum.Mastercard];
+const supportedNetworks = [
+  SupportedNetworkEnum.Mada,
+  SupportedNetworkEnum.Visa,
+  SupportedNetworkEnum.Mastercard,
+];
 
 /** The library reports a dismissed sheet, and nothing else, with this code. */
 function ignoreDismissal(error: unknown): null {
@@ -15,8 +24,13 @@ export const applePay: ApplePay = {
   isAvailable: () => merchantId() !== '',
   async show({ merchant, halalas, charge }) {
     const data = { ...region, supportedNetworks, merchantIdentifier: merchantId() };
-    const total = { label: merchant, amount: { currency: region.currencyCode, value: decimalAmount(halalas) } };
-    const request = new PaymentRequest([{ supportedMethods: PaymentMethodNameEnum.ApplePay, data }], { total });
+    const total = {
+      label: merchant,
+      amount: { currency: region.currencyCode, value: decimalAmount(halalas) },
+    };
+    const request = new PaymentRequest([{ supportedMethods: PaymentMethodNameEnum.ApplePay, data }], {
+      total,
+    });
     const response = await request.show().catch(ignoreDismissal);
     if (!response) return;
     const paid = await charge(response.details.applePayToken.paymentData);

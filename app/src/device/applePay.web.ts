@@ -23,7 +23,9 @@ const VERSION = 3;
 export const applePay: ApplePay = {
   // Safari throws when asked from a page that is not https.
   isAvailable: () =>
-    typeof ApplePaySession !== 'undefined' && location.protocol === 'https:' && ApplePaySession.canMakePayments(),
+    typeof ApplePaySession !== 'undefined' &&
+    location.protocol === 'https:' &&
+    ApplePaySession.canMakePayments(),
   show: ({ merchant, halalas, charge, validateMerchant }) =>
     new Promise((resolve, reject) => {
       const session = new ApplePaySession(VERSION, {
@@ -44,7 +46,9 @@ export const applePay: ApplePay = {
       session.onpaymentauthorized = async ({ payment }) => {
         const paid = await charge(JSON.stringify(payment.token));
         resolve();
-        session.completePayment({ status: paid ? ApplePaySession.STATUS_SUCCESS : ApplePaySession.STATUS_FAILURE });
+        session.completePayment({
+          status: paid ? ApplePaySession.STATUS_SUCCESS : ApplePaySession.STATUS_FAILURE,
+        });
       };
       session.begin();
     }),

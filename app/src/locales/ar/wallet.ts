@@ -8,7 +8,13 @@ export const wallet: Translation<typeof english> = {
   amount: 'المبلغ',
   history: 'سجل العمليات',
   noHistory: 'هنا تظهر عمليات الشحن والاسترجاع والطلبات المدفوعة من رصيدك.',
-  entries: { topup: 'شحن رصيد', spend: 'طلب', refund: 'استرجاع', returned: 'أُعيد إلى بطاقتك', forfeit: 'تنازل عن الرصيد' },
+  entries: {
+    topup: 'شحن رصيد',
+    spend: 'طلب',
+    refund: 'استرجاع',
+    returned: 'أُعيد إلى بطاقتك',
+    forfeit: 'تنازل عن الرصيد',
+  },
   cards: {
     expires: 'تنتهي في %{date}',
     removeTitle: 'إزالة هذه البطاقة؟',

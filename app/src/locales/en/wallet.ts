@@ -5,7 +5,13 @@ export const wallet = {
   amount: 'Amount',
   history: 'History',
   noHistory: 'Top-ups, refunds and orders paid from your balance will show here.',
-  entries: { topup: 'Top-up', spend: 'Order', refund: 'Refund', returned: 'Returned to your card', forfeit: 'Balance given up' },
+  entries: {
+    topup: 'Top-up',
+    spend: 'Order',
+    refund: 'Refund',
+    returned: 'Returned to your card',
+    forfeit: 'Balance given up',
+  },
   cards: {
     expires: 'Expires %{date}',
     removeTitle: 'Remove this card?',

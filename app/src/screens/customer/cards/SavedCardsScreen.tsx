@@ -22,7 +22,14 @@ function SavedCardRow({ card: { id, brand, lastFour, month, year } }: { card: Sa
         icon="credit-card-outline"
         label={name}
         description={t('wallet.cards.expires', { date: `${String(month).padStart(2, '0')}/${year}` })}
-        trailing={<IconButton icon="trash-can-outline" color="error" label={t('common.removeNamed', { name })} onPress={() => setAsking(true)} />}
+        trailing={
+          <IconButton
+            icon="trash-can-outline"
+            color="error"
+            label={t('common.removeNamed', { name })}
+            onPress={() => setAsking(true)}
+          />
+        }
       />
       <ConfirmDialog
         danger
@@ -47,7 +54,11 @@ export function SavedCardsScreen(): ReactNode {
       <QueryState query={query}>
         {(cards) =>
           cards.length === 0 ? (
-            <EmptyState icon="credit-card-outline" title={t('wallet.cards.none')} message={t('wallet.cards.noneHelp')} />
+            <EmptyState
+              icon="credit-card-outline"
+              title={t('wallet.cards.none')}
+              message={t('wallet.cards.noneHelp')}
+            />
           ) : (
             cards.map((card) => <SavedCardRow key={card.id} card={card} />)
           )

@@ -23,7 +23,12 @@ export function BankPage({ url, note, cancelling, error, onCancel, onReturn }: P
     <>
       {note ? <Banner message={note} /> : null}
       <ErrorBanner error={error} />
-      <PillButton variant="secondary" label={t('checkout.bank.cancel')} loading={cancelling} onPress={onCancel} />
+      <PillButton
+        variant="secondary"
+        label={t('checkout.bank.cancel')}
+        loading={cancelling}
+        onPress={onCancel}
+      />
     </>
   );
   return (

@@ -10,7 +10,14 @@ import { Tag } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
 import { useI18n } from '../../../locales';
 import { serverNow, useBranch } from '../../../queries/branch';
-import { brandOf, formatCardNumber, formatExpiry, formatSecurityCode, type CardFields, type CheckedCard } from './cardRules';
+import {
+  brandOf,
+  formatCardNumber,
+  formatExpiry,
+  formatSecurityCode,
+  type CardFields,
+  type CheckedCard,
+} from './cardRules';
 
 export type CardFormState = UseFormReturn<CardFields, unknown, CheckedCard>;
 
@@ -32,7 +39,13 @@ function TestCards({ form }: { form: CardFormState }): ReactNode {
       </Text>
       <Row wrap>
         {testResults.map((result) => (
-          <PillButton key={result} small variant="secondary" label={t(`checkout.card.test.${result}`)} onPress={() => fill(result)} />
+          <PillButton
+            key={result}
+            small
+            variant="secondary"
+            label={t(`checkout.card.test.${result}`)}
+            onPress={() => fill(result)}
+          />
         ))}
       </Row>
     </Column>
@@ -52,7 +65,8 @@ export function CardForm({ form, save, onSaveChange }: Props): ReactNode {
       name,
       ltr: true,
       inputMode: 'numeric',
-      onChangeText: (typed: string) => setValue(name, format(typed), { shouldValidate: formState.isSubmitted }),
+      onChangeText: (typed: string) =>
+        setValue(name, format(typed), { shouldValidate: formState.isSubmitted }),
     }) as const;
   return (
     <Column gap="md">
@@ -64,11 +78,36 @@ export function CardForm({ form, save, onSaveChange }: Props): ReactNode {
         trailing={brand && <Tag label={t(`receipt.brands.${brand}`)} tone="info" />}
       />
       <Row gap="md" style={styles.pair}>
-        <FormField {...digits('expiry', formatExpiry)} label={t('checkout.card.expiry')} placeholder="MM/YY" autoComplete="cc-exp" style={styles.half} />
-        <FormField {...digits('cvc', formatSecurityCode)} label={t('checkout.card.code')} placeholder="CVV" autoComplete="cc-csc" style={styles.half} />
+        <FormField
+          {...digits('expiry', formatExpiry)}
+          label={t('checkout.card.expiry')}
+          placeholder="MM/YY"
+          autoComplete="cc-exp"
+          style={styles.half}
+        />
+        <FormField
+          {...digits('cvc', formatSecurityCode)}
+          label={t('checkout.card.code')}
+          placeholder="CVV"
+          autoComplete="cc-csc"
+          style={styles.half}
+        />
       </Row>
-      <FormField ltr control={control} name="name" label={t('checkout.card.name')} autoComplete="cc-name" autoCapitalize="words" autoCorrect={false} />
-      <CheckRow label={t('checkout.card.save')} description={t('checkout.card.saveHelp')} checked={save} onChange={onSaveChange} />
+      <FormField
+        ltr
+        control={control}
+        name="name"
+        label={t('checkout.card.name')}
+        autoComplete="cc-name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <CheckRow
+        label={t('checkout.card.save')}
+        description={t('checkout.card.saveHelp')}
+        checked={save}
+        onChange={onSaveChange}
+      />
     </Column>
   );
 }

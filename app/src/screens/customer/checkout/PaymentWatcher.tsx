@@ -9,7 +9,8 @@ export function PaymentWatcher(): ReactNode {
   useFollowAttempt();
 
   const reopen = useEffectEvent(() => {
-    if (attempt && navigation?.getCurrentRoute()?.name !== 'Checkout') navigation?.navigate('Checkout', attempt.target);
+    if (attempt && navigation?.getCurrentRoute()?.name !== 'Checkout')
+      navigation?.navigate('Checkout', attempt.target);
   });
   useEffect(() => {
     if (navigation?.isReady()) return reopen();

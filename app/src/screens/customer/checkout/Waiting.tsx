@@ -34,11 +34,17 @@ export function Waiting({ attempt: { key, id, actionUrl } }: { attempt: Attempt 
   const situation = useSituation();
   const { mutate, isPending, error } = useCancelAttempt(key);
 
-  if (id && actionUrl) return <BankPage url={actionUrl} cancelling={isPending} error={error} onCancel={() => mutate(id)} />;
+  if (id && actionUrl)
+    return <BankPage url={actionUrl} cancelling={isPending} error={error} onCancel={() => mutate(id)} />;
   const foot = id && situation === 'slow' && (
     <>
       <ErrorBanner error={error} />
-      <PillButton variant="secondary" label={t('checkout.bank.cancel')} loading={isPending} onPress={() => mutate(id)} />
+      <PillButton
+        variant="secondary"
+        label={t('checkout.bank.cancel')}
+        loading={isPending}
+        onPress={() => mutate(id)}
+      />
     </>
   );
   return (
@@ -54,4 +60,6 @@ export function Waiting({ attempt: { key, id, actionUrl } }: { attempt: Attempt 
   );
 }
 
-const styles = StyleSheet.create({ centre: { justifyContent: 'center', alignSelf: 'center', maxWidth: size.form } });
+const styles = StyleSheet.create({
+  centre: { justifyContent: 'center', alignSelf: 'center', maxWidth: size.form },
+});

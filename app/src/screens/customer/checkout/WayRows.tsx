@@ -29,19 +29,25 @@ export function WayRows({ ways: { all, chosen, choose, balance }, cardForm }: Pr
     const label = t(`common.method.${method}`);
     if (method === 'cash') return { label, description: t('checkout.cashHelp') };
     if (method !== 'balance') return { label, description: reason };
-    return { label, description: t(problem ? 'checkout.balanceShort' : 'checkout.available', { amount: money(balance) }) };
+    return {
+      label,
+      description: t(problem ? 'checkout.balanceShort' : 'checkout.available', { amount: money(balance) }),
+    };
   }
 
   return (
     <View role="radiogroup" aria-label={t('checkout.payWith')}>
       {all.map((way) => (
-        <View key={way.id}><RadioRow
-          {...wordsFor(way)}
-          icon={isNewCard(way) ? 'credit-card-plus-outline' : icons[way.method]}
-          checked={way === chosen}
-          disabled={way.problem !== null}
-          onPress={() => choose(way.id)}
-        />{way === chosen && isNewCard(way) && cardForm}</View>
+        <View key={way.id}>
+          <RadioRow
+            {...wordsFor(way)}
+            icon={isNewCard(way) ? 'credit-card-plus-outline' : icons[way.method]}
+            checked={way === chosen}
+            disabled={way.problem !== null}
+            onPress={() => choose(way.id)}
+          />
+          {way === chosen && isNewCard(way) && cardForm}
+        </View>
       ))}
     </View>
   );

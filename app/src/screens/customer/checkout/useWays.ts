@@ -7,7 +7,13 @@ import { useWallet } from '../../../queries/wallet';
 import { useAppSelector } from '../../../store';
 import { usualWay, waysToPay, type Way } from './ways';
 
-export type Ways = { all: Way[]; chosen: Way | undefined; choose: (id: string) => void; balance: number; loading: boolean };
+export type Ways = {
+  all: Way[];
+  chosen: Way | undefined;
+  choose: (id: string) => void;
+  balance: number;
+  loading: boolean;
+};
 
 export function useWays(bill: Bill, { methods }: PaymentConfig): Ways {
   const cards = useSavedCards();
@@ -17,8 +23,15 @@ export function useWays(bill: Bill, { methods }: PaymentConfig): Ways {
   const lastCardId = useAppSelector((state) => state.payment.lastCardId);
   const [chosenId, choose] = useState<string>();
   const balance = wallet.data?.balanceHalalas ?? 0;
-  const all = waysToPay(bill, { methods, balance, cards: cards.data ?? [], hasApplePay: demo || applePay.isAvailable() });
+  const all = waysToPay(bill, {
+    methods,
+    balance,
+    cards: cards.data ?? [],
+    hasApplePay: demo || applePay.isAvailable(),
+  });
   // A choice that stops working is never swapped for another, which the customer could pay with unawares.
-  const chosen = chosenId ? all.find(({ id, problem }) => id === chosenId && !problem) : usualWay(all, lastMethod, lastCardId);
+  const chosen = chosenId
+    ? all.find(({ id, problem }) => id === chosenId && !problem)
+    : usualWay(all, lastMethod, lastCardId);
   return { all, chosen, choose, balance, loading: !cards.isFetched || wallet.isPending };
 }

@@ -1,11 +1,24 @@
-import { isCardMethod, methodProblem, type Bill, type ErrorCode, type PaymentMethod, type SavedCard } from '@burger/domain';
+import {
+  isCardMethod,
+  methodProblem,
+  type Bill,
+  type ErrorCode,
+  type PaymentMethod,
+  type SavedCard,
+} from '@burger/domain';
 
 /** One row of the checkout's list. The method 'card' without a saved card is a new one. */
 export type Way = { id: string; method: PaymentMethod; card?: SavedCard; problem: ErrorCode | null };
 
-type Facts = { methods: readonly PaymentMethod[]; cards: readonly SavedCard[]; balance: number; hasApplePay: boolean };
+type Facts = {
+  methods: readonly PaymentMethod[];
+  cards: readonly SavedCard[];
+  balance: number;
+  hasApplePay: boolean;
+};
 
-export const methodOfBrand = (brand: string | undefined): PaymentMethod => (brand === 'mada' ? 'mada' : 'card');
+export const methodOfBrand = (brand: string | undefined): PaymentMethod =>
+  brand === 'mada' ? 'mada' : 'card';
 
 export const isNewCard = (way: Way | undefined): boolean => way?.id === 'card';
 
@@ -26,10 +39,15 @@ export function waysToPay(bill: Bill, { methods, cards, balance, hasApplePay }: 
     .filter(({ problem }) => problem !== 'method_not_allowed' && problem !== 'cash_pickup_only');
 }
 
-const kindOf = (method: PaymentMethod): PaymentMethod => (isCardMethod(method) && method !== 'applepay' ? 'card' : method);
+const kindOf = (method: PaymentMethod): PaymentMethod =>
+  isCardMethod(method) && method !== 'applepay' ? 'card' : method;
 
 /** The way that was used last, if it can pay, or else the first that can. */
-export function usualWay(ways: readonly Way[], lastMethod: PaymentMethod | null, lastCardId: string | null): Way | undefined {
+export function usualWay(
+  ways: readonly Way[],
+  lastMethod: PaymentMethod | null,
+  lastCardId: string | null,
+): Way | undefined {
   const usable = ways.filter(({ problem }) => !problem);
   return (
     usable.find(({ id }) => id === lastCardId) ??

@@ -32,7 +32,15 @@ export function BalanceTile({ balance }: { balance: number }): ReactNode {
             {money(balance)}
           </Text>
         </Column>
-        {takesCards && <PillButton small icon="plus" label={t('wallet.topUp')} disabled={!online} onPress={() => setChoosing(true)} />}
+        {takesCards && (
+          <PillButton
+            small
+            icon="plus"
+            label={t('wallet.topUp')}
+            disabled={!online}
+            onPress={() => setChoosing(true)}
+          />
+        )}
       </Row>
       {choosing && <TopUpDialog onChoose={topUp} onDismiss={() => setChoosing(false)} />}
     </Card>

@@ -18,7 +18,11 @@ export function TopUpDialog({ onChoose, onDismiss }: Props): ReactNode {
   const problem = error ?? topUpProblem(amount);
   const submit = (): void => (problem ? setTried(true) : onChoose(amount));
   return (
-    <AppDialog title={t('wallet.topUp')} onDismiss={onDismiss} actions={<PillButton small label={t('common.continue')} onPress={submit} />}>
+    <AppDialog
+      title={t('wallet.topUp')}
+      onDismiss={onDismiss}
+      actions={<PillButton small label={t('common.continue')} onPress={submit} />}
+    >
       <FilterPills<number>
         wrap
         label={t('wallet.presets')}
