@@ -103,3 +103,15 @@ test('after 60 minutes the group expires and paid shares go to the balance', asy
   expect((await guest.get(path)).body.status).toBe('expired');
   expect(await balanceOf(guest)).toBe(2500);
 });
+
+test("a share refunded in the processor's dashboard has to be paid again", async () => {
+  shop.sandbox.holdWebhooks(true);
+  const host = await shop.signIn();
+  const { path, pay } = await gather([host]);
+  await shop.ctx.processor.refund((await pay(host, applePay())).id, 1000);
+  await shop.sandbox.deliverWebhooks();
+  expect((await host.post(`${path}/submit`)).body.error.code).toBe('shares_unpaid');
+  expect((await pay(host, applePay())).status).toBe('succeeded');
+  expect(await balanceOf(host)).toBe(1500);
+  expect((await host.post(`${path}/submit`)).body.status).toBe('submitted');
+});

@@ -51,16 +51,14 @@ export function startGroup(ctx: Context, hostId: string, input: GroupInput): Pro
     await lockLiveAccount(ctx, hostId);
     const id = randomUUID();
     const expiresAt = isoTime(ctx.clock, lifetimes.group);
-    await ctx.db
-      .insert(groups)
-      .values({
-        id,
-        hostId,
-        code: newCode(),
-        status: 'open',
-        expiresAt,
-        ...(await checkedFulfilment(ctx, hostId, input)),
-      });
+    await ctx.db.insert(groups).values({
+      id,
+      hostId,
+      code: newCode(),
+      status: 'open',
+      expiresAt,
+      ...(await checkedFulfilment(ctx, hostId, input)),
+    });
     await ctx.db.insert(participants).values({ id: randomUUID(), groupId: id, userId: hostId });
     return id;
   });

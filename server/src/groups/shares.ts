@@ -12,6 +12,7 @@ import { findAddress } from '../addresses/service';
 import { branchSettings } from '../branch/service';
 import { currentMenu } from '../menu/service';
 import { refundWhatIsLeft } from '../payments/refunds';
+import { findPayment } from '../payments/service';
 import type { Context } from '../platform/context';
 import { Refusal, refuseProblems } from '../platform/errors';
 import {
@@ -53,19 +54,22 @@ async function priceShare(ctx: Context, group: Group, member: Member): Promise<F
 export async function shareOf(ctx: Context, group: Group, member: Member): Promise<Share> {
   const priced = member.frozen ?? (await priceShare(ctx, group, member));
   const amount = sum(priced.lines.map(({ lineTotal }) => lineTotal)) + priced.deliveryFee;
+  // A refund in the processor's dashboard leaves the share unpaid.
+  const refunded = member.paymentId && (await findPayment(ctx, member.paymentId))?.refunded;
   const problems = lineProblems(member.lines, (await currentMenu(ctx)).itemsById);
   return {
     ...priced,
     amount,
-    paid: member.frozen !== null || amount === 0,
+    paid: amount === 0 || (member.frozen !== null && !refunded),
     problems: problems.map((problem) => ({ ...problem, participantId: member.id })),
   };
 }
 
 export function freezeShare(ctx: Context, userId: string, groupId: string): Promise<ShareOnCheckout> {
   return changeGroup(ctx, userId, groupId, async (group, member) => {
-    if (member.frozen) throw new Refusal('share_paid');
     const { amount, paid, problems, ...frozen } = await shareOf(ctx, group, member);
+    if (member.frozen && paid) throw new Refusal('share_paid');
+    if (member.frozen) await refundShare(ctx, member, userId);
     const facts = {
       branch: await branchSettings(ctx),
       now: ctx.clock.now(),
@@ -79,7 +83,13 @@ export function freezeShare(ctx: Context, userId: string, groupId: string): Prom
         ? fulfilmentProblems({ fulfilment: group.fulfilment, subtotal: amount }, facts)
         : [];
     refuseProblems([...problems, ...unreachable.filter(({ code }) => code !== 'below_minimum')]);
-    return { groupId, participantId: member.id, revision: member.revision, amount, frozen };
+    return {
+      groupId,
+      participantId: member.id,
+      revision: member.revision + Number(member.frozen !== null),
+      amount,
+      frozen,
+    };
   });
 }
 

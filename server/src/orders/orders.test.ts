@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from '@burger/domain';
 import { describe, expect, test } from 'vitest';
-import { applePay, useRestaurant, withKey } from '../testing/ordering';
+import { answerBank, applePay, useRestaurant, withKey } from '../testing/ordering';
 
 const shop = useRestaurant();
 const cash = { method: 'cash' };
@@ -208,4 +208,29 @@ test('an order is rated once, within 7 days of completion', async () => {
   expect((await rate(orderId)).error.code).toBe('already_rated');
   await shop.advance(7 * DAY + 1);
   expect((await rate(late)).error.code).toBe('rating_closed');
+});
+
+test('a failed refund that staff made again by hand is not paid a second time', async () => {
+  await shop.staff.patch('/staff/branch', { openTime: '18:00', closeTime: '18:00' });
+  shop.sandbox.holdWebhooks(true);
+  const { customer, orderId } = await placed(applePay());
+  await shop.ctx.processor.refund((await read(orderId)).payments[0].id, 300);
+  const failed = (await refund(orderId, 1000, 'original')).body;
+  await refund(orderId, 1000, 'balance');
+  await shop.staff.post(`/staff/refunds/${failed.id}/to-balance`);
+  expect((await shop.wallet(customer)).balanceHalalas).toBe(1000);
+});
+
+test('what a part refund in the dashboard leaves of a reversal can go to the balance', async () => {
+  shop.sandbox.holdWebhooks(true);
+  const customer = await shop.signIn();
+  const { id, actionUrl } = (await customer.post('/checkouts', shop.request(await shop.newCard()))).body;
+  await answerBank(actionUrl);
+  await shop.ctx.processor.refund(id, 1000);
+  await shop.sweep();
+  const failed = (await shop.staff.get('/staff/takings')).body.refunds.findLast(
+    ({ cause }) => cause === 'reversal',
+  );
+  await shop.staff.post(`/staff/refunds/${failed.id}/to-balance`);
+  expect((await shop.wallet(customer)).balanceHalalas).toBe(1500);
 });

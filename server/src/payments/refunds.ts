@@ -6,13 +6,13 @@ import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
 import { param, prepared } from '../platform/prepared';
-import { credit } from '../wallet/service';
+import { credit, lockBalance } from '../wallet/service';
 import { lockPayment, type PaymentRow, updatePayment } from './service';
 import { refunds } from './tables';
 
 export type RefundRow = typeof refunds.$inferSelect;
 type NewRefund = Pick<RefundRow, 'amount' | 'to' | 'cause'> &
-  Partial<Pick<RefundRow, 'id' | 'reason' | 'byId'>>;
+  Partial<Pick<RefundRow, 'id' | 'reason' | 'byId'>> & { replaces?: string };
 
 const selectOfPayments = prepared((db) =>
   db
@@ -43,16 +43,27 @@ async function tallyRefunds(ctx: Context, { id, amount }: PaymentRow): Promise<v
   });
 }
 
+async function markReplaced(ctx: Context, id: string, replacedById: string): Promise<void> {
+  await ctx.db.update(refunds).set({ replacedById }).where(eq(refunds.id, id));
+}
+
 export async function addRefund(
   ctx: Context,
   payment: PaymentRow,
   refund: NewRefund & Pick<RefundRow, 'status'>,
 ): Promise<RefundRow> {
-  const { id = randomUUID(), reason = '' } = refund;
+  const { id = randomUUID(), reason = '', replaces } = refund;
   const [added] = await ctx.db
     .insert(refunds)
     .values({ ...refund, id, reason, paymentId: payment.id, createdAt: isoTime(ctx.clock) })
     .returning();
+  // Staff who try the same amount again have made up for the refund that failed.
+  const retried = (await refundsOfPayments(ctx, [payment.id])).find((earlier) =>
+    replaces
+      ? earlier.id === replaces
+      : earlier.status === 'failed' && !earlier.replacedById && earlier.amount === refund.amount,
+  );
+  if (retried) await markReplaced(ctx, retried.id, id);
   await tallyRefunds(ctx, payment);
   return found(added);
 }
@@ -80,6 +91,8 @@ export async function refundPayment(ctx: Context, paymentId: string, request: Ne
       throw new Refusal('card_refund_unavailable');
     return addRefund(ctx, payment, { ...request, status: isCardMethod(method) ? 'pending' : 'succeeded' });
   }
+  // Deleting an account takes the same lock, so this check still holds at the credit.
+  await lockBalance(ctx, userId);
   if ((await findAccounts(ctx, [userId])).get(userId)?.deletedAt) throw new Refusal('account_deleted');
   const refund = await addRefund(ctx, payment, { ...request, to, status: 'succeeded' });
   await credit(ctx, { userId, type: 'refund', amount, sourceId: refund.id, orderId });
@@ -104,7 +117,8 @@ export async function replaceFailedRefund(ctx: Context, id: string, byId: string
   const { paymentId, status, replacedById, amount, cause, reason } = await findRefund(ctx, id);
   if (replacedById) return findRefund(ctx, replacedById);
   if (status !== 'failed') throw new Refusal('refund_too_large');
-  const replacement = await refundPayment(ctx, paymentId, { amount, to: 'balance', cause, reason, byId });
-  await ctx.db.update(refunds).set({ replacedById: replacement.id }).where(eq(refunds.id, id));
-  return replacement;
+  const left = refundableAmount(await lockPayment(ctx, paymentId));
+  if (left === 0) throw new Refusal('refund_too_large');
+  const request = { amount: Math.min(amount, left), to: 'balance', cause, reason, byId } as const;
+  return refundPayment(ctx, paymentId, { ...request, replaces: id });
 }

@@ -25,7 +25,7 @@ const unfinished = or(
   and(
     eq(refunds.status, 'failed'),
     isNull(refunds.replacedById),
-    sql`${payments.amount} - ${payments.refunded} >= ${refunds.amount}`,
+    sql`${payments.refunded} < ${payments.amount}`,
   ),
 );
 

@@ -13,7 +13,8 @@ import { Refusal } from '../platform/errors';
 import { eraseStampCard } from '../stamps/service';
 import { debit, lockBalance } from '../wallet/service';
 
-const unfinishedBusiness = [hasOrdersUnderWay, hasOpenPayments, hasUnfinishedRefunds, isInOpenGroup];
+// In the order that one turns into the next, so nothing slips between two checks.
+const unfinishedBusiness = [isInOpenGroup, hasOpenPayments, hasOrdersUnderWay, hasUnfinishedRefunds];
 
 const erasures: ((ctx: Context, userId: string) => Promise<unknown>)[] = [
   eraseOrderDetails,

@@ -20,7 +20,7 @@ type Movement<Type extends BalanceEntryType> = {
 
 const ofUser = eq(balances.userId, param('userId'));
 const selectBalance = prepared((db) => db.select().from(balances).where(ofUser));
-const selectBalanceForUpdate = prepared((db) => db.select().from(balances).where(ofUser).for('update'));
+
 const insertEntry = preparedInsert(balanceEntries);
 
 const addToBalance = prepared((db) =>
@@ -54,8 +54,10 @@ export async function balanceOf(ctx: Context, userId: string): Promise<number> {
   return (await selectBalance(ctx, { userId }))[0]?.halalas ?? 0;
 }
 
+/** Adding nothing locks the row, and makes one to lock where there was none. */
 export async function lockBalance(ctx: Context, userId: string): Promise<number> {
-  return (await selectBalanceForUpdate(ctx, { userId }))[0]?.halalas ?? 0;
+  await addToBalance(ctx, { userId, amount: 0 });
+  return balanceOf(ctx, userId);
 }
 
 async function enter(

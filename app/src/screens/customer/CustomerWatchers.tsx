@@ -4,5 +4,10 @@ import { OrderNotices } from './notices/OrderNotices';
 
 /** Mounted above every customer screen: the place for what must run, or show, whichever screen is open. */
 export function CustomerWatchers(): ReactNode {
-  return <><PaymentWatcher /><OrderNotices /></>;
+  return (
+    <>
+      <PaymentWatcher />
+      <OrderNotices />
+    </>
+  );
 }
