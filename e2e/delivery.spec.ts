@@ -17,7 +17,7 @@ test('acceptance check 4: a pin 30 km away is rejected with the zone message', a
   await page.getByLabel('Address name').fill('Farm');
   await pasteCoordinates(page, `${far.lat}, ${far.lng}`);
 
-  await expect(page.getByRole('alert')).toContainText('outside our delivery zone');
+  await expect(page.getByRole('alert').filter({ hasText: 'outside our delivery zone' })).toBeVisible();
   await expect(page.getByRole('alert')).toContainText(
     '30 km from the restaurant, and we deliver within 8 km',
   );
@@ -39,7 +39,7 @@ test('with location denied, a district is found and the pin dragged from it to t
   await button(page, /Al Wurud/).click();
   await page.getByLabel('Address name').fill('Home');
   await button(page, 'Save address').click();
-  await expect(page.getByRole('alert')).toContainText('Put the pin on your door first');
+  await expect(page.getByRole('alert').filter({ hasText: 'Put the pin on your door first' })).toBeVisible();
 
   await page.getByTestId('map-pin').hover({ force: true });
   const pin = await page.getByTestId('map-pin').boundingBox();

@@ -121,18 +121,18 @@ test('each failure has its own message and keeps the cart, and a reload returns 
     await fillTestCard(page, card);
     await placeOrder(page);
     await bankButton(page, answer).click();
-    await expect(page.getByRole('alert')).toContainText(message);
+    await expect(page.getByRole('alert').filter({ hasText: message })).toBeVisible();
   }
   await placeOrder(page);
   await page.getByRole('button', { name: 'Cancel payment' }).click();
-  await expect(page.getByRole('alert')).toContainText('was cancelled');
+  await expect(page.getByRole('alert').filter({ hasText: 'was cancelled' })).toBeVisible();
 
   await page.getByRole('radio', { name: /Apple Pay/ }).click();
   await placeOrder(page);
   await page.getByRole('button', { name: 'Close' }).click();
   await placeOrder(page);
   await page.getByRole('button', { name: 'Decline', exact: true }).click();
-  await expect(page.getByRole('alert')).toContainText('Nothing was charged');
+  await expect(page.getByRole('alert').filter({ hasText: 'Nothing was charged' })).toBeVisible();
   expect(await ordersOf(customer)).toEqual([]);
 
   await fillTestCard(page, 'Working card');
@@ -153,7 +153,7 @@ test('a lost request charges nothing, and a lost answer ends on the one order af
   await page.getByRole('radio', { name: /Cash/ }).click();
   await page.route('**/api/checkouts', (route) => route.abort(), { times: 1 });
   await placeOrder(page);
-  await expect(page.getByRole('alert')).toContainText('before the payment reached us');
+  await expect(page.getByRole('alert').filter({ hasText: 'before the payment reached us' })).toBeVisible();
 
   await page.route('**/api/checkouts', async (route) => {
     await route.fetch();
@@ -178,7 +178,7 @@ test("a total that differs from the server's places no order and says so", async
     route.continue({ postData: { ...route.request().postDataJSON(), expectedTotal: 100 } }),
   );
   await placeOrder(page);
-  await expect(page.getByRole('alert')).toContainText('The total has changed');
+  await expect(page.getByRole('alert').filter({ hasText: 'The total has changed' })).toBeVisible();
   expect(await ordersOf(customer)).toEqual([]);
 });
 
@@ -189,7 +189,7 @@ test('in Arabic, a declined card is explained and the next one pays', async ({ d
   await fillTestCard(page, 'بطاقة مرفوضة', 'ar');
   await placeOrder(page, 'ar');
   await bankButton(page, /موافقة/).click();
-  await expect(page.getByRole('alert')).toContainText('البنك');
+  await expect(page.getByRole('alert').filter({ hasText: 'البنك' })).toBeVisible();
   await fillTestCard(page, 'بطاقة مقبولة', 'ar');
   await placeOrder(page, 'ar');
   await bankButton(page, /موافقة/).click();

@@ -111,7 +111,6 @@ export const errorMessages = {
   group_code_invalid: 'A group code has 8 letters and digits.',
   group_closed: 'This group order is no longer open.',
   group_full: 'A group holds at most 30 people.',
-  already_in_group: 'Finish or leave your current group order first.',
   share_paid: 'This share is already paid. Withdraw the payment to change it.',
   share_changed: 'Your share changed while you were paying, so the money goes back to your card.',
   shares_unpaid: 'Everyone has to pay their share first.',

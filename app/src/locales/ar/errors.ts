@@ -124,7 +124,6 @@ export const errors: Translation<typeof english> = {
   group_code_invalid: 'رمز المجموعة من 8 حروف وأرقام.',
   group_closed: 'هذا الطلب الجماعي مقفل.',
   group_full: 'الحد الأقصى للمجموعة 30 شخصًا.',
-  already_in_group: 'أكمل طلبك الجماعي الحالي أو غادره أولًا.',
   share_paid: 'هذه الحصة مدفوعة. اسحب الدفعة عشان تعدّلها.',
   share_changed: 'تغيّرت حصتك أثناء الدفع، وبيرجع المبلغ لبطاقتك.',
   shares_unpaid: 'لازم يدفع الكل حصته أولًا.',
