@@ -6,6 +6,7 @@ export * from './group-code';
 export * from './hours';
 export * from './limits';
 export * from './options';
+export * from './order-lines';
 export * from './order-status';
 export * from './paying';
 export * from './pricing';

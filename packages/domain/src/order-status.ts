@@ -46,7 +46,3 @@ export const currentEta = (promised: string | null, status: OrderStatus, now: Da
 export const isRatingOpen = ({ status, timeline }: Pick<Order, 'status' | 'timeline'>, now: Date): boolean =>
   status === 'completed' &&
   timeline.some((step) => step.status === 'completed' && +now - Date.parse(step.at) <= lifetimes.rating);
-
-/** Every line of one's own order, and only one's own lines of a group's. */
-export const linesOf = ({ lines }: Pick<Order, 'lines'>, userId: string): Order['lines'] =>
-  lines.filter(({ person }) => !person || person.id === userId);

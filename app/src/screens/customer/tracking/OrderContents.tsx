@@ -4,6 +4,7 @@ import { AmountRow } from '../../../components/AmountRow';
 import { Card } from '../../../components/Card';
 import { describeAddress } from '../../../components/describeAddress';
 import { LineChoices } from '../../../components/LineChoices';
+import { LinesByPerson } from '../../../components/LinesByPerson';
 import { ListRow } from '../../../components/ListRow';
 import { Column } from '../../../components/Stack';
 import { Heading } from '../../../components/Text';
@@ -41,15 +42,17 @@ export function OrderContents({ order }: { order: Order }): ReactNode {
     <>
       <Card>
         <Heading>{t('common.screens.Tracking')}</Heading>
-        {order.lines.map((line) => (
-          <Column key={line.id}>
-            <AmountRow
-              label={t('orders.line', { qty: line.qty, name: name(line) })}
-              amount={line.lineTotal}
-            />
-            <LineChoices line={line} />
-          </Column>
-        ))}
+        <LinesByPerson lines={order.lines}>
+          {(line) => (
+            <Column>
+              <AmountRow
+                label={t('orders.line', { qty: line.qty, name: name(line) })}
+                amount={line.lineTotal}
+              />
+              <LineChoices line={line} />
+            </Column>
+          )}
+        </LinesByPerson>
         <Handover order={order} />
       </Card>
       <Card>

@@ -6,6 +6,7 @@ import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { LinesByPerson } from '../../../components/LinesByPerson';
 import { Column, Row } from '../../../components/Stack';
 import { StatusPill, Tag } from '../../../components/StatusPill';
 import { Heading, Text } from '../../../components/Text';
@@ -87,9 +88,7 @@ export function Ticket({ order, onOpen }: { order: Order; onOpen?: () => void })
       <Contact name={customer?.name || t('common.roles.customer')} phone={customer?.phone ?? null} />
       <View style={styles.rule} />
       <Column gap="md">
-        {order.lines.map((line) => (
-          <TicketLine key={line.id} line={line} />
-        ))}
+        <LinesByPerson lines={order.lines}>{(line) => <TicketLine line={line} />}</LinesByPerson>
       </Column>
       <Gift order={order} />
       {active && <View style={styles.rule} />}

@@ -39,7 +39,7 @@ export function TicketLine({ line }: { line: OrderLine }): ReactNode {
           {name(line)}
         </Text>
       </Row>
-      {line.person && <Instruction text={line.person.name} tone="neutral" icon="account-outline" />}
+
       {line.options.map((option) => (
         <Instruction
           key={option.id}
