@@ -1,44 +1,31 @@
 import type { Locale, Order } from '@burger/domain';
 import { expect, type Page } from '@playwright/test';
 import type { Account } from './demo';
+import { translators } from './words';
 
-export const words = {
-  en: {
-    add: 'Add Classic Burger',
-    cola: 'Cola',
-    addToCart: /^Add to cart/,
-    viewCart: /^View cart/,
-    checkout: /^Checkout/,
-    place: /^Place order/,
-    newCard: /New card/,
-  },
-  ar: {
-    add: 'أضف برجر كلاسيك',
-    cola: 'كولا',
-    addToCart: /^أضف للسلة/,
-    viewCart: /^عرض السلة/,
-    checkout: /الدفع/,
-    place: /^تأكيد الطلب/,
-    newCard: /بطاقة جديدة/,
-  },
-};
+const burger = { nameEn: 'Classic Burger', nameAr: 'برجر كلاسيك' };
+const cola = { nameEn: 'Cola', nameAr: 'كولا' };
+
+export const payButton = (page: Page, locale: Locale = 'en') =>
+  page.getByRole('button', { name: translators[locale].t('checkout.placeOrder') });
 
 /** Five taps, from the menu to the checkout of one burger. */
 export async function reachCheckout(page: Page, locale: Locale = 'en') {
-  const say = words[locale];
-  await page.getByRole('button', { name: say.add, exact: true }).click();
-  await page.getByRole('radio', { name: say.cola }).first().click();
-  await page.getByRole('button', { name: say.addToCart }).click();
-  await page.getByRole('button', { name: say.viewCart }).click();
-  await page.getByRole('button', { name: say.checkout }).click();
-  await expect(page.getByRole('button', { name: say.place })).toBeVisible();
+  const { t, name } = translators[locale];
+  await page.getByRole('button', { name: t('menu.addNamed', { name: name(burger) }), exact: true }).click();
+  await page
+    .getByRole('radio', { name: name(cola) })
+    .first()
+    .click();
+  for (const key of ['item.add', 'menu.viewCart', 'common.screens.Checkout'] as const)
+    await page.getByRole('button', { name: t(key) }).click();
+  await expect(payButton(page, locale)).toBeVisible();
 }
 
-export const placeOrder = (page: Page, locale: Locale = 'en') =>
-  page.getByRole('button', { name: words[locale].place }).click();
+export const placeOrder = (page: Page, locale: Locale = 'en') => payButton(page, locale).click();
 
 export async function fillTestCard(page: Page, card: string, locale: Locale = 'en') {
-  await page.getByRole('radio', { name: words[locale].newCard }).click();
+  await page.getByRole('radio', { name: translators[locale].t('checkout.newCard') }).click();
   await page.getByRole('button', { name: card }).click();
 }
 
