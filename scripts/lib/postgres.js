@@ -19,10 +19,12 @@ export function findPostgres() {
 
 /**
  * Starts a throw-away server that listens only on a socket in its own folder.
+ * `crash` ends it without a checkpoint, so that `start` has to recover from its log.
  * @param {string} programs
- * @returns {{ url: string, stop(): void }}
+ * @param {{ durable?: boolean }} [options] A durable one waits for the disk at each commit, as a real one does.
+ * @returns {{ url: string, crash(): void, start(): void, stop(): void }}
  */
-export function startPostgres(programs) {
+export function startPostgres(programs, { durable = false } = {}) {
   const folder = mkdtempSync(path.join(tmpdir(), 'burger-pg-'));
   // PostgreSQL refuses to run as root.
   const owner = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : undefined;
@@ -33,13 +35,18 @@ export function startPostgres(programs) {
     void execFileSync(path.join(programs, program), ['-D', 'data', ...args], { cwd: folder, ...owner });
 
   call('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync');
-  const settings = `-k '${folder}' -p 5432 -c listen_addresses='' -c fsync=off -c max_connections=300`;
-  call('pg_ctl', '--log=log', '--wait', '-o', settings, 'start');
+  const settings = `-k '${folder}' -p 5432 -c listen_addresses='' -c fsync=${durable} -c max_connections=300`;
+  const start = () => call('pg_ctl', '--log=log', '--wait', '-o', settings, 'start');
+  const crash = () => call('pg_ctl', '--mode=immediate', 'stop');
+  start();
 
   return {
     url: `postgres://postgres@localhost:5432/postgres?host=${encodeURIComponent(folder)}`,
+    crash,
+    start,
     stop() {
-      call('pg_ctl', '--mode=immediate', 'stop');
+      if (existsSync(path.join(folder, 'data/postmaster.pid'))) crash();
+
       rmSync(folder, { recursive: true, force: true });
     },
   };

@@ -17,12 +17,14 @@ export function runProgram(args: string[], env: Record<string, string>) {
   /** The address that a server prints once it is ready. */
   const listening = () =>
     new Promise<string>((resolve, reject) => {
-      child.stdout.on('data', () => {
+      child.stdout.on('data', function look() {
         const address = /(?:running|listening) at (http:\/\/[\d.:]+)[\s"]/.exec(output)?.[1];
-        if (address) resolve(address);
+        if (!address) return;
+        child.stdout.off('data', look);
+        resolve(address);
       });
       void ended.then(() => reject(new Error(`The server ended:\n${output}`)));
     });
 
-  return { ended, stop, listening, output: () => output };
+  return { pid: child.pid!, ended, stop, listening, output: () => output };
 }
