@@ -27,4 +27,6 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${transpiled.join('|')})`],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 180_000 };
+const buildSettings = { displayName: 'config', testMatch: ['<rootDir>/app.config.test.ts'] };
+
+module.exports = { projects: [project('ios'), project('android'), buildSettings], testTimeout: 180_000 };

@@ -22,6 +22,8 @@ function exportApp() {
       ...process.env,
       NODE_ENV: 'production',
       SUBSET_ICONS: '1',
+      // app/.env holds the settings of phone builds.
+      EXPO_NO_DOTENV: '1',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
     },

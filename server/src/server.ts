@@ -1,5 +1,6 @@
 import { guardRoutes, guardSockets } from './accounts/guard';
 import { routes, sweeps } from './domains';
+import { serveAppLinks } from './platform/app-links';
 import type { Context } from './platform/context';
 import type { Database } from './platform/database';
 import { SetupError } from './platform/errors';
@@ -38,6 +39,7 @@ export async function createServer(
   const sweeper = createSweeper(ctx, sweeps);
   await sendSecurityHeaders(app, ctx);
   await serveOpenApi(app);
+  serveAppLinks(app, ctx.config);
   await serveWebApp(app, ctx.config);
 
   guardSockets(ctx);

@@ -22,4 +22,6 @@ export type Config = {
   } | null;
   /** The contents of Apple Pay's domain association file. */
   applePayDomainAssociation: string | null;
+  /** The phone apps that may open this server's group invitations. */
+  phoneApps?: { iosId?: string; androidId?: string; androidFingerprints?: string[] };
 };

@@ -46,6 +46,11 @@ export async function openProduction(settings: Settings): Promise<Context> {
       codeCaps: { perAddressHourly: settings.CODE_HOURLY_CAP_PER_ADDRESS, daily: settings.CODE_DAILY_CAP },
       pass: passOf(settings),
       applePayDomainAssociation: settings.APPLE_PAY_DOMAIN_FILE ?? null,
+      phoneApps: {
+        iosId: settings.IOS_APP_ID,
+        androidId: settings.ANDROID_APP_ID,
+        androidFingerprints: settings.ANDROID_APP_SHA256,
+      },
     },
     clock: systemClock,
     log,

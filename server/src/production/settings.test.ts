@@ -27,6 +27,8 @@ test.each([
   ['PUBLIC_URL', 'http://order.example'],
   ['PUBLIC_URL', 'https://order.example/app'],
   ['PORT', 'eighty'],
+  ['IOS_APP_ID', 'sa.olaya.burger'],
+  ['ANDROID_APP_SHA256', 'AB:CD'],
   ['TRUST_PROXY', 'true'],
   ['CODE_GATEWAY_URL', 'http://localhost.example/send'],
   ['CODE_GATEWAY_HEADERS', 'Bearer abc'],

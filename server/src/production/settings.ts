@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { MOYASAR_URL } from '../payments/moyasar';
+import { appLinkSettings } from '../platform/app-links';
 import { databaseUrl, type Environment, listenSettings, logLevel, readSettings } from '../platform/settings';
 
 /** Reads a setting with a function that throws on a bad one. */
@@ -74,6 +75,8 @@ const schema = z.object({
   MOYASAR_WEBHOOK_SECRET: z.string().min(16, 'must be 16 characters or more').optional(),
   APPLE_PAY_DOMAIN_FILE: file.optional(),
 
+  ...appLinkSettings,
+
   PASS_TYPE_ID: z.string().optional(),
   PASS_TEAM_ID: z.string().optional(),
   PASS_CERTIFICATE_FILE: file.optional(),
@@ -88,5 +91,6 @@ export type Settings = z.output<typeof schema>;
 export const readProductionSettings = (env: Environment): Settings =>
   readSettings(schema, env, [
     ['MOYASAR_SECRET_KEY', 'MOYASAR_PUBLISHABLE_KEY', 'MOYASAR_WEBHOOK_SECRET'],
+    ['ANDROID_APP_ID', 'ANDROID_APP_SHA256'],
     ['PASS_TYPE_ID', 'PASS_TEAM_ID', 'PASS_CERTIFICATE_FILE', 'PASS_KEY_FILE', 'PASS_APPLE_CERTIFICATE_FILE'],
   ]);
