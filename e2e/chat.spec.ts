@@ -1,15 +1,7 @@
 import type { Page } from '@playwright/test';
 import { canvas } from '../server/src/testing/photos';
-import { type Account, expect, test } from './testing';
-
-async function placeOrder(customer: Account): Promise<string> {
-  const { items } = (await customer.get('/menu')).body;
-  const item = items.find(({ optionGroups }: { optionGroups: unknown[] }) => optionGroups.length === 0);
-  const cart = { fulfilment: 'pickup', lines: [{ itemId: item.id, qty: 1, optionIds: [] }] };
-  return (
-    await customer.post('/checkouts', { cart, expectedTotal: item.priceHalalas, payment: { method: 'cash' } })
-  ).body.orderId;
-}
+import { expect, test } from './testing';
+import { openCounter } from './testing/counter';
 
 async function write(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
@@ -21,7 +13,7 @@ test('a customer and the staff chat, and a lost answer or connection neither dou
   openAs,
 }) => {
   const customer = await demo.signIn('customer', 'Noura');
-  const orderId = await placeOrder(customer);
+  const orderId = await (await openCounter(demo)).order(customer);
   const tablet = await openAs('staff', { path: '/staff/chats' });
   const phone = await openAs(customer, { path: `/orders/${orderId}` });
   await phone.getByRole('button', { name: 'Chat' }).click();
@@ -60,5 +52,15 @@ test('a customer and the staff chat, and a lost answer or connection neither dou
   await phone.context().setOffline(false);
   await expect(phone.getByText('We will bring it out')).toHaveCount(1);
   await expect(tablet.getByRole('img', { name: 'Read' })).toBeVisible();
+
+  await phone.getByRole('button', { name: 'Back' }).click();
+  await expect(async () => {
+    // A notice is lost if it comes before the socket has connected.
+    await write(tablet, 'Which car?');
+    await phone
+      .getByRole('button', { name: /The restaurant wrote to you.*Which car/ })
+      .click({ timeout: 5000 });
+  }).toPass();
+  await expect(phone.getByRole('textbox', { name: 'Message' })).toHaveValue('Thanks');
   await customer.post(`/orders/${orderId}/status`, { status: 'cancelled' });
 });

@@ -1,16 +1,11 @@
 import { expect, test } from './testing';
+import { signUp } from './testing/sign-up';
 
 test('Acceptance 1: a fresh install signs in with a code and a name, and starts empty', async ({
   openAs,
 }) => {
   const page = await openAs('visitor');
-  await page.getByRole('textbox', { name: 'Mobile number' }).fill('056 765 4321');
-  await page.getByRole('button', { name: 'Send code' }).click();
-
-  const shown = await page.getByText(/\b\d{6}\b/).innerText();
-  await page.getByLabel('Verification code').fill(/\d{6}/.exec(shown)![0]);
-  await page.getByRole('textbox', { name: 'Your name' }).fill('Noura');
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await signUp(page, 'Noura');
 
   await expect(page.getByText('Classic Burger', { exact: true }).first()).toBeVisible();
   await expect(page.getByRole('button', { name: /^View cart/ })).toBeHidden();

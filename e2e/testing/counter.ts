@@ -38,6 +38,7 @@ export async function openCounter(demo: Demo) {
   return {
     staff,
     item,
+    line,
     order,
     move,
     topUp,

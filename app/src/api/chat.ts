@@ -3,8 +3,8 @@ import { api } from './client';
 
 const threadUrl = (orderId: string): string => `/orders/${encodeURIComponent(orderId)}/messages`;
 
-export const fetchMessages = async (orderId: string): Promise<ChatMessage[]> =>
-  (await api.get<Thread>(threadUrl(orderId))).messages;
+export const fetchMessages = (orderId: string, cursor?: string): Promise<Thread> =>
+  api.get(threadUrl(orderId), { params: { cursor } });
 
 export const postMessage = (orderId: string, message: MessageInput, key: string): Promise<ChatMessage> =>
   api.post(threadUrl(orderId), message, { headers: { 'Idempotency-Key': key } });

@@ -1,6 +1,6 @@
 import { opacity, radius, size, space } from '@burger/theme';
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { Platform, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { useI18n } from '../locales';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
@@ -40,6 +40,8 @@ export function TextField({
   const styles = useStyles();
   const { colors, dark } = useTheme();
   const { isRTL } = useI18n();
+  // With a most lines given, a field starts at one line and grows.
+  const grows = input.multiline && input.numberOfLines !== undefined;
   const [focused, setFocused] = useState(false);
   return (
     <Column gap="xs" style={style}>
@@ -74,7 +76,13 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, isRTL && styles.right, ltr && styles.ltr, input.multiline && styles.lines]}
+          style={[
+            styles.input,
+            isRTL && styles.right,
+            ltr && styles.ltr,
+            input.multiline && styles.lines,
+            grows && styles.growing,
+          ]}
           {...input}
         />
         {trailing}
@@ -129,4 +137,9 @@ const useStyles = makeStyles(({ colors, type }) => ({
   right: { textAlign: 'right' },
   ltr: { writingDirection: 'ltr' },
   lines: { minHeight: size.emblem, paddingVertical: space.md, textAlignVertical: 'top' },
+  growing: {
+    minHeight: size.target,
+    maxHeight: size.photo + space.lg,
+    ...Platform.select<object>({ web: { fieldSizing: 'content' } }),
+  },
 }));

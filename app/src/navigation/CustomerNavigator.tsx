@@ -1,10 +1,15 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { ItemScreen } from '../screens/customer/item/ItemScreen';
 import { MenuScreen } from '../screens/customer/menu/MenuScreen';
 import { deferred } from './deferred';
 import { Stack, stackOptions, useTabOptions } from './options';
 import type { CustomerTabs } from './routes';
+import { useAfterFirstScreen } from './useAfterFirstScreen';
 
 const Tab = createBottomTabNavigator<CustomerTabs>();
 
@@ -26,9 +31,21 @@ const later = {
   Chat: deferred('ChatScreen'),
 };
 
+const GroupBar = deferred('GroupBar', null);
+
+function TabBar(props: BottomTabBarProps): ReactNode {
+  const started = useAfterFirstScreen();
+  return (
+    <>
+      {started && <GroupBar />}
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
 function Tabs(): ReactNode {
   return (
-    <Tab.Navigator screenOptions={useTabOptions()}>
+    <Tab.Navigator screenOptions={useTabOptions()} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Menu" component={MenuScreen} />
       <Tab.Screen name="Orders" component={later.Orders} />
       <Tab.Screen name="Favourites" component={later.Favourites} />

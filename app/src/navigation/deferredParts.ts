@@ -10,6 +10,7 @@ export { CartScreen } from '../screens/customer/cart/CartScreen';
 export { CheckoutScreen } from '../screens/customer/checkout/CheckoutScreen';
 export { CustomerWatchers } from '../screens/customer/CustomerWatchers';
 export { FavouritesScreen } from '../screens/customer/favourites/FavouritesScreen';
+export { GroupBar } from '../screens/customer/group/GroupBar';
 export { GroupScreen } from '../screens/customer/group/GroupScreen';
 export { JoinGroupScreen } from '../screens/customer/group/JoinGroupScreen';
 export { OrdersScreen } from '../screens/customer/orders/OrdersScreen';

@@ -1,23 +1,28 @@
-import type { ChatMessage, InboxEntry } from '@burger/domain';
+import type { ChatMessage, InboxEntry, Thread } from '@burger/domain';
 import { nanoid } from '@reduxjs/toolkit';
 import {
   focusManager,
+  useInfiniteQuery,
   useMutation,
   useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useRef, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { fetchInbox, fetchMessages, markRead, postMessage } from '../api/chat';
 import type { ApiError } from '../api/errors';
 import { uploadPhoto } from '../api/media';
 import type { PickedPhoto } from '../device/photos';
+import { store } from '../store';
+import { draftSent } from '../store/drafts';
 import { queryClient } from './client';
 import { useOnline } from './connection';
 import { useMe } from './me';
 import { useRefreshOn, useSocketEvent } from './socket';
 
-export type Draft = { body: string; photo: PickedPhoto | null };
+export type Draft = { text: string; photo: PickedPhoto | null };
 
 const chatKey = ['chat'];
 const inboxKey = [...chatKey, 'inbox'];
@@ -25,13 +30,24 @@ const threadKey = (orderId: string): string[] => [...chatKey, 'thread', orderId]
 
 const refreshChats = (): Promise<void> => queryClient.invalidateQueries({ queryKey: chatKey });
 
-export function useMessages(orderId: string): UseQueryResult<ChatMessage[]> {
+const oldestFirst = ({ pages }: InfiniteData<Thread>): ChatMessage[] =>
+  pages.reduce<ChatMessage[]>((later, { messages }) => [...messages, ...later], []);
+
+/** The next page is the one before. */
+export function useMessages(orderId: string): UseInfiniteQueryResult<ChatMessage[]> {
   function refreshIfOurs(event: { orderId: string }): void {
     if (event.orderId === orderId) void queryClient.invalidateQueries({ queryKey: threadKey(orderId) });
   }
   useSocketEvent('chat:message', refreshIfOurs);
   useSocketEvent('chat:read', refreshIfOurs);
-  return useQuery({ queryKey: threadKey(orderId), queryFn: () => fetchMessages(orderId), staleTime: 0 });
+  return useInfiniteQuery({
+    queryKey: threadKey(orderId),
+    queryFn: ({ pageParam }) => fetchMessages(orderId, pageParam ?? undefined),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: oldestFirst,
+    staleTime: 0,
+  });
 }
 
 /** All staff share one side of a chat. */
@@ -61,18 +77,21 @@ export function useMarkRead(orderId: string, isOnScreen: boolean): void {
 
 type Attempt = Draft & { key: string; photoKey?: string };
 
+/** By order. Kept outside the screen, since the draft outlives it too. */
+const unconfirmed = new Map<string, Attempt>();
+
 /** Sending the same draft again reuses its upload and its key, so a retry can never double it. */
 export function useSendMessage(orderId: string): UseMutationResult<void, ApiError, Draft> {
-  const unconfirmed = useRef<Attempt>(undefined);
   return useMutation({
-    async mutationFn({ body, photo }) {
-      const earlier = unconfirmed.current;
+    async mutationFn({ text, photo }) {
+      const earlier = unconfirmed.get(orderId);
       const attempt: Attempt =
-        earlier?.body === body && earlier.photo === photo ? earlier : { body, photo, key: nanoid() };
-      unconfirmed.current = attempt;
+        earlier?.text === text && earlier.photo === photo ? earlier : { text, photo, key: nanoid() };
+      unconfirmed.set(orderId, attempt);
       if (photo) attempt.photoKey ??= await uploadPhoto(photo, () => {});
-      await postMessage(orderId, { body, photoKey: attempt.photoKey }, attempt.key);
-      unconfirmed.current = undefined;
+      await postMessage(orderId, { body: text, photoKey: attempt.photoKey }, attempt.key);
+      unconfirmed.delete(orderId);
+      store.dispatch(draftSent({ orderId, text }));
     },
     onSuccess: refreshChats,
   });

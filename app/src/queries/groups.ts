@@ -23,6 +23,10 @@ type Change<Input, Answer = GroupOrder> = UseMutationResult<Answer, ApiError, In
 export const participantOf = (group: GroupOrder, userId: string): Participant | undefined =>
   group.participants.find((participant) => participant.userId === userId);
 
+/** Paying freezes a share. One of 0 counts as paid too, but can still change. */
+export const isFrozen = (person?: Participant): boolean =>
+  person !== undefined && person.paid && person.share > 0;
+
 function useLive<Data>(name: string, queryFn: () => Promise<Data>): UseQueryResult<Data> {
   const queryKey = [...groupsKey, name];
   useRefreshOn('group:changed', queryKey);
@@ -30,10 +34,14 @@ function useLive<Data>(name: string, queryFn: () => Promise<Data>): UseQueryResu
   return useQuery({ queryKey, queryFn, staleTime: 0 });
 }
 
-function useChange<Input, Answer>(mutationFn: (input: Input) => Promise<Answer>): Change<Input, Answer> {
+const refreshGroups = (): void => void queryClient.invalidateQueries({ queryKey: groupsKey });
+
+/** The answer is shown at once, so that the next change starts from it. */
+function useChange<Input>(mutationFn: (input: Input) => Promise<GroupOrder>): Change<Input> {
   return useMutation({
     mutationFn,
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: groupsKey }),
+    onSuccess: (group) => void queryClient.setQueryData([...groupsKey, group.id], group),
+    onSettled: refreshGroups,
   });
 }
 
@@ -61,4 +69,7 @@ export const useSetGroupFulfilment = (id: string): Change<GroupInput> =>
 export const useGroupStep = (id: string): Change<GroupStep> => useChange((step) => takeGroupStep(id, step));
 
 export const useRemoveParticipant = (id: string): Change<string, unknown> =>
-  useChange((participantId) => removeParticipant(id, participantId));
+  useMutation({
+    mutationFn: (participantId) => removeParticipant(id, participantId),
+    onSettled: refreshGroups,
+  });

@@ -1,12 +1,13 @@
 import { combineSlices, configureStore, createAction } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { cartSlice } from './cart';
+import { draftsSlice } from './drafts';
 import { paymentSlice } from './payment';
 import { sessionSlice } from './session';
 import { settingsSlice } from './settings';
 
 /** Every slice listed here is saved to the device and restored at start-up. */
-const slices = combineSlices(sessionSlice, settingsSlice, cartSlice, paymentSlice);
+const slices = combineSlices(sessionSlice, settingsSlice, cartSlice, paymentSlice, draftsSlice);
 
 export type RootState = ReturnType<typeof slices>;
 

@@ -66,3 +66,16 @@ test("a chat and its photos are the customer's and the staff's alone, and go wit
   expect((await staff.get(path)).body.messages).toEqual([]);
   expect((await staff.get(photo)).status).toBe(404);
 });
+
+test('a long chat comes in pages, from the latest messages back to the first', async () => {
+  const { customer, path } = await openChat();
+  for (const body of 'abcde') await customer.post(path, { body });
+  const pages = [];
+  for (let cursor = ''; cursor !== null;) {
+    const { messages, nextCursor } = (await staff.get(`${path}?limit=2${cursor && `&cursor=${cursor}`}`))
+      .body;
+    pages.push(messages.map(({ body }) => body).join(''));
+    cursor = nextCursor;
+  }
+  expect(pages).toEqual(['de', 'bc', 'a']);
+});

@@ -6,6 +6,7 @@ import {
   messageInputSchema,
   okSchema,
   readMarkSchema,
+  threadQuerySchema,
   threadSchema,
 } from '@burger/domain/schemas';
 import type { Routes } from '../platform/http';
@@ -17,12 +18,13 @@ export const chatRoutes: Routes = (api, ctx) => {
     '/orders/:id/messages',
     {
       schema: {
-        summary: "Read an order's whole chat, oldest first",
+        summary: "Read an order's latest messages, oldest first. The cursor leads to earlier ones",
         params,
+        querystring: threadQuerySchema,
         response: { 200: threadSchema },
       },
     },
-    async ({ caller, params }) => ({ messages: await listMessages(ctx, caller, params.id) }),
+    ({ caller, params, query }) => listMessages(ctx, caller, params.id, query),
   );
 
   api.post(

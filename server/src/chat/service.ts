@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { ChatMessage, MessageInput } from '@burger/domain';
+import type { ChatMessage, MessageInput, PageQuery, Thread } from '@burger/domain';
 import { chatMessageSchema } from '@burger/domain/schemas';
-import { and, eq, inArray, isNull, lte } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt, lte } from 'drizzle-orm';
 import { lockAccount } from '../accounts/service';
 import { attachPhoto, eraseOrderPhotos } from '../media/service';
 import { orderIdsOf } from '../orders/owned';
@@ -10,6 +10,7 @@ import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
 import { claimKey } from '../platform/idempotency';
+import { pageWindow, toPage } from '../platform/paging';
 import { rooms } from '../platform/realtime';
 import { reachChat } from './access';
 import { chatMessages as messages } from './tables';
@@ -25,9 +26,22 @@ async function findMessage(ctx: Context, orderId: string, id: string): Promise<t
   return found(rows[0]);
 }
 
-export async function listMessages(ctx: Context, reader: Reader, orderId: string): Promise<ChatMessage[]> {
+export async function listMessages(
+  ctx: Context,
+  reader: Reader,
+  orderId: string,
+  page: PageQuery,
+): Promise<Thread> {
   await reachChat(ctx, reader, orderId);
-  return ctx.db.select().from(messages).where(eq(messages.orderId, orderId)).orderBy(messages.seq);
+  const { below, take } = pageWindow(page);
+  const latest = await ctx.db
+    .select()
+    .from(messages)
+    .where(and(eq(messages.orderId, orderId), lt(messages.seq, below)))
+    .orderBy(desc(messages.seq))
+    .limit(take);
+  const { rows, nextCursor } = toPage(latest, page);
+  return { messages: rows.reverse(), nextCursor };
 }
 
 export async function sendMessage(

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { type Locale, STAMPS_PER_REWARD } from '@burger/domain';
+import { brand } from '@burger/theme/tokens';
 import { eq, sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { branchSettings } from '../branch/service';
@@ -11,9 +12,39 @@ import { iconFile } from '../platform/paths';
 import { stampCards } from './tables';
 
 const words = {
-  en: { title: 'Stamp card', stamps: 'Stamps', rewards: 'Free meals' },
-  ar: { title: 'بطاقة الأختام', stamps: 'الأختام', rewards: 'وجبات مجانية' },
+  en: {
+    title: 'Stamp card',
+    stamps: 'Stamps',
+    outOf: 'of',
+    rewards: 'Free meals',
+    refresh: 'To see your latest stamps here, add the card again from the app.',
+  },
+  ar: {
+    title: 'بطاقة الأختام',
+    stamps: 'الأختام',
+    outOf: 'من',
+    rewards: 'وجبات مجانية',
+    refresh: 'عشان تشوف آخر أختامك هنا، أضف البطاقة مرة ثانية من التطبيق.',
+  },
 };
+
+const pictureSides = { icon: 29, logo: 50 };
+const scales = { '': 1, '@2x': 2, '@3x': 3 };
+
+/** Wallet takes colours only as `rgb(r, g, b)`. */
+const rgb = (hex: string): string => `rgb(${Buffer.from(hex.slice(1), 'hex').join(', ')})`;
+
+async function drawPictures(): Promise<Record<string, Buffer>> {
+  const icon = await readFile(iconFile);
+  const files: Record<string, Buffer> = {};
+  for (const [name, side] of Object.entries(pictureSides))
+    for (const [suffix, scale] of Object.entries(scales))
+      files[`${name}${suffix}.png`] = await sharp(icon)
+        .resize(side * scale)
+        .png()
+        .toBuffer();
+  return files;
+}
 
 /** One serial for good, so that adding the pass again replaces the old one in Wallet. */
 export async function ensurePassSerial(ctx: Context, userId: string): Promise<string> {
@@ -39,17 +70,12 @@ export async function signPass(
   );
   const branch = await branchSettings(ctx);
   const name = locale === 'ar' ? branch.nameAr : branch.nameEn;
-  const icon = await readFile(iconFile);
-  const iconAt = (scale: number): Promise<Buffer> =>
-    sharp(icon)
-      .resize(29 * scale)
-      .png()
-      .toBuffer();
+  const say = words[locale];
   // Loaded on first use: few customers ask for a pass, and the library is large.
   const { PKPass } = await import('passkit-generator');
 
   const pass = new PKPass(
-    { 'icon.png': await iconAt(1), 'icon@2x.png': await iconAt(2), 'icon@3x.png': await iconAt(3) },
+    await drawPictures(),
     {
       wwdr: signer.appleCertificate,
       signerCert: signer.certificate,
@@ -63,15 +89,20 @@ export async function signPass(
       serialNumber,
       organizationName: name,
       logoText: name,
-      description: words[locale].title,
+      description: say.title,
+      backgroundColor: rgb(brand.cream),
+      foregroundColor: rgb(brand.ink),
+      labelColor: rgb(brand.deepGreen),
+      sharingProhibited: true,
     },
   );
   pass.type = 'storeCard';
   pass.primaryFields.push({
     key: 'stamps',
-    label: words[locale].stamps,
-    value: `${stamps} / ${STAMPS_PER_REWARD}`,
+    label: say.stamps,
+    value: `${stamps} ${say.outOf} ${STAMPS_PER_REWARD}`,
   });
-  pass.secondaryFields.push({ key: 'rewards', label: words[locale].rewards, value: rewardsAvailable });
+  pass.secondaryFields.push({ key: 'rewards', label: say.rewards, value: rewardsAvailable });
+  pass.backFields.push({ key: 'refresh', value: say.refresh });
   return pass.getAsBuffer();
 }

@@ -13,6 +13,7 @@ export const chat: Translation<typeof english> = {
   emptyForCustomer: 'اسأل المطعم عن أي شيء يخص طلبك.',
   emptyForStaff: 'راسل العميل بخصوص هذا الطلب.',
   message: 'رسالتك',
+  earlier: 'عرض الرسائل الأقدم',
   send: 'إرسال',
   addPhoto: 'إضافة صورة',
   removePhoto: 'إزالة الصورة',

@@ -3,5 +3,6 @@ import type { Translation } from '../types';
 
 export const notices: Translation<typeof english> = {
   topic: 'تحديثات الطلب',
+  reply: 'رسالة من المطعم',
   due: { pickup: 'المتوقع أن طلبك جاهز الآن.', delivery: 'المتوقع أن طلبك على وصول.' },
 };

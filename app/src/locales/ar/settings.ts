@@ -8,7 +8,7 @@ export const settings: Translation<typeof english> = {
   themes: { system: 'حسب الجهاز', light: 'فاتح', dark: 'داكن' },
   account: 'الحساب',
   notifications: 'الإشعارات',
-  notificationsHelp: 'عند كل تحديث على طلبك',
+  notificationsHelp: 'تحديثات طلبك وردود المطعم',
   blocked: 'الإشعارات موقوفة من إعدادات جوالك. طلباتك تتحدث داخل التطبيق كالعادة.',
   unblock: 'فعّلها',
   delete: {

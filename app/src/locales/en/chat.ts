@@ -3,6 +3,7 @@ export const chat = {
   empty: 'No messages yet',
   emptyForCustomer: 'Ask the restaurant anything about this order.',
   emptyForStaff: 'Write to the customer about this order.',
+  earlier: 'Show earlier messages',
   message: 'Message',
   send: 'Send',
   addPhoto: 'Add a photo',

@@ -5,7 +5,7 @@ export const settings = {
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
   account: 'Account',
   notifications: 'Notifications',
-  notificationsHelp: 'When your order moves on',
+  notificationsHelp: 'Order updates and the restaurant’s replies',
   blocked: 'Your phone blocks our notifications. Orders still update in the app.',
   unblock: 'Allow',
   delete: {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits';
-import { code, idSchema, instantSchema, text } from './common';
+import { code, idSchema, instantSchema, nextCursorShape, pageQuerySchema, text } from './common';
 
 export const chatMessageSchema = z.object({
   id: z.string(),
@@ -19,7 +19,12 @@ export const messageInputSchema = z
   .refine(({ body, photoKey }) => Boolean(body || photoKey), { ...code('message_empty'), path: ['body'] });
 export type MessageInput = z.infer<typeof messageInputSchema>;
 
-export const threadSchema = z.object({ messages: z.array(chatMessageSchema) });
+/** A chat is read whole far more often than a history is, so its pages are as large as pages can be. */
+export const threadQuerySchema = pageQuerySchema.extend({
+  limit: pageQuerySchema.shape.limit.unwrap().default(100),
+});
+
+export const threadSchema = z.object({ messages: z.array(chatMessageSchema), ...nextCursorShape });
 export type Thread = z.infer<typeof threadSchema>;
 
 export const readMarkSchema = z.object({ upToId: idSchema.describe('The last message that was seen') });

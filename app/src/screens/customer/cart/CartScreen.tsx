@@ -10,10 +10,12 @@ import { useI18n } from '../../../locales';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useBranch } from '../../../queries/branch';
 import { useCartQuote } from '../../../queries/cart';
-import { useOpenGroups } from '../../../queries/groups';
+
 import { useMenu } from '../../../queries/menu';
 import { useAppSelector } from '../../../store';
 import { CartToGroup } from '../group/CartToGroup';
+import { GroupCartFoot } from '../group/GroupCartFoot';
+import { useCartGroup } from '../group/useCartGroup';
 import { CartLineCard } from './CartLineCard';
 import { CheckoutFoot } from './CheckoutFoot';
 import { FulfilmentSection } from './FulfilmentSection';
@@ -26,6 +28,7 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactNode {
   const quote = useCartQuote()?.quote;
   const menu = useMenu();
   const branch = useBranch();
+  const { group, orderAlone } = useCartGroup();
   const title = t('common.screens.Cart');
   const browse = (): void => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true });
 
@@ -47,21 +50,23 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactNode {
     <Screen
       title={title}
       actions={<PillButton small variant="text" icon="plus" label={t('cart.addMore')} onPress={browse} />}
-      foot={quote && <CheckoutFoot quote={quote} />}
+      foot={
+        quote &&
+        (group ? <GroupCartFoot group={group} onOrderAlone={orderAlone} /> : <CheckoutFoot quote={quote} />)
+      }
     >
       <QueryState query={{ data: quote, error, refetch }}>
-        {(data) => <CartContents quote={data} />}
+        {(data) => <CartContents quote={data} forGroup={group !== undefined} />}
       </QueryState>
     </Screen>
   );
 }
 
-function CartContents({ quote }: { quote: Quote }): ReactNode {
+function CartContents({ quote, forGroup }: { quote: Quote; forGroup: boolean }): ReactNode {
   const lines = useAppSelector(({ cart }) => cart.lines);
-  const group = useOpenGroups().data?.at(-1);
+
   return (
     <>
-      {group && <CartToGroup group={group} />}
       {lines.map((line, position) => (
         <CartLineCard
           key={line.key}
@@ -71,13 +76,17 @@ function CartContents({ quote }: { quote: Quote }): ReactNode {
           problems={quote.problems.filter(({ lineIndex }) => lineIndex === position)}
         />
       ))}
-      <FulfilmentSection />
-      <GiftSection />
-      <OfferSection subtotal={quote.subtotal} />
-      <Card tile>
-        <TotalsRows totals={quote} />
-      </Card>
-      {!group && <CartToGroup />}
+      {!forGroup && (
+        <>
+          <FulfilmentSection />
+          <GiftSection />
+          <OfferSection subtotal={quote.subtotal} />
+          <Card tile>
+            <TotalsRows totals={quote} />
+          </Card>
+          <CartToGroup />
+        </>
+      )}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useI18n } from '../../../locales';
 import { useCartQuote } from '../../../queries/cart';
+import { useOnline } from '../../../queries/connection';
 import { useAddCartToGroup } from '../../../queries/groups';
 import { useAppDispatch } from '../../../store';
 import { cartCleared } from '../../../store/cart';
@@ -16,6 +17,7 @@ export function CartToGroup({ group }: { group?: GroupOrder }): ReactNode {
   const { t } = useI18n();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const online = useOnline();
   const cart = useCartQuote()?.cart;
   const add = useAddCartToGroup();
 
@@ -25,15 +27,20 @@ export function CartToGroup({ group }: { group?: GroupOrder }): ReactNode {
   }
   return (
     <Column gap="sm">
-      {group && <Text align="center">{t('groups.addCartHelp', { code: group.code })}</Text>}
+      <ErrorBanner error={add.error} />
       <PillButton
         variant={group ? 'primary' : 'secondary'}
         icon="account-group-outline"
         label={t(group ? 'groups.addCart' : 'groups.start')}
+        disabled={!online}
         loading={add.isPending}
         onPress={() => cart && add.mutateAsync({ cart, group }).then(showGroup, () => {})}
       />
-      <ErrorBanner error={add.error} />
+      {!group && (
+        <Text variant="caption" color="muted" align="center">
+          {t('groups.startHelp')}
+        </Text>
+      )}
     </Column>
   );
 }

@@ -1,91 +1,106 @@
-import type { GroupOrder } from '@burger/domain';
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { GroupOrder, Participant } from '@burger/domain';
+import type { ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { EmptyState } from '../../../components/EmptyState';
 import { PillButton } from '../../../components/PillButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { useI18n } from '../../../locales';
 import type { ScreenProps } from '../../../navigation/routes';
-import { participantOf, useGroup, useGroupStep } from '../../../queries/groups';
+import { isFrozen, participantOf, useGroup, useGroupStep } from '../../../queries/groups';
 import { useMe } from '../../../queries/me';
 import { GroupFoot } from './GroupFoot';
 import { GroupFulfilment } from './GroupFulfilment';
 import { Invitation } from './Invitation';
 import { ParticipantCard } from './ParticipantCard';
+import { RefundingStep } from './RefundingStep';
+import { useGroupName } from './useGroupName';
 
-export function GroupScreen({ route }: ScreenProps<'Group'>): ReactNode {
+type Props = { group: GroupOrder; mine: Participant; onBrowse: () => void };
+
+/** One's own card comes first, since it is the one to act on. */
+function People({ group, mine, onBrowse }: Props): ReactNode {
+  return [mine, ...group.participants.filter((person) => person !== mine)].map((person) => (
+    <ParticipantCard key={person.id} group={group} person={person} onLeft={onBrowse} />
+  ));
+}
+
+function GroupStep({ group, step }: { group: GroupOrder; step: 'withdraw' | 'cancel' }): ReactNode {
   const { t } = useI18n();
-  const query = useGroup(route.params.groupId);
-  // Someone who was removed must not go on seeing the last copy.
-  const group = query.error && 'status' in query.error && query.error.status === 404 ? undefined : query.data;
-  const hasNextStep = group && (group.status === 'open' || group.orderId !== null);
+  const change = useGroupStep(group.id);
+  return (
+    <RefundingStep
+      label={t(`groups.${step}`)}
+      message={t(`groups.refunds.${step}`)}
+      step={change}
+      onConfirm={() => change.mutateAsync(step)}
+    />
+  );
+}
+
+function OpenGroup(props: Props): ReactNode {
+  const { group, mine, onBrowse } = props;
+  const { t } = useI18n();
+  const isHost = mine.userId === group.hostId;
+  const isNewGuest = !isHost && mine.lines.length === 0;
+  return (
+    <>
+      {isNewGuest && <Banner icon="account-group-outline" message={t('groups.howItWorks')} />}
+      <Invitation group={group} />
+      {isHost && <GroupFulfilment group={group} fixed={isFrozen(mine)} />}
+      <People {...props} />
+      {isFrozen(mine) && <GroupStep group={group} step="withdraw" />}
+      {!isFrozen(mine) && !isNewGuest && (
+        <PillButton variant="secondary" icon="plus" label={t('groups.addFood')} onPress={onBrowse} />
+      )}
+      {isHost && <GroupStep group={group} step="cancel" />}
+    </>
+  );
+}
+
+function Member(props: Props): ReactNode {
+  const { t } = useI18n();
+  const { status, orderId, fulfilment } = props.group;
   return (
     <Screen
-      title={t('common.screens.Group')}
-      subtitle={group && t(`common.fulfilment.${group.fulfilment}`)}
-      foot={hasNextStep && <GroupFoot group={group} />}
+      title={useGroupName(props.group)}
+      subtitle={t(`common.fulfilment.${fulfilment}`)}
+      foot={<GroupFoot {...props} />}
     >
-      <QueryState query={{ ...query, data: group }}>{(data) => <GroupContents group={data} />}</QueryState>
+      {status === 'open' ? (
+        <OpenGroup {...props} />
+      ) : (
+        <>
+          <Banner tone={orderId ? 'success' : 'warning'} message={t(`groups.ended.${status}`)} />
+          <People {...props} />
+        </>
+      )}
     </Screen>
   );
 }
 
-function GroupContents({ group }: { group: GroupOrder }): ReactNode {
+export function GroupScreen({ navigation, route }: ScreenProps<'Group'>): ReactNode {
   const { t } = useI18n();
-  const navigation = useNavigation();
   const me = useMe();
-  const mine = participantOf(group, me.id);
-  const hasPaid = mine && mine.paid && mine.share > 0;
-  const isHost = me.id === group.hostId;
+  const query = useGroup(route.params.groupId);
   const browse = (): void => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true });
-  const people = group.participants.map((person) => (
-    <ParticipantCard key={person.id} group={group} person={person} onLeft={browse} />
-  ));
-
-  if (group.status !== 'open') {
-    return (
-      <>
-        <Banner tone={group.orderId ? 'success' : 'warning'} message={t(`groups.ended.${group.status}`)} />
-        {people}
-      </>
-    );
-  }
+  // Someone who was removed must not go on seeing the last copy.
+  const isOutside = query.error?.code === 'not_found';
+  const group = query.data;
+  const mine = group && participantOf(group, me.id);
+  if (mine && !isOutside) return <Member group={group} mine={mine} onBrowse={browse} />;
   return (
-    <>
-      <Invitation group={group} />
-      {isHost && !hasPaid && <GroupFulfilment group={group} />}
-      {people}
-      {hasPaid ? (
-        <RefundingStep group={group} step="withdraw" />
+    <Screen title={t('common.screens.Group')}>
+      {isOutside ? (
+        <EmptyState
+          icon="account-group-outline"
+          title={t('groups.outside')}
+          message={t('groups.outsideHelp')}
+          action={{ label: t('common.browseMenu'), onPress: browse }}
+        />
       ) : (
-        <PillButton variant="secondary" icon="plus" label={t('groups.addFood')} onPress={browse} />
+        <QueryState query={query}>{() => null}</QueryState>
       )}
-      {isHost && <RefundingStep group={group} step="cancel" />}
-    </>
-  );
-}
-
-function RefundingStep({ group, step }: { group: GroupOrder; step: 'withdraw' | 'cancel' }): ReactNode {
-  const { t } = useI18n();
-  const [asking, setAsking] = useState(false);
-  const { mutate, error, isPending } = useGroupStep(group.id);
-  return (
-    <>
-      <PillButton variant="text" label={t(`groups.${step}`)} onPress={() => setAsking(true)} />
-      <ConfirmDialog
-        danger
-        visible={asking}
-        title={t(`groups.${step}`)}
-        message={t('groups.refundNotice')}
-        confirmLabel={t('common.continue')}
-        cancelLabel={t('common.back')}
-        loading={isPending}
-        error={error}
-        onConfirm={() => mutate(step, { onSuccess: () => setAsking(false) })}
-        onDismiss={() => setAsking(false)}
-      />
-    </>
+    </Screen>
   );
 }

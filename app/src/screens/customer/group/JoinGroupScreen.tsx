@@ -1,15 +1,21 @@
+import { parseGroupCode } from '@burger/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactNode } from 'react';
+import { EmptyState } from '../../../components/EmptyState';
 import { PillButton } from '../../../components/PillButton';
 import { Screen } from '../../../components/Screen';
 import { TextField } from '../../../components/TextField';
 import { useI18n } from '../../../locales';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { Routes, ScreenProps } from '../../../navigation/routes';
 import { useJoinGroup } from '../../../queries/groups';
 
-export function JoinGroupScreen({ navigation, route }: ScreenProps<'JoinGroup'>): ReactNode {
+/** A link only fills in the code. Joining shows one's name to the group, so it waits for a tap. */
+function JoinForm({ linked }: { linked: string }): ReactNode {
   const { t, errorText } = useI18n();
-  const [code, setCode] = useState(route.params?.code ?? '');
-  const { mutate, data: joined, error, isPending } = useJoinGroup();
+  const navigation = useNavigation<NativeStackNavigationProp<Routes>>();
+  const [code, setCode] = useState(parseGroupCode(linked) ?? linked);
+  const { mutate, reset, data: joined, error, isPending } = useJoinGroup();
   const refusal = error?.code === 'not_found' ? t('groups.unknownCode') : error && errorText(error);
 
   useEffect(() => {
@@ -24,14 +30,27 @@ export function JoinGroupScreen({ navigation, route }: ScreenProps<'JoinGroup'>)
       <TextField
         ltr
         label={t('groups.code')}
-        hint={t('groups.codeHelp')}
+        hint={linked ? undefined : t('groups.codeHelp')}
         error={refusal ?? undefined}
         value={code}
-        onChangeText={setCode}
+        onChangeText={(typed) => {
+          setCode(typed);
+          reset();
+        }}
         onSubmitEditing={() => mutate(code)}
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      <EmptyState
+        icon="account-group-outline"
+        title={t('groups.together')}
+        message={t('groups.howItWorks')}
+      />
     </Screen>
   );
+}
+
+export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>): ReactNode {
+  const linked = route.params?.code ?? '';
+  return <JoinForm key={linked} linked={linked} />;
 }

@@ -1,18 +1,20 @@
 import type { GroupOrder, Participant } from '@burger/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AmountRow } from '../../../components/AmountRow';
 import { ErrorBanner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+
 import { IconButton } from '../../../components/IconButton';
 import { LineChoices } from '../../../components/LineChoices';
-import { PillButton } from '../../../components/PillButton';
+
 import { Column, Row } from '../../../components/Stack';
 import { Tag } from '../../../components/StatusPill';
 import { Heading, Text } from '../../../components/Text';
 import { useI18n } from '../../../locales';
-import { useRemoveParticipant, useSetGroupLines } from '../../../queries/groups';
+import { isFrozen, useRemoveParticipant, useSetGroupLines } from '../../../queries/groups';
 import { useMe } from '../../../queries/me';
+import { RefundingStep } from './RefundingStep';
 
 type Props = { group: GroupOrder; person: Participant; onLeft: () => void };
 
@@ -23,10 +25,11 @@ export function ParticipantCard({ group, person, onLeft }: Props): ReactNode {
   const isHost = person.userId === group.hostId;
   const isMe = person.userId === me.id;
   return (
-    <Card>
+    <Card role="group" aria-label={person.name}>
       <Column gap="sm">
         <Row wrap>
-          <Heading>{person.name}</Heading>
+          <Heading style={styles.name}>{person.name}</Heading>
+          {isMe && <Tag label={t('groups.you')} tone="info" />}
           {isHost && <Tag label={t('groups.host')} />}
           {isOpen && person.share > 0 && (
             <Tag
@@ -35,11 +38,7 @@ export function ParticipantCard({ group, person, onLeft }: Props): ReactNode {
             />
           )}
         </Row>
-        <Lines
-          group={group}
-          person={person}
-          editable={isOpen && isMe && (!person.paid || person.share === 0)}
-        />
+        <Lines group={group} person={person} editable={isOpen && isMe && !isFrozen(person)} />
         {isHost && group.deliveryFee > 0 && (
           <AmountRow label={t('common.deliveryFee')} amount={group.deliveryFee} />
         )}
@@ -67,7 +66,7 @@ function Lines({
         return (
           <Row key={position}>
             <Column fill>
-              <Text>{`${line.qty} × ${name(line)}`}</Text>
+              <Text>{t('orders.line', { qty: line.qty, name: name(line) })}</Text>
               <LineChoices line={line} />
               {problem && (
                 <Text variant="label" color="error">
@@ -78,6 +77,7 @@ function Lines({
             {editable && (
               <IconButton
                 icon="close"
+                disabled={setLines.isPending}
                 label={t('common.removeNamed', { name: name(line) })}
                 onPress={() => setLines.mutate(lines.filter((other) => other !== line))}
               />
@@ -93,23 +93,15 @@ function Lines({
 function RemoveButton({ group, person, onLeft }: Props): ReactNode {
   const { t } = useI18n();
   const isMe = useMe().id === person.userId;
-  const [asking, setAsking] = useState(false);
   const remove = useRemoveParticipant(group.id);
-  const label = isMe ? t('groups.leave') : t('common.removeNamed', { name: person.name });
   return (
-    <>
-      <PillButton small variant="text" label={label} onPress={() => setAsking(true)} />
-      <ConfirmDialog
-        danger
-        visible={asking}
-        title={label}
-        message={t('groups.refundNotice')}
-        confirmLabel={t('common.continue')}
-        loading={remove.isPending}
-        error={remove.error}
-        onConfirm={() => remove.mutate(person.id, { onSuccess: isMe ? onLeft : undefined })}
-        onDismiss={() => setAsking(false)}
-      />
-    </>
+    <RefundingStep
+      label={isMe ? t('groups.leave') : t('common.removeNamed', { name: person.name })}
+      message={t(isMe ? 'groups.refunds.leave' : 'groups.refunds.remove')}
+      step={remove}
+      onConfirm={() => remove.mutateAsync(person.id).then(() => isMe && onLeft())}
+    />
   );
 }
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

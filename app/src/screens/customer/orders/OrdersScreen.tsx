@@ -2,16 +2,16 @@ import { space } from '@burger/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { ErrorBanner } from '../../../components/Banner';
+
 import { EmptyState } from '../../../components/EmptyState';
-import { PillButton } from '../../../components/PillButton';
+import { ListRow } from '../../../components/ListRow';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SettingsButton } from '../../../components/SettingsButton';
-import { Column } from '../../../components/Stack';
+import { ShowMore } from '../../../components/ShowMore';
 import { useI18n } from '../../../locales';
 import { useOrders } from '../../../queries/orders';
-import { GroupEntry } from '../group/GroupEntry';
+
 import { OrderCard } from './OrderCard';
 
 export function OrdersScreen(): ReactNode {
@@ -22,17 +22,6 @@ export function OrdersScreen(): ReactNode {
     label: t('common.browseMenu'),
     onPress: () => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true }),
   };
-  const more = history.hasNextPage ? (
-    <Column gap="sm">
-      {history.isFetchNextPageError && <ErrorBanner error={history.error} />}
-      <PillButton
-        variant="secondary"
-        label={t('common.showMore')}
-        loading={history.isFetchingNextPage}
-        onPress={() => void history.fetchNextPage()}
-      />
-    </Column>
-  ) : null;
   return (
     <Screen title={t('common.screens.Orders')} actions={<SettingsButton />} scroll={false}>
       <QueryState query={history}>
@@ -50,8 +39,14 @@ export function OrdersScreen(): ReactNode {
                 action={browse}
               />
             }
-            ListHeaderComponent={GroupEntry}
-            ListFooterComponent={more}
+            ListHeaderComponent={
+              <ListRow
+                icon="account-multiple-plus-outline"
+                label={t('common.screens.JoinGroup')}
+                onPress={() => navigation.navigate('JoinGroup', {})}
+              />
+            }
+            ListFooterComponent={<ShowMore query={history} label={t('common.showMore')} />}
           />
         )}
       </QueryState>

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { ShowMore } from '../../../components/ShowMore';
 import { useI18n } from '../../../locales';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useMarkRead, useMessages } from '../../../queries/chat';
@@ -22,7 +23,11 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
       scroll={false}
       foot={messages.data && <Composer key={orderId} orderId={orderId} />}
     >
-      <QueryState query={messages}>{(data) => <MessageList messages={data} />}</QueryState>
+      <QueryState query={messages}>
+        {(data) => (
+          <MessageList messages={data} earlier={<ShowMore query={messages} label={t('chat.earlier')} />} />
+        )}
+      </QueryState>
     </Screen>
   );
 }

@@ -12,14 +12,19 @@ import { pickPhoto, type PickedPhoto } from '../../../device/photos';
 import { useI18n } from '../../../locales';
 import { useSendMessage } from '../../../queries/chat';
 import { useOnline } from '../../../queries/connection';
+import { useAppDispatch, useAppSelector } from '../../../store';
+import { draftTyped } from '../../../store/drafts';
 
-/** The draft stays in place until the server has it. */
+const MOST_LINES = 4;
+
+/** The text stays, also after leaving the chat, until the server has it. */
 export function Composer({ orderId }: { orderId: string }): ReactNode {
   const { t, errorText } = useI18n();
   const { colors } = useTheme();
   const online = useOnline();
   const sending = useSendMessage(orderId);
-  const [typed, setTyped] = useState('');
+  const dispatch = useAppDispatch();
+  const typed = useAppSelector((state) => state.drafts[orderId] ?? '');
   const [photo, setPhoto] = useState<PickedPhoto | null>(null);
   const [photoError, setPhotoError] = useState<unknown>();
 
@@ -27,13 +32,8 @@ export function Composer({ orderId }: { orderId: string }): ReactNode {
   const isTooLong = countCharacters(body) > limits.chatMessage;
   const canSend = online && !sending.isPending && !isTooLong && Boolean(body || photo);
 
-  function clearSent(): void {
-    setTyped((now) => (now.startsWith(typed) ? now.slice(typed.length) : now));
-    setPhoto(null);
-  }
-
   function send(): void {
-    if (canSend) sending.mutate({ body, photo }, { onSuccess: clearSent });
+    if (canSend) sending.mutate({ text: typed, photo }, { onSuccess: () => setPhoto(null) });
   }
 
   function choosePhoto(): void {
@@ -69,11 +69,9 @@ export function Composer({ orderId }: { orderId: string }): ReactNode {
           placeholder={t('chat.message')}
           value={typed}
           error={isTooLong ? errorText('message_too_long') : undefined}
-          enterKeyHint="send"
-          submitBehavior="submit"
-          blurOnSubmit={false}
-          onChangeText={setTyped}
-          onSubmitEditing={send}
+          multiline
+          numberOfLines={MOST_LINES}
+          onChangeText={(text) => dispatch(draftTyped({ orderId, text }))}
           style={styles.field}
         />
         {sending.isPending ? (
