@@ -1,17 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 import { auditMoney } from '../audit/service';
-import { answerBank, APPROVED_CARD, RETURN_URL } from '../demo/sandbox/testing/rig';
+import { answerBank, applePay, APPROVED_CARD, newCard, tokenise } from '../demo/sandbox/testing/payer';
 import { startTestServer } from './server';
 
-export { answerBank };
+export { answerBank, applePay };
 
 export const withKey = (key: string = randomUUID()) => ({ 'idempotency-key': key });
-
-export const applePay = (result = 'approved') => ({
-  method: 'applepay',
-  token: { simulated: true, result, network: 'mada', nonce: randomUUID() },
-});
 
 /** A test server with the steps that ordering tests share. One Classic Burger costs 2500. */
 export async function openRestaurant() {
@@ -26,25 +21,6 @@ export async function openRestaurant() {
     expectedTotal,
     payment,
   });
-
-  async function tokenise(details) {
-    const response = await fetch(`${server.sandbox.url}/tokens`, {
-      method: 'POST',
-      headers: {
-        authorization: `Basic ${btoa(`${server.sandbox.keys.publishableKey}:`)}`,
-        'content-type': 'application/json',
-      },
-      body: JSON.stringify({
-        name: 'Sara Ali',
-        month: '09',
-        year: '39',
-        cvc: '123',
-        callback_url: RETURN_URL,
-        ...details,
-      }),
-    });
-    return response.json();
-  }
 
   const move = (orderId, status, more = {}) => staff.post(`/orders/${orderId}/status`, { status, ...more });
 
@@ -65,12 +41,9 @@ export async function openRestaurant() {
     move,
     complete,
     order,
-    newCard: async (number = APPROVED_CARD) => ({
-      method: 'card',
-      token: (await tokenise({ number, save_only: true })).id,
-    }),
+    newCard: (number?: string) => newCard(server.sandbox, number),
     async cardToSave(verified = true) {
-      const token = await tokenise({ number: APPROVED_CARD });
+      const token = await tokenise(server.sandbox, { number: APPROVED_CARD });
       if (verified) await answerBank(token.verification_url);
       return { method: 'card', token: token.id, saveCard: true };
     },

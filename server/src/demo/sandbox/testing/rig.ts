@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
 import { createMoyasar, type MoyasarSettings } from '../../../payments/moyasar';
 import type { ChargeRequest, ChargeSource } from '../../../payments/processor';
-import { startSandbox, type ChallengeResult, type SandboxOptions } from '../index';
+import { startSandbox, type SandboxOptions } from '../index';
+import { answerBank, APPROVED_CARD, RETURN_URL } from './payer';
 
-export const APPROVED_CARD = '4201320111111010';
-export const RETURN_URL = 'http://127.0.0.1/return?checkout=7';
+export { answerBank, APPROVED_CARD, RETURN_URL };
 export const MINUTE = 60_000;
 
 export function applePay(result = 'approved'): ChargeSource {
@@ -14,13 +14,6 @@ export function applePay(result = 'approved'): ChargeSource {
 
 export function requestFor(source: ChargeSource, changes: Partial<ChargeRequest> = {}): ChargeRequest {
   return { id: randomUUID(), amount: 4_550, description: 'Order', returnUrl: RETURN_URL, source, ...changes };
-}
-
-/** Presses a button on the bank's page, and gives the address that the payer is sent back to. */
-export async function answerBank(pageUrl: string | null, result: ChallengeResult = 'AUTHENTICATED') {
-  const body = new URLSearchParams({ result });
-  const response = await fetch(pageUrl!, { method: 'POST', body, redirect: 'manual' });
-  return new URL(response.headers.get('location')!);
 }
 
 /** A sandbox with a clock of its own and the real adapter pointed at it, closed when the test ends. */
