@@ -67,6 +67,8 @@ export async function createServer(
   const url = (): string => app.listeningOrigin.replace(/\/\/(0\.0\.0\.0|\[::\])/, '//127.0.0.1');
 
   async function close(): Promise<void> {
+    // A connection that is busy now would stay open after its answer, and hold up the end for over a minute.
+    app.server.keepAliveTimeout = 1;
     await Promise.all([app.close(), sweeper.stop()]);
     await io.sockets.adapter.close();
     await ctx.closeDatabase();

@@ -19,6 +19,13 @@ const faults = {
   'Order was called off but not refunded': `
     select o.id from orders o join payments p on p.order_id = o.id
     where o.status in ('rejected', 'cancelled') and p.captured_at is not null and p.refunded < p.amount`,
+  'Order was called off but keeps its stamp or free meal': `
+    select id from orders where status in ('rejected', 'cancelled') and stamp_effect <> 'none'`,
+  'Checkout and its payment disagree': `
+    select id from checkouts c left join payments p using (id)
+    where c.amount > 0 and (p.amount is null or c.order_id <> p.order_id
+      or (c.status = 'pending' and p.status <> 'pending')
+      or (c.status = 'succeeded' and p.captured_at is null and p.method <> 'cash'))`,
   'Payment bought nothing and has not gone back': `
     select id from payments p where captured_at is not null and order_id is null and refunded < amount
     and not exists (select from balance_entries where source_id = p.id and type = 'topup' and amount = p.amount)

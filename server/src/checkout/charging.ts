@@ -21,8 +21,7 @@ async function sendOnce(ctx: Context, request: ChargeRequest): ReturnType<typeof
   }
 }
 
-/** Runs after the checkout is committed, so a crash at any point leaves the sweep something to find. */
-export async function chargeCard(ctx: Context, checkout: CheckoutRow, plan: ChargePlan): Promise<void> {
+async function sendCharge(ctx: Context, checkout: CheckoutRow, plan: ChargePlan): Promise<void> {
   const { id, userId, amount, purpose } = checkout;
   const { source, returnUrl } = plan;
   const request = {
@@ -52,4 +51,17 @@ export async function chargeCard(ctx: Context, checkout: CheckoutRow, plan: Char
         await updatePayment(ctx, id, { status: 'failed', declineCode: refused ? 'card_unusable' : null });
     });
   }
+}
+
+/** The charges that each server is sending now, which copies of the same request wait for. */
+const underWay = new WeakMap<Context, Map<string, Promise<void>>>();
+
+export const chargeUnderWay = async (ctx: Context, id: string): Promise<void> => underWay.get(ctx)?.get(id);
+
+/** Runs after the checkout is committed, so a crash at any point leaves the sweep something to find. */
+export function chargeCard(ctx: Context, checkout: CheckoutRow, plan: ChargePlan): Promise<void> {
+  const charges = underWay.get(ctx) ?? new Map<string, Promise<void>>();
+  const sent = sendCharge(ctx, checkout, plan).finally(() => charges.delete(checkout.id));
+  underWay.set(ctx, charges.set(checkout.id, sent));
+  return sent;
 }

@@ -163,6 +163,22 @@ describe('cards', () => {
     expect(shop.sandbox.payments()).toHaveLength(before + 1);
   });
 
+  test('money that the bank only holds buys nothing, and is let go after a minute', async () => {
+    shop.sandbox.holdWebhooks(true);
+    shop.sandbox.holdNextPayment();
+    const customer = await shop.signIn();
+    const { id, status, actionUrl } = (await customer.post('/checkouts', shop.request(applePay()))).body;
+    expect([status, actionUrl]).toEqual(['pending', undefined]);
+
+    shop.sandbox.failNext('void', 'error');
+    await shop.advance(MINUTE);
+    expect((await customer.get(`/checkouts/${id}`)).body.failureCode).toBe('processor_unavailable');
+    expect(shop.held(id)).toBe(2500);
+    await shop.sweep();
+    expect(shop.held(id)).toBe(0);
+    expect((await customer.delete('/me')).status).toBe(200);
+  });
+
   test('ten declines rest the cards for an hour', async () => {
     const customer = await shop.signIn();
     const pay = async (result) => (await customer.post('/checkouts', shop.request(applePay(result)))).body;

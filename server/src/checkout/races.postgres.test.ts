@@ -1,5 +1,8 @@
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { stampCards } from '../stamps/tables';
 import { answerBank, applePay, useRestaurant, withKey } from '../testing/ordering';
+import { queuedBehind } from '../testing/races';
 
 const shop = useRestaurant();
 const atOnce = (copies, call) => Promise.all(Array.from({ length: copies }, call));
@@ -39,7 +42,14 @@ test('two orders cannot spend one balance', async () => {
 test('two checkouts cannot spend one reward', async () => {
   const customer = await shop.customerWithReward();
   const request = shop.request({ method: 'cash' }, 1, { useStampReward: true }, 0);
-  expect(accepted(await atOnce(8, () => customer.post('/checkouts', request)))).toHaveLength(1);
+  const spend = () => customer.post('/checkouts', request);
+  const lockCard = () =>
+    shop.ctx.db.select().from(stampCards).where(eq(stampCards.userId, customer.id)).for('update');
+  const answers = await queuedBehind(shop.ctx, lockCard, [spend, spend]);
+  expect(answers.map(({ body }) => body.status ?? body.error.code)).toEqual([
+    'succeeded',
+    'reward_unavailable',
+  ]);
 });
 
 test('simultaneous refunds cannot pass what was paid', async () => {

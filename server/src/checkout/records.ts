@@ -11,8 +11,15 @@ export type CheckoutRow = typeof checkouts.$inferSelect;
 
 export const insertCheckout = preparedInsert(checkouts);
 
+const selectById = prepared((db) =>
+  db
+    .select()
+    .from(checkouts)
+    .where(eq(checkouts.id, param('id'))),
+);
+
 export async function findCheckout(ctx: Context, id: string): Promise<CheckoutRow | undefined> {
-  return (await ctx.db.select().from(checkouts).where(eq(checkouts.id, id)))[0];
+  return (await selectById(ctx, { id }))[0];
 }
 
 /** A checkout is guarded by its customer's lock, and read again once that is held. */

@@ -15,7 +15,7 @@ import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
 import { claimKey, closeKey, type Key } from '../platform/idempotency';
 import { debit } from '../wallet/service';
-import { chargeCard, type ChargePlan } from './charging';
+import { chargeCard, type ChargePlan, chargeUnderWay } from './charging';
 import { billFor, freezeCart, freezeGroupShare, type Goods, handOver } from './goods';
 import {
   type CheckoutRow,
@@ -31,9 +31,6 @@ import { settle } from './settlement';
 /** `returnUrl` is where the bank's page sends the payer back to. */
 export type Attempt = Key & { returnUrl: string };
 type Opened = { checkout: CheckoutRow; plan?: ChargePlan };
-
-/** Charges that this server is sending now, which copies of the same request wait for. */
-const charging = new Map<string, Promise<void>>();
 
 /** Cash, the balance and a total of 0 need no one's answer, so they succeed here. A card leaves the checkout pending. */
 async function open(
@@ -93,13 +90,11 @@ async function start(
   });
 
   if (!opened) {
-    await charging.get(id);
+    await chargeUnderWay(ctx, id);
     return readCheckout(ctx, attempt.userId, id);
   }
   if (!opened.plan) return showCheckout(opened.checkout);
-  const charged = chargeCard(ctx, opened.checkout, opened.plan).finally(() => charging.delete(id));
-  charging.set(id, charged);
-  await charged;
+  await chargeCard(ctx, opened.checkout, opened.plan);
   return showCheckout(found(await findCheckout(ctx, id)));
 }
 

@@ -1,21 +1,22 @@
 import { HOUR, isCardMethod, lifetimes, MINUTE } from '@burger/domain';
 import { applyRefundAnswer, sendRefundsOf } from '../orders/service';
-import { type Charge, ProcessorUnreachable } from '../payments/processor';
+import { type Charge, ProcessorRefusal, ProcessorUnreachable } from '../payments/processor';
 import { addRefund } from '../payments/refunds';
 import {
   findPayment,
   lockPayment,
   openCardPayments,
   type PaymentRow,
+  processorOf,
   updatePayment,
 } from '../payments/service';
 import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { sweepEach } from '../platform/sweeps';
 import { handOver, obstacleTo } from './goods';
-import { type CheckoutRow, failCheckout, updateCheckout, withCheckout } from './records';
+import { type CheckoutRow, failCheckout, findCheckout, updateCheckout, withCheckout } from './records';
 
-/** A charge that the processor has not heard of by now was lost on its way, or never sent. */
+/** A charge that the processor has not heard of by now, or only holds, is given up. */
 const LOST_AFTER = MINUTE;
 /** Until then it is still looked for, in case it arrives after all. */
 const NEVER_ARRIVES_AFTER = 2 * HOUR;
@@ -77,6 +78,8 @@ async function applyAnswer(ctx: Context, checkout: CheckoutRow, answer: Answer):
     if (isOlderThan(ctx, checkout, LOST_AFTER)) await failCheckout(ctx, checkout, 'processor_unavailable');
     if (isOlderThan(ctx, checkout, NEVER_ARRIVES_AFTER))
       await updatePayment(ctx, payment.id, { status: 'failed' });
+  } else if (answer.state === 'held') {
+    if (isOlderThan(ctx, checkout, LOST_AFTER)) await failCheckout(ctx, checkout, 'processor_unavailable');
   } else if (answer.state === 'paid') {
     await acceptMoney(ctx, checkout, payment, answer);
   } else if (answer.state === 'failed') {
@@ -98,19 +101,34 @@ export async function askProcessor(ctx: Context, id: string): Promise<Answer> {
   }
 }
 
-export async function settleWith(
-  ctx: Context,
-  owner: Pick<CheckoutRow, 'id' | 'userId' | 'createdAt'>,
-  answer: Answer,
-): Promise<void> {
+/** A checkout, or its payment. */
+type Owner = Pick<CheckoutRow, 'id' | 'userId' | 'createdAt'>;
+
+/** A hold buys nothing, so it is voided once its checkout has failed. Until that works, the sweep tries again. */
+async function releaseHold(ctx: Context, owner: Owner): Promise<void> {
+  if ((await findCheckout(ctx, owner.id))?.status !== 'failed') return;
+  try {
+    const released = await processorOf(ctx).reverse(owner.id);
+    if (released.state !== 'held') await settleWith(ctx, owner, released);
+  } catch (err) {
+    if (!(err instanceof ProcessorRefusal || err instanceof ProcessorUnreachable)) throw err;
+    ctx.log.warn({ err, paymentId: owner.id }, 'hold not released');
+  }
+}
+
+async function followRefunds(ctx: Context, charge: Charge): Promise<void> {
+  if (charge.refunded > 0) await applyRefundAnswer(ctx, { charge });
+  await sendRefundsOf(ctx, [charge.id]);
+}
+
+export async function settleWith(ctx: Context, owner: Owner, answer: Answer): Promise<void> {
   if (isOlderThan(ctx, owner, lifetimes.pendingCheckout)) {
     await withCheckout(ctx, owner, (checkout) => failCheckout(ctx, checkout, 'checkout_expired'));
   }
   await withCheckout(ctx, owner, (checkout) => applyAnswer(ctx, checkout, answer));
-  if (typeof answer === 'string' || answer.state !== 'paid') return;
-
-  if (answer.refunded > 0) await applyRefundAnswer(ctx, { charge: answer });
-  await sendRefundsOf(ctx, [owner.id]);
+  if (typeof answer === 'string') return;
+  if (answer.state === 'held') await releaseHold(ctx, owner);
+  if (answer.state === 'paid') await followRefunds(ctx, answer);
 }
 
 /**
@@ -121,7 +139,9 @@ export async function settle(ctx: Context, id: string): Promise<boolean> {
   const payment = await findPayment(ctx, id);
   if (!payment || !isCardMethod(payment.method)) return true;
   const answer = await askProcessor(ctx, id);
-  await settleWith(ctx, payment, answer);
+  // Most webhooks tell of money that is already recorded, and need no lock.
+  if (!payment.capturedAt) await settleWith(ctx, payment, answer);
+  else if (typeof answer !== 'string') await followRefunds(ctx, answer);
   return answer !== 'unknown';
 }
 

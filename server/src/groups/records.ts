@@ -1,26 +1,44 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
+import { param, prepared } from '../platform/prepared';
 import { rooms } from '../platform/realtime';
 import { groups, participants } from './tables';
 
 export type Member = typeof participants.$inferSelect;
 export type Group = typeof groups.$inferSelect & { members: Member[] };
 
-export async function findGroup(ctx: Context, id: string): Promise<Group> {
-  const [group] = await ctx.db.select().from(groups).where(eq(groups.id, id));
-  const members = await ctx.db
+const hasId = eq(groups.id, param('id'));
+const selectById = prepared((db) => db.select().from(groups).where(hasId));
+const selectForUpdate = prepared((db) => db.select().from(groups).where(hasId).for('no key update'));
+const selectMembers = prepared((db) =>
+  db
     .select()
     .from(participants)
-    .where(eq(participants.groupId, id))
-    .orderBy(participants.seq);
-  return { ...found(group), members };
+    .where(eq(participants.groupId, param('id')))
+    .orderBy(participants.seq),
+);
+
+async function withMembers(ctx: Context, [row]: (typeof groups.$inferSelect)[]): Promise<Group> {
+  const group = found(row);
+  return { ...group, members: await selectMembers(ctx, { id: group.id }) };
 }
 
-export async function lockGroup(ctx: Context, id: string): Promise<Group> {
-  await ctx.db.select({ id: groups.id }).from(groups).where(eq(groups.id, id)).for('no key update');
-  return findGroup(ctx, id);
+export const findGroup = async (ctx: Context, id: string): Promise<Group> =>
+  withMembers(ctx, await selectById(ctx, { id }));
+
+export const lockGroup = async (ctx: Context, id: string): Promise<Group> =>
+  withMembers(ctx, await selectForUpdate(ctx, { id }));
+
+export async function openGroupIdsOf(ctx: Context, userId: string): Promise<string[]> {
+  const open = await ctx.db
+    .select({ id: groups.id })
+    .from(participants)
+    .innerJoin(groups, eq(groups.id, participants.groupId))
+    .where(and(eq(participants.userId, userId), eq(groups.status, 'open')))
+    .orderBy(participants.seq);
+  return open.map(({ id }) => id);
 }
 
 export const isOpen = (ctx: Context, { status, expiresAt }: Group): boolean =>
@@ -65,9 +83,11 @@ export async function updateGroup(
   await ctx.db.update(groups).set(change).where(eq(groups.id, id));
 }
 
-export async function updateMember(ctx: Context, id: string, change: Partial<Member>): Promise<void> {
-  await ctx.db
+export async function updateMember(ctx: Context, id: string, change: Partial<Member>): Promise<Member> {
+  const [updated] = await ctx.db
     .update(participants)
     .set({ ...change, revision: sql`${participants.revision} + 1` })
-    .where(eq(participants.id, id));
+    .where(eq(participants.id, id))
+    .returning();
+  return found(updated);
 }

@@ -20,13 +20,13 @@ import {
   changeGroup,
   isOpen,
   lockGroup,
+  openGroupIdsOf,
   requireHost,
   updateGroup,
   updateMember,
 } from './records';
 import { refundShare } from './shares';
 import { groups, participants } from './tables';
-import { openGroupsOf } from './views';
 
 const newCode = (): string =>
   Array.from(
@@ -93,7 +93,7 @@ export const setFulfilment = (ctx: Context, userId: string, id: string, input: G
   });
 
 export const withdrawPayment = (ctx: Context, userId: string, id: string): Promise<void> =>
-  changeGroup(ctx, userId, id, (_group, member) => refundShare(ctx, member, userId));
+  changeGroup(ctx, userId, id, async (_group, member) => void (await refundShare(ctx, member, userId)));
 
 /** A guest may leave, and the host may remove any guest. */
 export const removeParticipant = (
@@ -111,7 +111,7 @@ export const removeParticipant = (
   });
 
 export const isInOpenGroup = async (ctx: Context, userId: string): Promise<boolean> =>
-  (await openGroupsOf(ctx, userId)).length > 0;
+  (await openGroupIdsOf(ctx, userId)).length > 0;
 
 export async function eraseShares(ctx: Context, userId: string): Promise<void> {
   await ctx.db.update(participants).set({ lines: [], frozen: null }).where(eq(participants.userId, userId));

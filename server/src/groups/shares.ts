@@ -69,7 +69,8 @@ export function freezeShare(ctx: Context, userId: string, groupId: string): Prom
   return changeGroup(ctx, userId, groupId, async (group, member) => {
     const { amount, paid, problems, ...frozen } = await shareOf(ctx, group, member);
     if (member.frozen && paid) throw new Refusal('share_paid');
-    if (member.frozen) await refundShare(ctx, member, userId);
+    // A share that the processor's dashboard refunded in part gives back the rest before it is paid again.
+    const { revision } = member.frozen ? await refundShare(ctx, member, userId) : member;
     const facts = {
       branch: await branchSettings(ctx),
       now: ctx.clock.now(),
@@ -83,13 +84,7 @@ export function freezeShare(ctx: Context, userId: string, groupId: string): Prom
         ? fulfilmentProblems({ fulfilment: group.fulfilment, subtotal: amount }, facts)
         : [];
     refuseProblems([...problems, ...unreachable.filter(({ code }) => code !== 'below_minimum')]);
-    return {
-      groupId,
-      participantId: member.id,
-      revision: member.revision + Number(member.frozen !== null),
-      amount,
-      frozen,
-    };
+    return { groupId, participantId: member.id, revision, amount, frozen };
   });
 }
 
@@ -118,7 +113,7 @@ export async function refundShare(
   ctx: Context,
   { id, paymentId }: Member,
   byId: string | null,
-): Promise<void> {
+): Promise<Member> {
   if (paymentId) await refundWhatIsLeft(ctx, paymentId, { to: 'balance', cause: 'group', byId });
-  await updateMember(ctx, id, { frozen: null, paymentId: null });
+  return updateMember(ctx, id, { frozen: null, paymentId: null });
 }

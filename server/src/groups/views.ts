@@ -1,10 +1,8 @@
 import type { GroupOrder } from '@burger/domain';
-import { and, eq } from 'drizzle-orm';
 import { findAccounts } from '../accounts/service';
 import type { Context } from '../platform/context';
-import { findGroup, memberOf } from './records';
+import { findGroup, memberOf, openGroupIdsOf } from './records';
 import { shareOf } from './shares';
-import { groups, participants } from './tables';
 
 export async function showGroup(ctx: Context, userId: string, id: string): Promise<GroupOrder> {
   const group = await findGroup(ctx, id);
@@ -37,11 +35,5 @@ export async function showGroup(ctx: Context, userId: string, id: string): Promi
 }
 
 export async function openGroupsOf(ctx: Context, userId: string): Promise<GroupOrder[]> {
-  const open = await ctx.db
-    .select({ id: groups.id })
-    .from(participants)
-    .innerJoin(groups, eq(groups.id, participants.groupId))
-    .where(and(eq(participants.userId, userId), eq(groups.status, 'open')))
-    .orderBy(participants.seq);
-  return Promise.all(open.map(({ id }) => showGroup(ctx, userId, id)));
+  return Promise.all((await openGroupIdsOf(ctx, userId)).map((id) => showGroup(ctx, userId, id)));
 }

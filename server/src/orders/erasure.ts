@@ -8,7 +8,15 @@ export async function eraseOrderDetails(ctx: Context, userId: string): Promise<v
   const ids = ctx.db.select({ id: orders.id }).from(orders).where(own);
   await ctx.db
     .update(orders)
-    .set({ addressId: null, address: null, recipientName: null, recipientPhone: null, giftNote: null })
+    .set({
+      addressId: null,
+      address: null,
+      recipientName: null,
+      recipientPhone: null,
+      giftNote: null,
+      // A later refund must not bring the erased stamp card back.
+      stampEffect: 'none',
+    })
     .where(own);
   await ctx.db
     .update(orderLines)

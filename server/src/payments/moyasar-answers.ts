@@ -21,6 +21,7 @@ export function declineCodeOf(message: string): DeclineCode {
 
 function stateOf(status: string): Charge['state'] {
   if (TAKEN_STATUSES.includes(status)) return 'paid';
+  if (status === 'authorized') return 'held';
   return status === 'failed' ? 'failed' : 'pending';
 }
 

@@ -81,7 +81,7 @@ describe('odd answers', () => {
 
   test.each([
     ['captured', 'paid'],
-    ['authorized', 'pending'],
+    ['authorized', 'held'],
     ['something_new', 'pending'],
   ])('status %s is %s', async (status, state) => {
     const source = { transaction_url: 'mailto:bank' };

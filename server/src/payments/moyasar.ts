@@ -81,8 +81,8 @@ export function createMoyasar(settings: MoyasarSettings): Processor {
 
   async function refundRest(id: string): Promise<Charge> {
     const current = await fetchCharge(id);
-    if (!current || current.state === 'pending') throw new ProcessorRefusal('Nothing was paid');
-    if (holdsNothing(current)) return current;
+    if (current && holdsNothing(current)) return current;
+    if (current?.state !== 'paid') throw new ProcessorRefusal('Nothing was paid');
     try {
       return await refund(id, current.amount - current.refunded);
     } catch (error) {

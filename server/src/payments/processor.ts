@@ -24,8 +24,11 @@ export type ChargeRequest = {
 
 export type Charge = {
   id: string;
-  /** `paid` means that money was taken, even if it has since gone back: see `refunded`. */
-  state: 'pending' | 'paid' | 'failed';
+  /**
+   * `paid` means that money was taken, even if it has since gone back: see `refunded`.
+   * `held` means that the bank set it aside and it was not taken, which no charge of ours asks for.
+   */
+  state: 'pending' | 'held' | 'paid' | 'failed';
   amount: number;
   currency: string;
   /** Equals `amount` once the charge is voided. */
@@ -62,7 +65,7 @@ export interface Processor {
   fetchCharge(id: string): Promise<Charge | null>;
   /** A charge takes one refund, of at least 100. Read `refunded` before trying again. */
   refund(id: string, amount: number): Promise<Charge>;
-  /** Gives back all that is left, by a void or else a refund. Safe to repeat. */
+  /** Gives back all that is left or held, by a void or else a refund. Safe to repeat. */
   reverse(id: string): Promise<Charge>;
   fetchToken(id: string): Promise<CardToken | null>;
   /** Safe to repeat. */

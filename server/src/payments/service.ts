@@ -47,12 +47,16 @@ export async function updatePayment(ctx: Context, id: string, change: Partial<Pa
   await ctx.db.update(payments).set(change).where(eq(payments.id, id));
 }
 
+const hasId = eq(payments.id, param('id'));
+const selectById = prepared((db) => db.select().from(payments).where(hasId));
+const selectForUpdate = prepared((db) => db.select().from(payments).where(hasId).for('no key update'));
+
 export async function findPayment(ctx: Context, id: string): Promise<PaymentRow | undefined> {
-  return (await ctx.db.select().from(payments).where(eq(payments.id, id)))[0];
+  return (await selectById(ctx, { id }))[0];
 }
 
 export async function lockPayment(ctx: Context, id: string): Promise<PaymentRow> {
-  return found((await ctx.db.select().from(payments).where(eq(payments.id, id)).for('no key update'))[0]);
+  return found((await selectForUpdate(ctx, { id }))[0]);
 }
 
 const selectOfOrders = prepared((db) =>

@@ -9,8 +9,8 @@ export { answerBank, applePay };
 export const withKey = (key: string = randomUUID()) => ({ 'idempotency-key': key });
 
 /** A test server with the steps that ordering tests share. One Classic Burger costs 2500. */
-export async function openRestaurant() {
-  const server = await startTestServer();
+export async function openRestaurant(options?: Parameters<typeof startTestServer>[0]) {
+  const server = await startTestServer(options);
   const staff = await server.signIn('staff');
   const { items, offers } = (await server.anonymous.get('/menu')).body;
   const burger = items.find((item) => item.nameEn === 'Classic Burger');
@@ -64,9 +64,9 @@ export async function openRestaurant() {
 }
 
 /** One restaurant for a file, whose books must be clean after every test. */
-export function useRestaurant() {
+export function useRestaurant(options?: Parameters<typeof startTestServer>[0]) {
   const restaurant = {} as Awaited<ReturnType<typeof openRestaurant>>;
-  beforeAll(async () => void Object.assign(restaurant, await openRestaurant()));
+  beforeAll(async () => void Object.assign(restaurant, await openRestaurant(options)));
   afterEach(async () => {
     restaurant.sandbox.clearFaults();
     restaurant.sandbox.holdWebhooks(false);

@@ -12,8 +12,10 @@ import { createTestDatabase } from './database';
 const EVENING = fromRiyadhTime('2027-03-01', '19:00');
 
 /** The demo's server on loopback, with a database of its own and a clock that stands still at 19:00 in Riyadh. */
-export async function startTestServer({ photos = false } = {}) {
-  const log = createLog(process.env.LOG_LEVEL ?? 'silent');
+export async function startTestServer({
+  photos = false,
+  log = createLog(process.env.LOG_LEVEL ?? 'silent'),
+} = {}) {
   const database = process.env.TEST_DATABASE_URL
     ? await openPostgres(await createTestDatabase(), log)
     : await openEmbeddedDatabase();
