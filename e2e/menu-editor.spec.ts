@@ -132,7 +132,7 @@ test('one switch sells out a drink on every item', async ({ openAs, demo }) => {
   await expect(choice).toBeEnabled();
 
   const staff = await openAs('staff', { path: '/staff/menu' });
-  await staff.getByRole('radio', { name: 'Drinks and extras' }).click();
+  await staff.getByRole('tab', { name: 'Drinks and extras' }).click();
   const stock = staff.getByRole('switch', { name: 'Cola is available', exact: true });
   await stock.click();
   await button(staff, 'Until the next opening').click();

@@ -1,12 +1,11 @@
 // Redraws the committed files in app/assets. Run by hand: npx tsx scripts/draw-assets.ts
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { brand } from '@burger/theme/tokens';
 import sharp from 'sharp';
 
 const folder = join(import.meta.dirname, '../app/assets');
-const green = '#9AC26B';
-const darkGreen = '#546D36';
-const cream = '#FFFCF5';
+const { green, deepGreen, cream, white } = brand;
 
 /** A burger about 640 wide, centred on the origin. The seeds are holes, so it also works in one colour. */
 function mark(bun: string, filling: string): string {
@@ -26,7 +25,7 @@ const square = (backdrop: string, scale: number, drawing: string): string =>
   `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-512 -512 1024 1024">${backdrop}<g transform="scale(${scale})">${drawing}</g></svg>`;
 
 const tile = (radius: number): string =>
-  `<rect x="-512" y="-512" width="1024" height="1024" rx="${radius}" fill="${darkGreen}"/>`;
+  `<rect x="-512" y="-512" width="1024" height="1024" rx="${radius}" fill="${deepGreen}"/>`;
 
 const images = [
   { name: 'icon', size: 1024, opaque: true, svg: square(tile(0), 1.05, mark(cream, green)) },
@@ -34,7 +33,7 @@ const images = [
   { name: 'adaptive-icon', size: 1024, svg: square('', 0.76, mark(cream, green)) },
   { name: 'splash', size: 1024, svg: square(tile(512), 0.95, mark(cream, green)) },
   { name: 'favicon', size: 64, svg: square(tile(220), 1.25, mark(cream, green)) },
-  { name: 'notification-icon', size: 96, svg: square('', 1.45, mark('white', 'white')) },
+  { name: 'notification-icon', size: 96, svg: square('', 1.45, mark(white, white)) },
 ];
 
 const sampleRate = 16_000;

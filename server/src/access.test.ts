@@ -21,6 +21,7 @@ const signedIn =
   DELETE /favourites/orders/{id}`);
 
 const staffOnly = list(`PATCH /staff/branch, POST /staff/categories, PUT /staff/categories/order,
+  PUT /staff/items/order,
   PATCH /staff/categories/{id}, DELETE /staff/categories/{id}, POST /staff/items, PATCH /staff/items/{id},
   DELETE /staff/items/{id}, PUT /staff/items/{id}/availability, PUT /staff/options/{id}/availability,
   GET /staff/offers, POST /staff/offers, PATCH /staff/offers/{id}, DELETE /staff/offers/{id}, GET /staff/queue,

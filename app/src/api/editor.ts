@@ -10,6 +10,7 @@ import type {
 import { api } from './client';
 
 export type Collection = 'categories' | 'items' | 'offers';
+export type Ordered = 'categories' | 'items';
 export type Inputs = { categories: CategoryInput; items: ItemInput; offers: OfferInput };
 export type Stocked = { collection: 'items' | 'options'; id: string };
 
@@ -24,8 +25,8 @@ export const saveRecord = <Name extends Collection>(
 export const deleteRecord = (collection: Collection, id: string): Promise<unknown> =>
   api.delete(`/staff/${collection}/${id}`);
 
-export const orderCategories = (ids: string[]): Promise<unknown> =>
-  api.put('/staff/categories/order', { ids });
+export const putInOrder = (collection: Ordered, ids: string[]): Promise<unknown> =>
+  api.put(`/staff/${collection}/order`, { ids });
 
 export const setAvailability = ({
   collection,

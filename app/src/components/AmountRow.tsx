@@ -1,3 +1,4 @@
+import { space } from '@burger/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useI18n } from '../locales';
@@ -19,15 +20,20 @@ export function AmountRow({ label, amount, variant = 'line', testID }: Props): R
   const textVariant = textVariants[variant];
   const amountColor = variant === 'note' ? 'muted' : 'text';
   return (
-    <Row accessible gap="lg" testID={testID}>
+    <Row accessible wrap testID={testID} style={styles.row}>
       <Text variant={textVariant} color={variant === 'total' ? 'text' : 'muted'} style={styles.label}>
         {label}
       </Text>
-      <Text variant={textVariant} color={amount < 0 ? 'green' : amountColor}>
+      <Text variant={textVariant} color={amount < 0 ? 'green' : amountColor} style={styles.amount}>
         {money(amount)}
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { columnGap: space.lg, rowGap: 0 },
+  // An amount in large text moves to its own line rather than squeeze the label.
+  label: { flex: 1, minWidth: '50%' },
+  amount: { marginStart: 'auto' },
+});

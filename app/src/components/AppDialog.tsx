@@ -1,12 +1,21 @@
-import { radius, size, space } from '@burger/theme';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { largestText, radius, size, space } from '@burger/theme';
+import { LinearGradient } from 'expo-linear-gradient';
+import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useI18n } from '../locales';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
-import { Heading } from './Text';
-import { makeStyles } from './theme';
+import { Heading, TextLimit } from './Text';
+import { makeStyles, useTheme } from './theme';
 
 type Props = PropsWithChildren<{
   visible?: boolean;
@@ -18,11 +27,24 @@ type Props = PropsWithChildren<{
   wide?: boolean;
 }>;
 
+export function AppDialog({ visible = true, ...props }: Props): ReactNode {
+  return visible ? <OpenDialog {...props} /> : null;
+}
+
+/** Lets a dialog tell the one beneath it that it is covered. */
+const CoverContext = createContext<((covered: boolean) => void) | null>(null);
+
 // The platform's modal holds the keyboard focus inside itself and keeps the screen's contexts; Paper's does neither.
-export function AppDialog({ visible = true, title, onDismiss, actions, wide, children }: Props): ReactNode {
+function OpenDialog({ title, onDismiss, actions, wide, children }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useI18n();
-  if (!visible) return null;
+  const [covered, setCovered] = useState(false);
+  const narrow = useWindowDimensions().width < size.form;
+  const coverParent = use(CoverContext);
+  useEffect(() => {
+    coverParent?.(true);
+    return () => coverParent?.(false);
+  }, [coverParent]);
   return (
     <Modal
       transparent
@@ -30,23 +52,30 @@ export function AppDialog({ visible = true, title, onDismiss, actions, wide, chi
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
+      aria-hidden={covered && Platform.OS === 'web'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onDismiss}
     >
       <View style={[StyleSheet.absoluteFill, styles.backdrop]} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <SafeAreaView style={styles.centre}>
+        <SafeAreaView style={[styles.centre, narrow && styles.tight]}>
           <View style={[styles.dialog, wide && styles.wide]}>
             <Row style={styles.head}>
-              <Heading style={styles.fill}>{title}</Heading>
+              <TextLimit value={largestText.bar}>
+                <Heading style={styles.fill}>{title}</Heading>
+              </TextLimit>
               <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
             </Row>
+            <Fade from="top" />
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
+              <CoverContext value={setCovered}>
+                <TextLimit value={largestText.page}>{children}</TextLimit>
+              </CoverContext>
             </ScrollView>
+            <Fade from="bottom" />
             {actions ? (
               <Row wrap style={styles.actions}>
-                {actions}
+                <TextLimit value={largestText.bar}>{actions}</TextLimit>
               </Row>
             ) : null}
           </View>
@@ -56,10 +85,24 @@ export function AppDialog({ visible = true, title, onDismiss, actions, wide, chi
   );
 }
 
+/** Lies over the content's padding, so it shows only on content that scrolls under it. */
+function Fade({ from }: { from: 'top' | 'bottom' }): ReactNode {
+  const styles = useStyles();
+  const { surface } = useTheme().colors;
+  const clear = `${surface}00`;
+  return (
+    <LinearGradient
+      colors={from === 'top' ? [surface, clear] : [clear, surface]}
+      style={[styles.fade, styles[from]]}
+    />
+  );
+}
+
 const useStyles = makeStyles(({ colors }) => ({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   backdrop: { backgroundColor: colors.backdrop },
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.page },
+  tight: { padding: space.sm },
   dialog: {
     width: '100%',
     maxWidth: size.dialog,
@@ -71,6 +114,9 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   wide: { maxWidth: size.content },
+  fade: { zIndex: 1, pointerEvents: 'none' },
+  top: { height: space.sm, marginBottom: -space.sm },
+  bottom: { height: space.xl, marginTop: -space.xl },
   head: { paddingStart: space.xl, paddingEnd: space.md, paddingTop: space.md },
   content: { gap: space.lg, paddingHorizontal: space.xl, paddingTop: space.sm, paddingBottom: space.xl },
   actions: {

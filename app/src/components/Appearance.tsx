@@ -2,8 +2,9 @@ import { createTheme } from '@burger/theme';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+
 import { directionProps } from '../device/direction';
+import { textScale } from '../device/textScale';
 import { TranslatorContext, translators } from '../locales';
 import { useAppSelector } from '../store';
 import { ThemeContext } from './theme';
@@ -16,7 +17,7 @@ export function Appearance({ children }: PropsWithChildren): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'system' ? systemScheme : preference;
   const theme = useMemo(
-    () => createTheme(scheme, locale === 'ar' ? 'arabic' : 'latin', atWork),
+    () => createTheme(scheme, locale === 'ar' ? 'arabic' : 'latin', { workplace: atWork, textScale }),
     [scheme, locale, atWork],
   );
   const direction = directionProps(translators[locale].direction);
@@ -25,7 +26,7 @@ export function Appearance({ children }: PropsWithChildren): ReactNode {
       <ThemeContext value={theme}>
         <StatusBar style={theme.dark ? 'light' : 'dark'} />
         <View {...direction} style={[direction.style, styles.fill, { backgroundColor: theme.colors.page }]}>
-          <PaperProvider theme={theme.paper}>{children}</PaperProvider>
+          {children}
         </View>
       </ThemeContext>
     </TranslatorContext>

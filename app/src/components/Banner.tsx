@@ -32,23 +32,25 @@ export function Banner({ message, title, tone = 'info', icon, action, style, tes
       style={[styles.banner, { backgroundColor: tones[tone].fill }, style]}
     >
       <Icon name={icon ?? (urgent ? 'alert-circle-outline' : 'information-outline')} tone={tone} />
-      <Column fill style={styles.words}>
-        {title ? (
-          <Text variant="label" bold tone={tone}>
-            {title}
+      <Row fill wrap style={styles.body}>
+        <Column style={styles.words}>
+          {title ? (
+            <Text variant="label" bold tone={tone}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="label" tone={tone}>
+            {message}
           </Text>
-        ) : null}
-        <Text variant="label" tone={tone}>
-          {message}
-        </Text>
-      </Column>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="label" bold tone={tone} style={styles.link}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+        </Column>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="label" bold tone={tone} style={styles.link}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Row>
     </Row>
   );
 }
@@ -68,7 +70,8 @@ export function ErrorBanner({ error, onRetry }: { error: unknown; onRetry?: () =
 
 const styles = StyleSheet.create({
   banner: { minHeight: size.target, paddingHorizontal: space.md, borderRadius: radius.photo },
-  words: { paddingVertical: space.sm },
+  body: { rowGap: 0, justifyContent: 'flex-end' },
+  words: { flex: 1, minWidth: '55%', paddingVertical: space.sm },
   action: {
     minHeight: size.target,
     justifyContent: 'center',

@@ -20,7 +20,7 @@ export function FilterPill({ label, selected, icon, style, ...rest }: PillProps)
       {...rest}
     >
       {icon && <Icon name={icon} size={size.iconSmall} color={color} />}
-      <Text variant="label" bold color={color}>
+      <Text variant="label" bold color={color} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -80,12 +80,14 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: size.target,
     minWidth: size.target,
     paddingHorizontal: space.lg,
-    borderRadius: radius.pill,
+    maxWidth: '100%',
+    borderRadius: radius.button,
     borderWidth: size.hairline,
     borderColor: colors.hairline,
     backgroundColor: colors.chip,
     outlineOffset: -2 * size.hairline,
   },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   disabled: { opacity: opacity.disabled },
 }));

@@ -2,7 +2,7 @@ import { opacity, radius, size, space } from '@burger/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -35,19 +35,21 @@ export function ListRow({
     <>
       {leading}
       {icon && <Icon name={icon} color={danger ? 'error' : 'green'} />}
-      <Column fill>
-        <Text color={danger ? 'error' : 'text'}>{label}</Text>
-        {description ? (
+      <Row fill wrap style={styles.words}>
+        <Column style={styles.names}>
+          <Text color={danger ? 'error' : 'text'}>{label}</Text>
+          {description ? (
+            <Text variant="label" color="muted">
+              {description}
+            </Text>
+          ) : null}
+        </Column>
+        {value ? (
           <Text variant="label" color="muted">
-            {description}
+            {value}
           </Text>
         ) : null}
-      </Column>
-      {value ? (
-        <Text variant="label" color="muted">
-          {value}
-        </Text>
-      ) : null}
+      </Row>
       {trailing}
     </>
   );
@@ -77,5 +79,8 @@ const styles = StyleSheet.create({
     marginHorizontal: -space.sm,
     borderRadius: radius.photo,
   },
+  words: { columnGap: space.md, rowGap: 0 },
+  // A long value moves under the label rather than squeeze it.
+  names: { flex: 1, minWidth: '50%' },
   disabled: { opacity: opacity.disabled },
 });

@@ -57,7 +57,11 @@ export function PillButton({
       <Text {...text} align={trailing ? 'start' : 'center'} style={trailing ? styles.fill : styles.label}>
         {label}
       </Text>
-      {trailing ? <Text {...text}>{trailing}</Text> : null}
+      {trailing ? (
+        <Text {...text} style={styles.trailing}>
+          {trailing}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }
@@ -71,7 +75,8 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: size.control,
     paddingHorizontal: space.xl,
     paddingVertical: space.xs,
-    borderRadius: radius.pill,
+    maxWidth: '100%',
+    borderRadius: radius.button,
   },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.surface, borderWidth: size.hairline, borderColor: colors.outline },
@@ -79,6 +84,7 @@ const useStyles = makeStyles(({ colors }) => ({
   text: { paddingHorizontal: space.md },
   small: { minHeight: size.target, minWidth: size.target, paddingHorizontal: space.lg },
   disabled: { opacity: opacity.disabled },
-  label: { flexShrink: 1 },
-  fill: { flex: 1 },
+  trailing: { flexShrink: 0 },
+  label: { flexShrink: 1, minWidth: 0 },
+  fill: { flex: 1, minWidth: 0 },
 }));

@@ -1,11 +1,13 @@
-import { size, space } from '@burger/theme';
+import { largestText, size, space } from '@burger/theme';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { use, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { Platform, ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusReturn } from '../device/focusReturn';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
+import { TextLimit } from './Text';
 import { makeStyles } from './theme';
 
 type Props = PropsWithChildren<HeaderProps> & {
@@ -39,12 +41,18 @@ export function Screen({
   const { bottom } = useSafeAreaInsets();
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
   const focused = useIsFocused();
+  const focusReturn = useFocusReturn(focused);
   const column = [styles.column, wide && styles.wide];
   return (
-    <View style={[styles.page, !inTabs && { paddingBottom: bottom }, !focused && outOfReach]}>
+    <View
+      {...focusReturn}
+      style={[styles.page, !inTabs && { paddingBottom: bottom }, !focused && outOfReach]}
+    >
       <View style={column}>
-        {header ?? (headerProps.title !== undefined && <ScreenHeader {...headerProps} />)}
-        <OfflineBanner />
+        <TextLimit value={largestText.bar}>
+          {header ?? (headerProps.title !== undefined && <ScreenHeader {...headerProps} />)}
+          <OfflineBanner />
+        </TextLimit>
       </View>
       {scroll ? (
         <ScrollView
@@ -60,7 +68,9 @@ export function Screen({
       )}
       {foot ? (
         <View style={styles.footEdge}>
-          <View style={[column, styles.foot]}>{foot}</View>
+          <View style={[column, styles.foot]}>
+            <TextLimit value={largestText.bar}>{foot}</TextLimit>
+          </View>
         </View>
       ) : null}
     </View>

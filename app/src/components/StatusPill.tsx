@@ -16,7 +16,7 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactNode {
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor: tones[tone].fill }]}>
       {icon && <Icon name={icon} tone={tone} size={size.iconSmall} />}
-      <Text variant="caption" bold tone={tone}>
+      <Text variant="caption" bold tone={tone} style={styles.label}>
         {label}
       </Text>
     </Row>
@@ -29,5 +29,11 @@ export function StatusPill({ status }: { status: OrderStatus }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pill: { paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: radius.pill },
+  pill: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.dialog,
+    maxWidth: '100%',
+  },
+  label: { flexShrink: 1 },
 });

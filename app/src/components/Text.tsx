@@ -1,5 +1,5 @@
-import type { ColorName, TextSize, Tone } from '@burger/theme';
-import type { ReactNode } from 'react';
+import { largestText, type ColorName, type TextSize, type Tone } from '@burger/theme';
+import { createContext, use, type ReactNode } from 'react';
 import {
   Text as NativeText,
   Platform,
@@ -19,6 +19,9 @@ export type TextProps = NativeTextProps & {
   /** For phone numbers, card numbers and codes, which read left to right in Arabic too. */
   ltr?: boolean;
 };
+
+/** How far the user's text size enlarges the text inside: one of `largestText`. */
+export const TextLimit = createContext<number>(largestText.page);
 
 const boldVariants: TextSize[] = ['heading', 'title', 'display'];
 
@@ -40,14 +43,18 @@ export function Text({
   ...rest
 }: TextProps): ReactNode {
   const { colors, tones, type } = useTheme();
+  const limit = Math.min(
+    use(TextLimit),
+    variant === 'title' || variant === 'display' ? largestText.title : Infinity,
+  );
   const look: TextStyle = {
-    ...type.sizes[variant],
+    ...type.sizeUpTo(variant, limit),
     fontFamily: type.family[bold ? 'bold' : 'regular'],
     color: tone ? tones[tone].text : colors[color],
     textAlign: alignments[align],
     ...(ltr && { writingDirection: 'ltr' }),
   };
-  return <NativeText maxFontSizeMultiplier={2} style={[look, style]} {...rest} />;
+  return <NativeText maxFontSizeMultiplier={limit} style={[look, style]} {...rest} />;
 }
 
 /** The title of a section, announced as a heading. */

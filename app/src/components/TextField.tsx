@@ -1,4 +1,4 @@
-import { opacity, radius, size, space } from '@burger/theme';
+import { largestText, opacity, radius, size, space } from '@burger/theme';
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { useI18n } from '../locales';
@@ -67,7 +67,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.muted}
           keyboardAppearance={dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={largestText.page}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

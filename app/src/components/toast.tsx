@@ -1,4 +1,4 @@
-import { radius, size, space } from '@burger/theme';
+import { largestText, radius, size, space } from '@burger/theme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +7,7 @@ import { Overlay } from '../device/Overlay';
 import type { Action } from './Banner';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { Text, TextLimit } from './Text';
 import { makeStyles } from './theme';
 import { Touchable } from './Touchable';
 
@@ -62,7 +62,12 @@ function NoticeCard({ message, title, kind = 'success', action, onPress }: Notic
 }
 
 const config: ToastConfig = {
-  notice: ({ isVisible, props }) => (isVisible ? <NoticeCard {...props} /> : null),
+  notice: ({ isVisible, props }) =>
+    isVisible ? (
+      <TextLimit value={largestText.bar}>
+        <NoticeCard {...props} />
+      </TextLimit>
+    ) : null,
 };
 
 /** Toasts come from the top, where they cover neither the pinned button nor the keyboard. */
@@ -78,6 +83,19 @@ export function Toasts(): ReactNode {
 const useStyles = makeStyles(({ colors }) => ({
   frame: { width: '100%', maxWidth: size.dialog, paddingHorizontal: space.page },
   card: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.inverse },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
-  action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: space.lg },
+  // The card would clip a focus ring drawn outside its buttons.
+  body: {
+    outlineOffset: -space.xs,
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+  },
+  action: {
+    outlineOffset: -space.xs,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+  },
 }));

@@ -1,19 +1,21 @@
+import { longestSide } from '@burger/domain';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 
 export type PickedPhoto = { uri: string };
 
-/** More than any screen shows, and small enough to send over a weak connection. */
-const LONGEST_SIDE = 2000;
+const mayBeTransparent = /png|webp|gif|avif/;
 
-/** The server cannot read the HEIC that iPhones keep, so every photo leaves as a JPEG. */
-async function asJpeg(uri: string): Promise<PickedPhoto> {
+/** No larger than the server keeps it, and never the HEIC of iPhones, which the server cannot read. */
+async function forUpload({ uri, mimeType = '' }: ImagePickerAsset): Promise<PickedPhoto> {
   const original = await ImageManipulator.manipulate(uri).renderAsync();
-  const scale = Math.min(1, LONGEST_SIDE / Math.max(original.width, original.height));
+  const scale = Math.min(1, longestSide.detail / Math.max(original.width, original.height));
   const resized = await ImageManipulator.manipulate(uri)
     .resize({ width: Math.ceil(original.width * scale) })
     .renderAsync();
-  const saved = await resized.saveAsync({ format: SaveFormat.JPEG, compress: 0.9 });
+  // JPEG would turn a transparent background black.
+  const format = mayBeTransparent.test(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
+  const saved = await resized.saveAsync({ format, compress: 0.9 });
   return { uri: saved.uri };
 }
 
@@ -21,7 +23,7 @@ async function asJpeg(uri: string): Promise<PickedPhoto> {
 export async function pickPhoto(): Promise<PickedPhoto | null> {
   try {
     const asset = (await launchImageLibraryAsync({ mediaTypes: ['images'] })).assets?.[0];
-    return asset ? await asJpeg(asset.uri) : null;
+    return asset ? await forUpload(asset) : null;
   } catch (cause) {
     throw Object.assign(new Error('The photo could not be read', { cause }), { code: 'photo_invalid' });
   }

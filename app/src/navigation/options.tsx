@@ -37,7 +37,9 @@ const barLook = ({ colors, type }: Theme, homeBar: number): BottomTabNavigationO
   tabBarLabelPosition: 'below-icon',
   tabBarActiveTintColor: colors.green,
   tabBarInactiveTintColor: colors.muted,
-  tabBarLabelStyle: { ...type.sizes.caption, flexShrink: 0 },
+  // As in the platforms' own bars, a label keeps its size: four have to fit side by side.
+  tabBarAllowFontScaling: false,
+  tabBarLabelStyle: { ...type.sizeUpTo('caption', 1), flexShrink: 0 },
   tabBarStyle: { height: size.tabBar + homeBar },
 });
 

@@ -1,5 +1,12 @@
 import type { AvailabilityInput, BranchPatch, Offer } from '@burger/domain';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type MutationScope,
+  type QueryKey,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import * as calls from '../api/editor';
 import type { ApiError } from '../api/errors';
 import { branchQuery } from './branch';
@@ -11,9 +18,9 @@ export type Edit<Input> = UseMutationResult<unknown, ApiError, Input>;
 /** An edit stays pending until the lists show it. */
 function useEdit<Input>(
   mutationFn: (input: Input) => Promise<unknown>,
-  queryKey: readonly string[] = menuQuery.queryKey,
+  { queryKey = menuQuery.queryKey, scope }: { queryKey?: QueryKey; scope?: MutationScope } = {},
 ): Edit<Input> {
-  return useMutation({ mutationFn, onSuccess: () => queryClient.invalidateQueries({ queryKey }) });
+  return useMutation({ mutationFn, scope, onSuccess: () => queryClient.invalidateQueries({ queryKey }) });
 }
 
 /** Past and future offers too. Its key lies under the menu's, so whatever refreshes the menu refreshes it. */
@@ -29,9 +36,12 @@ export const useSaveRecord = <Name extends calls.Collection>(
 export const useDeleteRecord = (collection: calls.Collection): Edit<string> =>
   useEdit((id: string) => calls.deleteRecord(collection, id));
 
-export const useOrderCategories = (): Edit<string[]> => useEdit(calls.orderCategories);
+/** One request at a time, so that the last of several quick moves is the one that stays. */
+export const usePutInOrder = (collection: calls.Ordered): Edit<string[]> =>
+  useEdit((ids: string[]) => calls.putInOrder(collection, ids), { scope: { id: collection } });
 
 export const useSetAvailability = (): Edit<calls.Stocked & AvailabilityInput> =>
   useEdit(calls.setAvailability);
 
-export const useEditBranch = (): Edit<BranchPatch> => useEdit(calls.patchBranch, branchQuery.queryKey);
+export const useEditBranch = (): Edit<BranchPatch> =>
+  useEdit(calls.patchBranch, { queryKey: branchQuery.queryKey });

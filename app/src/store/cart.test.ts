@@ -1,7 +1,7 @@
-import type { PricedLine } from '@burger/domain';
+import { withQuantity, type PricedLine } from '@burger/domain';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { customer } from '../testing/fixtures';
-import { cartSlice, linesAdded, withQuantity } from './cart';
+import { cartSlice, linesAdded } from './cart';
 import { signedIn, signedOut } from './session';
 
 const fries: PricedLine = {

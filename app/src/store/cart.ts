@@ -1,4 +1,4 @@
-import { limits, sum, type Fulfilment, type Gift, type Line, type PricedLine } from '@burger/domain';
+import { limits, withQuantity, type Fulfilment, type Gift, type Line, type PricedLine } from '@burger/domain';
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import { signedIn } from './session';
 
@@ -19,12 +19,6 @@ const initialState: CartState = { lines: [], fulfilment: 'pickup', useStampRewar
 
 const identity = ({ itemId, optionIds, note }: Line): string =>
   JSON.stringify([itemId, [...optionIds].sort(), note]);
-
-export const withQuantity = <Priced extends PricedLine>(line: Priced, qty: number): Priced => ({
-  ...line,
-  qty,
-  lineTotal: (line.unitPrice + sum(line.options.map((option) => option.priceHalalas))) * qty,
-});
 
 /** Joins the line to an identical one while their quantity stays within the limit. */
 function merged(lines: readonly CartLine[], line: CartLine, position = lines.length): CartLine[] {

@@ -42,6 +42,16 @@ export const vatInside = (total: number): number => divideHalfUp(total * 15, 115
 export const isOfferRunning = ({ active, startsAt, endsAt }: Offer, now: Date): boolean =>
   active && new Date(startsAt) <= now && now < new Date(endsAt);
 
+/** The same line at the same prices, this many times. */
+export const withQuantity = <Priced extends Pick<PricedLine, 'unitPrice' | 'options'>>(
+  line: Priced,
+  qty: number,
+): Priced & Pick<PricedLine, 'qty' | 'lineTotal'> => ({
+  ...line,
+  qty,
+  lineTotal: (line.unitPrice + sum(line.options.map((option) => option.priceHalalas))) * qty,
+});
+
 /** An item that has left the menu prices as a nameless 0. */
 export function priceLine(
   { itemId, qty, optionIds, note = '' }: Line,
@@ -49,8 +59,7 @@ export function priceLine(
 ): PricedLine {
   const options = item ? chosenOptions(item, optionIds) : [];
   const { nameAr = '', nameEn = '', priceHalalas: unitPrice = 0, countsForStamp = false } = item ?? {};
-  const lineTotal = (unitPrice + sum(options.map((option) => option.priceHalalas))) * qty;
-  return { itemId, qty, optionIds, note, nameAr, nameEn, unitPrice, options, lineTotal, countsForStamp };
+  return withQuantity({ itemId, optionIds, note, nameAr, nameEn, unitPrice, options, countsForStamp }, qty);
 }
 
 export const lineProblems = (lines: readonly Line[], items: ItemsById): Problem[] =>

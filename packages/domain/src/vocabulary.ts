@@ -65,5 +65,6 @@ export const groupStatuses = ['open', 'locked', 'submitted', 'expired', 'cancell
 
 export const photoSizes = ['list', 'detail'] as const;
 export type PhotoSize = (typeof photoSizes)[number];
+export const longestSide: Record<PhotoSize, number> = { list: 400, detail: 1200 };
 
 export const demoPhones = { staff: '0500000001', driver: '0500000002', customer: '0500000003' } as const;

@@ -1,8 +1,9 @@
 import type { MD3Theme } from 'react-native-paper';
+import type { Theme } from './index';
 import type { Palette, Tones, Weight } from './tokens';
 import type { TextSize, Typography } from './typography';
 
-// Written out in full: importing Paper's own themes would pull all of Paper into the first load.
+// Written out in full: importing Paper's own themes would pull in all of Paper.
 function paperColors(colors: Palette, tones: Tones): MD3Theme['colors'] {
   const { surface } = colors;
   return {
@@ -76,7 +77,7 @@ function paperFonts({ family, sizes }: Typography): MD3Theme['fonts'] {
   };
 }
 
-export function paperTheme(dark: boolean, colors: Palette, tones: Tones, type: Typography): MD3Theme {
+export function paperTheme({ dark, colors, tones, type }: Theme): MD3Theme {
   return {
     version: 3,
     isV3: true,

@@ -13,7 +13,7 @@ export const brand = {
 
 const light = {
   page: '#FFFCF5',
-  staffPage: '#EFF4EB',
+
   surface: '#FFFFFF',
   chip: '#FAF3E9',
   /** A green wash: the search field, a chosen row. */
@@ -45,7 +45,7 @@ export type Scheme = 'light' | 'dark';
 
 const dark: Palette = {
   page: '#0B0F16',
-  staffPage: '#0B0F16',
+
   surface: '#111827',
   chip: '#1F2937',
   tint: '#1B2820',
@@ -69,6 +69,12 @@ const dark: Palette = {
 };
 
 export const palettes: Record<Scheme, Palette> = { light, dark };
+
+/** Staff and drivers work on pale green, so their chips and edges are green where a customer's are cream. */
+export const workplaceColors: Record<Scheme, Partial<Palette>> = {
+  light: { page: '#EFF4EB', chip: '#E4ECDB', tint: '#E1EAD6', hairline: '#D6DFCB', skeleton: '#E1EAD6' },
+  dark: {},
+};
 
 export type Tone = 'fresh' | 'info' | 'ready' | 'success' | 'danger' | 'warning' | 'neutral';
 export type Tones = Record<Tone, { text: string; fill: string }>;
@@ -108,7 +114,7 @@ export const statusTones = {
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, page: 16 } as const;
 
-export const radius = { small: 8, photo: 12, card: 16, dialog: 24, pill: 999 } as const;
+export const radius = { small: 8, photo: 12, card: 16, dialog: 24, button: 32, pill: 999 } as const;
 
 export const size = {
   hairline: 1,
@@ -139,6 +145,9 @@ export const size = {
 } as const;
 
 export const opacity = { disabled: 0.45 } as const;
+
+/** How far the user's text size enlarges the type. Bars that never scroll must leave room for the page. */
+export const largestText = { page: 2, title: 1.5, bar: 1.3 } as const;
 
 export const fontSize = { caption: 12, label: 14, body: 16, heading: 18, title: 24, display: 28 } as const;
 

@@ -69,8 +69,9 @@ describe('a code', () => {
 test('five wrong tries lock sign-in for 15 minutes, across codes, and signed-in devices stay in', async () => {
   const { phone, get } = await server.signIn();
   const first = await codeFor(phone);
-  for (let tries = 0; tries < 4; tries++) {
-    expect(await verify(phone, otherThan(first))).toMatchObject(refusal(422, 'code_wrong'));
+  const national = phone.slice(4);
+  for (const spelling of [phone, national, `0${national}`, `00966 ${national}`]) {
+    expect(await verify(spelling, otherThan(first))).toMatchObject(refusal(422, 'code_wrong'));
   }
   await server.advance(MINUTE);
   const second = await codeFor(phone);

@@ -1,10 +1,8 @@
-import { limits, type PhotoSize } from '@burger/domain';
+import { limits, longestSide, type PhotoSize } from '@burger/domain';
 import sharp from 'sharp';
 import { Refusal } from '../platform/errors';
 
 export type Renditions = Record<PhotoSize, Buffer>;
-
-const longestSide: Record<PhotoSize, number> = { list: 400, detail: 1200 };
 
 /** The first bytes of JPEG, PNG and WebP, in hex. No other decoder ever sees an upload. */
 const acceptedStart = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;

@@ -1,11 +1,17 @@
-import { type AvailabilityInput, shiftAt } from '@burger/domain';
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { type AvailabilityInput, type Option, type OptionGroup, shiftAt } from '@burger/domain';
+import { eq, getTableColumns, inArray } from 'drizzle-orm';
 import { branchSettings } from '../branch/service';
 import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
 import { items, optionGroups, options } from './tables';
 
 export type Availability = { available: boolean; soldOutUntil: string | null };
+
+type NamedOption = Pick<Option, 'nameAr' | 'nameEn'> & Pick<OptionGroup, 'kind'>;
+
+const isSameOption = (first: NamedOption, second: NamedOption): boolean =>
+  first.kind === second.kind &&
+  (first.nameAr === second.nameAr || first.nameEn.toLowerCase() === second.nameEn.toLowerCase());
 
 const onSale: Availability = { available: true, soldOutUntil: null };
 
@@ -40,26 +46,30 @@ export async function setItemAvailability(ctx: Context, id: string, input: Avail
   ctx.realtime.announce('menu:changed');
 }
 
+const optionsWithKinds = (ctx: Context) =>
+  ctx.db
+    .select({ ...getTableColumns(options), kind: optionGroups.kind })
+    .from(options)
+    .innerJoin(optionGroups, eq(optionGroups.id, options.groupId));
+
 /** Marks every option of this one's kind and name, on all items. */
 export async function setOptionAvailability(
   ctx: Context,
   id: string,
   input: AvailabilityInput,
 ): Promise<void> {
-  const [option] = await ctx.db
-    .select({ nameAr: options.nameAr, nameEn: options.nameEn, kind: optionGroups.kind })
-    .from(options)
-    .innerJoin(optionGroups, eq(optionGroups.id, options.groupId))
-    .where(eq(options.id, id));
-  const { nameAr, nameEn, kind } = found(option);
-  const groupsOfKind = ctx.db
-    .select({ id: optionGroups.id })
-    .from(optionGroups)
-    .where(eq(optionGroups.kind, kind));
-  const sameName = or(eq(options.nameAr, nameAr), sql`lower(${options.nameEn}) = lower(${nameEn})`);
+  const all = await optionsWithKinds(ctx);
+  const chosen = found(all.find((option) => option.id === id.toLowerCase()));
+  const ids = all.filter((option) => isSameOption(option, chosen)).map((option) => option.id);
   await ctx.db
     .update(options)
     .set(await markOf(ctx, input))
-    .where(and(inArray(options.groupId, groupsOfKind), sameName));
+    .where(inArray(options.id, ids));
   ctx.realtime.announce('menu:changed');
+}
+
+/** Finds the mark that a new option starts with: a drink that has run out is missing from a new meal too. */
+export async function soldOutMarks(ctx: Context): Promise<(option: NamedOption) => Availability | undefined> {
+  const marked = await optionsWithKinds(ctx).where(eq(options.available, false));
+  return (option) => marked.find((other) => isSameOption(other, option));
 }

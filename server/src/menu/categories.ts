@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Category, CategoryInput } from '@burger/domain';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
+import { lastPlace, putInOrder } from './ordering';
 import { categories, items } from './tables';
 
 export async function lockCategory(ctx: Context, id: string): Promise<void> {
@@ -10,10 +11,9 @@ export async function lockCategory(ctx: Context, id: string): Promise<void> {
 }
 
 export async function createCategory(ctx: Context, input: CategoryInput): Promise<Category> {
-  const sort = sql`(select coalesce(max(sort) + 1, 0) from ${categories})`;
   const [category] = await ctx.db
     .insert(categories)
-    .values({ ...input, id: randomUUID(), sort })
+    .values({ ...input, id: randomUUID(), sort: lastPlace(categories) })
     .returning();
   ctx.realtime.announce('menu:changed');
   return found(category);
@@ -42,14 +42,5 @@ export function deleteCategory(ctx: Context, id: string): Promise<void> {
   });
 }
 
-/** Categories that are left out, such as one just added on another tablet, follow the others. */
-export function orderCategories(ctx: Context, ids: string[]): Promise<void> {
-  return ctx.transaction(async () => {
-    const current = await ctx.db.select().from(categories).orderBy(categories.id).for('update');
-    const existing = current.sort((a, b) => a.sort - b.sort).map(({ id }) => id);
-    const ordered = new Set([...ids.filter((id) => existing.includes(id)), ...existing]);
-    for (const [sort, id] of [...ordered].entries())
-      await ctx.db.update(categories).set({ sort }).where(eq(categories.id, id));
-    ctx.realtime.announce('menu:changed');
-  });
-}
+export const orderCategories = (ctx: Context, ids: string[]): Promise<void> =>
+  putInOrder(ctx, categories, ids);

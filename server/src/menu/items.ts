@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { ItemInput, ItemPatch, OptionGroupInput } from '@burger/domain';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { publishPhoto } from '../media/service';
 import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
-import { afterEdit } from './availability';
+import { afterEdit, soldOutMarks } from './availability';
 import { lockCategory } from './categories';
+import { lastPlace, putInOrder } from './ordering';
 import { items, optionGroups, options } from './tables';
 
 /** Hands out each of these rows once. An id from elsewhere, as in a copied group, finds none. */
@@ -20,6 +21,7 @@ function claimFrom<Row extends { id: string }>(rows: Row[]): (id?: string) => Ro
 }
 
 async function replaceOptionGroups(ctx: Context, itemId: string, groups: OptionGroupInput[]): Promise<void> {
+  const markElsewhere = await soldOutMarks(ctx);
   const ofItem = eq(optionGroups.itemId, itemId);
   const groupIds = ctx.db.select({ id: optionGroups.id }).from(optionGroups).where(ofItem);
   const claimOption = claimFrom(
@@ -33,7 +35,8 @@ async function replaceOptionGroups(ctx: Context, itemId: string, groups: OptionG
     await ctx.db.insert(options).values(
       choices.map((choice, sort) => {
         const before = claimOption(choice.id);
-        const availability = afterEdit(before, choice.available, isoTime(ctx.clock));
+        const mark = before ?? markElsewhere({ ...choice, kind: group.kind });
+        const availability = afterEdit(mark, choice.available, isoTime(ctx.clock));
         return { ...choice, ...availability, id: before?.id ?? randomUUID(), groupId, sort };
       }),
     );
@@ -49,9 +52,7 @@ export function createItem(
     const id = randomUUID();
     await lockCategory(ctx, fields.categoryId);
     await publishPhoto(ctx, fields.photoKey, staffId);
-    await ctx.db
-      .insert(items)
-      .values({ ...fields, id, sort: sql`(select coalesce(max(sort) + 1, 0) from ${items})` });
+    await ctx.db.insert(items).values({ ...fields, id, sort: lastPlace(items) });
     await replaceOptionGroups(ctx, id, groups);
     ctx.realtime.announce('menu:changed');
     return id;
@@ -69,9 +70,10 @@ export function updateItem(
     const before = found((await ctx.db.select().from(items).where(eq(items.id, id)).for('update'))[0]);
     await publishPhoto(ctx, fields.photoKey, staffId);
     const availability = afterEdit(before, fields.available, isoTime(ctx.clock));
+    const moved = fields.categoryId !== undefined && fields.categoryId !== before.categoryId;
     await ctx.db
       .update(items)
-      .set({ ...fields, ...availability })
+      .set({ ...fields, ...availability, sort: moved ? lastPlace(items) : before.sort })
       .where(eq(items.id, id));
     if (groups) await replaceOptionGroups(ctx, id, groups);
     ctx.realtime.announce('menu:changed');
@@ -82,3 +84,5 @@ export async function deleteItem(ctx: Context, id: string): Promise<void> {
   found((await ctx.db.delete(items).where(eq(items.id, id)).returning())[0]);
   ctx.realtime.announce('menu:changed');
 }
+
+export const orderItems = (ctx: Context, ids: string[]): Promise<void> => putInOrder(ctx, items, ids);

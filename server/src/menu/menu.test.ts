@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { HOUR, type MenuItem } from '@burger/domain';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { seedDemo } from '../demo/seed';
@@ -74,6 +75,9 @@ test("an edit keeps its options' ids and marks, and a copied group gets its own"
   await staff.put(`/staff/options/${id}/availability`, { available: false });
   expect(optionsOf(await onMenu(copy.id))).toMatchObject([{ available: false }]);
 
+  const { body: later } = await addItem({ optionGroups: [extras('truffle')] });
+  expect(optionsOf(later)).toMatchObject([{ available: false }]);
+
   const options = [names('Olives'), { id, ...names('Black truffle') }];
   const { body: edited } = await staff.patch(`/staff/items/${item.id}`, {
     optionGroups: [{ ...group, options }],
@@ -97,6 +101,24 @@ test('categories are ordered, and deleted only when empty', async () => {
   await staff.delete(`/staff/items/${item.id}`);
   expect((await staff.delete(`/staff/categories/${id}`)).status).toBe(200);
   expect((await addItem({ categoryId: id })).status).toBe(404);
+});
+
+test('items are ordered within their category, and one that moves there comes last', async () => {
+  const { body: mover } = await addItem();
+  const { id: categoryId } = (await staff.post('/staff/categories', names('Breakfast'))).body;
+  const ids: string[] = [];
+  for (const name of ['a', 'b', 'c']) ids.push((await addItem({ categoryId, ...names(name) })).body.id);
+  const listed = async (inside: boolean) =>
+    (await menu()).items.flatMap((item: MenuItem) =>
+      (item.categoryId === categoryId) === inside ? item.nameEn : [],
+    );
+  const others = await listed(false);
+
+  await staff.put('/staff/items/order', { ids: [ids[2], randomUUID(), ids[0], ids[2]] });
+  expect([await listed(true), await listed(false)]).toEqual([['c', 'a', 'b'], others]);
+  await staff.put('/staff/items/order', { ids: [mover.id] });
+  await staff.patch(`/staff/items/${mover.id}`, { categoryId });
+  expect(await listed(true)).toEqual(['c', 'a', 'b', 'Test']);
 });
 
 test("an address is its owner's, and must be inside the zone", async () => {

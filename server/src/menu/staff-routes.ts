@@ -14,7 +14,7 @@ import { found } from '../platform/errors';
 import type { Routes } from '../platform/http';
 import { setItemAvailability, setOptionAvailability } from './availability';
 import { createCategory, deleteCategory, orderCategories, renameCategory } from './categories';
-import { createItem, deleteItem, updateItem } from './items';
+import { createItem, deleteItem, orderItems, updateItem } from './items';
 import { currentMenu } from './service';
 
 const ok = () => ({ ok: true }) as const;
@@ -56,6 +56,14 @@ export const itemRoutes: Routes = (api, ctx) => {
     '/staff/items',
     { schema: { summary: 'Add an item', body: itemInputSchema, response } },
     async ({ caller, body }) => showItem(await createItem(ctx, caller.id, body)),
+  );
+
+  api.put(
+    '/staff/items/order',
+    {
+      schema: { summary: 'Put items in order within their categories', body: orderingSchema, response: done },
+    },
+    ({ body }) => orderItems(ctx, body.ids).then(ok),
   );
 
   api.patch(

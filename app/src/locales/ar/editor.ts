@@ -42,6 +42,7 @@ export const editor: Translation<typeof english> = {
     title: 'الأصناف',
     add: 'صنف جديد',
     edit: 'تعديل الصنف',
+    arrange: 'ترتيب',
     description: 'الوصف',
     price: 'السعر',
     category: 'القسم',

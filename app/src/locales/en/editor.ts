@@ -39,6 +39,7 @@ export const editor = {
     title: 'Items',
     add: 'New item',
     edit: 'Edit item',
+    arrange: 'Reorder',
     description: 'Description',
     price: 'Price',
     category: 'Category',

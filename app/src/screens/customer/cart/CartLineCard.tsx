@@ -1,4 +1,4 @@
-import { isOrderable, limits, type PricedLine, type Problem } from '@burger/domain';
+import { isOrderable, limits, withQuantity, type PricedLine, type Problem } from '@burger/domain';
 import { size, space } from '@burger/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -16,7 +16,7 @@ import { showToast } from '../../../components/toast';
 import { useI18n, type Translator } from '../../../locales';
 import { useMenu } from '../../../queries/menu';
 import { useAppDispatch } from '../../../store';
-import { lineEdited, lineRemoved, lineRestored, withQuantity, type CartLine } from '../../../store/cart';
+import { lineEdited, lineRemoved, lineRestored, type CartLine } from '../../../store/cart';
 
 type Props = {
   /** The line as the customer last saw it, and as the menu prices it now. */
@@ -68,10 +68,14 @@ export function CartLineCard({ seen, current, position, problems }: Props): Reac
       <Row gap="md" style={styles.top}>
         <Photo photoKey={item?.photoKey} size={size.thumbnail} />
         <Column fill>
-          <Text bold>{name}</Text>
+          <Row wrap spread style={styles.title}>
+            <Text bold style={styles.name}>
+              {name}
+            </Text>
+            <Text bold>{money(shown.lineTotal)}</Text>
+          </Row>
           <LineChoices line={shown} />
         </Column>
-        <Text bold>{money(shown.lineTotal)}</Text>
       </Row>
       {flagged && (
         <Banner tone="danger" message={gone ? t('cart.itemGone') : choiceProblemText(seen, problems, i18n)} />
@@ -110,4 +114,9 @@ export function CartLineCard({ seen, current, position, problems }: Props): Reac
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: space.md }, top: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  card: { padding: space.md },
+  top: { alignItems: 'flex-start' },
+  title: { alignItems: 'flex-start', rowGap: 0 },
+  name: { flex: 1, minWidth: '55%' },
+});

@@ -23,7 +23,7 @@ export function FulfilmentSection(): ReactNode {
   const delivered = fulfilment === 'delivery';
   return (
     <Column gap="sm">
-      <Row role="radiogroup" aria-label={t('cart.fulfilment')}>
+      <Row wrap role="radiogroup" aria-label={t('cart.fulfilment')}>
         {fulfilments.map((choice) => (
           <FilterPill
             key={choice}
@@ -58,4 +58,4 @@ export function FulfilmentSection(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ half: { flex: 1 } });
+const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: '45%' } });

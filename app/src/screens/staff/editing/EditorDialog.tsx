@@ -7,6 +7,7 @@ import { ErrorBanner } from '../../../components/Banner';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { PillButton } from '../../../components/PillButton';
 import { showToast } from '../../../components/toast';
+import { useLeaveWarning } from '../../../device/leaveWarning';
 import { useI18n } from '../../../locales';
 import { useDeleteRecord, useSaveRecord } from '../../../queries/editor';
 import { useIsUploadingPhoto } from '../../../queries/media';
@@ -17,6 +18,7 @@ type Props<Name extends Collection, Values extends FieldValues> = PropsWithChild
   id: string | undefined;
   form: UseFormReturn<Values, unknown, Inputs[Name]>;
   wide?: boolean;
+  onSaved?: (input: Inputs[Name]) => void;
   onClose: () => void;
 }>;
 
@@ -26,6 +28,7 @@ export function EditorDialog<Name extends Collection, Values extends FieldValues
   id,
   form,
   wide,
+  onSaved,
   onClose,
   children,
 }: Props<Name, Values>): ReactNode {
@@ -35,13 +38,16 @@ export function EditorDialog<Name extends Collection, Values extends FieldValues
   const { isDirty, errors } = useFormState({ control: form.control });
   const [question, setQuestion] = useState<'discard' | 'delete'>();
   const kind: Collection = collection;
+  const unsaved = isDirty || uploading;
+  useLeaveWarning(unsaved);
 
-  const saved = (): void => {
+  const saved = (_: unknown, input: Inputs[Name]): void => {
     showToast({ message: t('common.saved') });
+    onSaved?.(input);
     onClose();
   };
   const submit = form.handleSubmit((input) => save.mutate(input, { onSuccess: saved }));
-  const dismiss = (): void => (isDirty || uploading ? setQuestion('discard') : onClose());
+  const dismiss = (): void => (unsaved ? setQuestion('discard') : onClose());
   const keepEditing = (): void => setQuestion(undefined);
   const problem = Object.keys(errors).length > 0 ? 'invalid_input' : save.error;
 

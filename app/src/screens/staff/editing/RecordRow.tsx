@@ -40,7 +40,7 @@ export function RecordRow({ title, detail, photoKey, tag, onEdit, children }: Pr
   );
   return (
     <Card style={styles.card}>
-      <Row gap="xs">
+      <Row wrap gap="xs" style={styles.line}>
         {onEdit ? (
           <Touchable
             aria-label={t('editor.editNamed', { name: title })}
@@ -62,13 +62,16 @@ export function RecordRow({ title, detail, photoKey, tag, onEdit, children }: Pr
 
 const styles = StyleSheet.create({
   card: { padding: space.md, gap: space.sm },
+  line: { justifyContent: 'flex-end' },
   summary: {
     flex: 1,
+    // Where there is less room than this, the controls move to a line of their own.
+    minWidth: size.sidebar - space.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     minHeight: size.target,
     borderRadius: radius.photo,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,54 +1,46 @@
 import { fromRiyadhTime, parseTimeOfDay } from '@burger/domain';
 import { radius, size, space } from '@burger/theme';
-import dayjs from 'dayjs';
+
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { ar, Calendar, en, registerTranslation } from 'react-native-paper-dates';
-import { AppDialog } from '../../../components/AppDialog';
+
 import { Icon } from '../../../components/Icon';
-import { LeftToRight, Row } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { useI18n } from '../../../locales';
+import { CalendarDialog } from './CalendarDialog';
 import { Labelled, NumberField } from './fields';
-
-/** The Gregorian calendar with Latin digits, as everywhere else in the app. */
-const calendars = { ar: 'ar-u-ca-gregory-nu-latn', en: 'en' };
-registerTranslation(calendars.ar, ar);
-registerTranslation(calendars.en, en);
 
 type Props = { name: string; label: string };
 
 /** Holds a day as YYYY-MM-DD, so that the device's zone cannot shift it. */
 export function DateField({ name, label }: Props): ReactNode {
   const styles = useStyles();
-  const { locale, date: dateText } = useI18n();
+  const { date } = useI18n();
   const { field } = useController({ name });
   const [open, setOpen] = useState(false);
-  const shown = dateText(fromRiyadhTime(field.value, '12:00'));
-  const choose = ({ date }: { date: Date | undefined }): void => {
-    if (date) field.onChange(dayjs(date).format('YYYY-MM-DD'));
-    setOpen(false);
-  };
+  const shown = date(fromRiyadhTime(field.value, '12:00'));
+
   return (
     <Labelled label={label}>
       <Touchable aria-label={`${label}: ${shown}`} onPress={() => setOpen(true)} style={styles.pill}>
         <Row>
           <Icon name="calendar-blank-outline" color="muted" />
-          <Text>{shown}</Text>
+          <Column fill>
+            <Text>{shown}</Text>
+          </Column>
         </Row>
       </Touchable>
-      <AppDialog visible={open} title={label} onDismiss={() => setOpen(false)}>
-        <LeftToRight style={styles.calendar}>
-          <Calendar
-            mode="single"
-            locale={calendars[locale]}
-            date={dayjs(field.value).toDate()}
-            onChange={choose}
-          />
-        </LeftToRight>
-      </AppDialog>
+      {open && (
+        <CalendarDialog
+          title={label}
+          day={field.value}
+          onChoose={field.onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </Labelled>
   );
 }
@@ -77,5 +69,4 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  calendar: { height: size.form, marginHorizontal: -space.lg },
 }));

@@ -1,33 +1,20 @@
 import type { Category, Menu } from '@burger/domain';
 import type { ReactNode } from 'react';
-import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
-import { showToast } from '../../../components/toast';
 import { useI18n } from '../../../locales';
-import { useOrderCategories } from '../../../queries/editor';
 import { RecordList } from '../editing/RecordList';
 import { RecordRow } from '../editing/RecordRow';
+import { MoveButtons } from './MoveButtons';
+import { useReordering } from './useReordering';
 
-export function CategoryList({
-  menu,
-  onEdit,
-}: {
-  menu: Menu;
-  onEdit: (category: Category) => void;
-}): ReactNode {
-  const { t, name, errorText } = useI18n();
-  const ordering = useOrderCategories();
-  const moveTo = (position: number, moved: Category) => ({
-    disabled: ordering.isPending || !menu.categories[position],
-    onPress: () => {
-      const ids = menu.categories.map(({ id }) => id).filter((id) => id !== moved.id);
-      ids.splice(position, 0, moved.id);
-      ordering.mutate(ids, { onError: (error) => showToast({ kind: 'error', message: errorText(error) }) });
-    },
-  });
+type Props = { menu: Menu; onEdit: (category: Category) => void };
+
+export function CategoryList({ menu, onEdit }: Props): ReactNode {
+  const { t, name } = useI18n();
+  const { ordered, move } = useReordering('categories', menu.categories);
   return (
     <RecordList
-      data={menu.categories}
+      data={ordered}
       ListHeaderComponent={
         <Text variant="label" color="muted">
           {t('editor.categories.hint')}
@@ -41,15 +28,11 @@ export function CategoryList({
           })}
           onEdit={() => onEdit(category)}
         >
-          <IconButton
-            icon="arrow-up"
-            label={t('editor.moveUp', { name: name(category) })}
-            {...moveTo(index - 1, category)}
-          />
-          <IconButton
-            icon="arrow-down"
-            label={t('editor.moveDown', { name: name(category) })}
-            {...moveTo(index + 1, category)}
+          <MoveButtons
+            name={name(category)}
+            first={index === 0}
+            last={index === ordered.length - 1}
+            onMove={(step) => move(category, step)}
           />
         </RecordRow>
       )}

@@ -1,38 +1,47 @@
 import { limits, type OptionKind } from '@burger/domain';
-import { size, space } from '@burger/theme';
+import { space } from '@burger/theme';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { ErrorBanner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconButton } from '../../../components/IconButton';
 import { PillButton } from '../../../components/PillButton';
-import { Column, Row } from '../../../components/Stack';
+import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { makeStyles } from '../../../components/theme';
+
 import { useI18n } from '../../../locales';
-import { AmountField, BilingualFields, Field, Labelled, NumberField, SideBySide } from '../editing/fields';
+import { BilingualFields, Labelled, NumberField, SideBySide } from '../editing/fields';
 import { blankOption, type ItemValues } from './itemForm';
+import { MoveButtons } from './MoveButtons';
+import { OptionRow } from './OptionRow';
 
-type Props = { index: number; kind: OptionKind; onRemove: () => void; onMoveUp: () => void };
+type Props = {
+  index: number;
+  kind: OptionKind;
+  last: boolean;
+  onRemove: () => void;
+  onMove: (step: number) => void;
+};
 
-export function GroupCard({ index, kind, onRemove, onMoveUp }: Props): ReactNode {
-  const styles = useStyles();
+export function GroupCard({ index, kind, last, onRemove, onMove }: Props): ReactNode {
   const { t } = useI18n();
   const path = `optionGroups.${index}` as const;
   const options = useFieldArray<ItemValues, `optionGroups.${number}.options`>({ name: `${path}.options` });
   const listError = useFormState<ItemValues>().errors.optionGroups?.[index]?.options;
   const [removing, setRemoving] = useState(false);
+  const full = options.fields.length >= limits.groupOptions;
+  const addOption = (): void =>
+    options.append(blankOption, { focusName: `${path}.options.${options.fields.length}.nameAr` });
   const title = t(`editor.groups.kinds.${kind}`);
   return (
     <Card tile role="group" aria-label={title} style={styles.card}>
-      <Row gap="xs">
-        <Column fill>
-          <Text bold>{title}</Text>
-        </Column>
-        {index > 0 && (
-          <IconButton icon="arrow-up" label={t('editor.moveUp', { name: title })} onPress={onMoveUp} />
-        )}
+      <Row wrap gap="xs">
+        <Text bold style={styles.title}>
+          {title}
+        </Text>
+        <MoveButtons name={title} first={index === 0} last={last} onMove={onMove} />
         <IconButton
           icon="trash-can-outline"
           color="error"
@@ -52,7 +61,10 @@ export function GroupCard({ index, kind, onRemove, onMoveUp }: Props): ReactNode
             path={`${path}.options.${position}`}
             number={position + 1}
             priced={kind !== 'remove'}
+            last={position === options.fields.length - 1}
+            onMove={(step) => options.move(position, position + step)}
             onRemove={() => options.remove(position)}
+            onAdd={full ? undefined : addOption}
           />
         ))}
       </Labelled>
@@ -63,8 +75,8 @@ export function GroupCard({ index, kind, onRemove, onMoveUp }: Props): ReactNode
           variant="text"
           icon="plus"
           label={t('editor.groups.addOption')}
-          disabled={options.fields.length >= limits.groupOptions}
-          onPress={() => options.append(blankOption)}
+          disabled={full}
+          onPress={addOption}
         />
       </Row>
       <ConfirmDialog
@@ -79,45 +91,4 @@ export function GroupCard({ index, kind, onRemove, onMoveUp }: Props): ReactNode
   );
 }
 
-type RowProps = { path: string; number: number; priced: boolean; onRemove: () => void };
-
-function OptionRow({ path, number, priced, onRemove }: RowProps): ReactNode {
-  const styles = useStyles();
-  const { t } = useI18n();
-  const label = t('editor.groups.option', { number });
-  const named = (text: string) => ({ hideLabel: true, label: text, placeholder: text, style: styles.name });
-  return (
-    <Row wrap style={styles.option}>
-      <Field name={`${path}.nameAr`} {...named(t('editor.inArabic', { label }))} />
-      <Field ltr name={`${path}.nameEn`} {...named(t('editor.inEnglish', { label }))} />
-      {priced && (
-        <AmountField
-          hideLabel
-          name={`${path}.priceHalalas`}
-          label={t('editor.groups.optionPrice', { number })}
-          placeholder="0"
-          style={styles.price}
-        />
-      )}
-      <IconButton
-        icon="close"
-        label={t('common.removeNamed', { name: label })}
-        onPress={onRemove}
-        style={styles.remove}
-      />
-    </Row>
-  );
-}
-
-const useStyles = makeStyles(({ colors }) => ({
-  card: { gap: space.md },
-  option: {
-    alignItems: 'flex-start',
-    paddingVertical: space.sm,
-    borderBottomWidth: size.hairline,
-    borderColor: colors.outline,
-  },
-  name: { flexGrow: 3, flexShrink: 1, flexBasis: size.sidebar },
-  price: { flexGrow: 1, flexBasis: size.photo },
-  remove: { marginTop: space.xs },
-}));
+const styles = StyleSheet.create({ card: { gap: space.md }, title: { flexGrow: 1, flexShrink: 1 } });

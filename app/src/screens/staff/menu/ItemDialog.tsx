@@ -12,11 +12,13 @@ import { OptionGroups } from './OptionGroups';
 
 type Props = {
   menu: Menu;
-  /** A new item has only its category. */ item: Partial<MenuItem>;
+  /** A new item has only its category. */
+  item: Partial<MenuItem>;
+  onSaved: (input: ItemInput) => void;
   onClose: () => void;
 };
 
-export function ItemDialog({ menu, item, onClose }: Props): ReactNode {
+export function ItemDialog({ menu, item, onSaved, onClose }: Props): ReactNode {
   const { t, name } = useI18n();
   const form = useForm<ItemValues, unknown, ItemInput>({
     resolver: zodResolver(itemFormSchema),
@@ -24,7 +26,7 @@ export function ItemDialog({ menu, item, onClose }: Props): ReactNode {
   });
   const categories = menu.categories.map((category) => ({ value: category.id, label: name(category) }));
   return (
-    <EditorDialog wide collection="items" id={item.id} form={form} onClose={onClose}>
+    <EditorDialog wide collection="items" id={item.id} form={form} onSaved={onSaved} onClose={onClose}>
       <PhotoField aspectRatio={4 / 3} hint={t('editor.items.photoHint')} />
       <BilingualFields name="name" label={t('editor.name')} />
       <BilingualFields multiline name="desc" label={t('editor.items.description')} />

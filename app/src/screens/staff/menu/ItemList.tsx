@@ -1,14 +1,18 @@
 import type { Menu, MenuItem } from '@burger/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
 import { FilterPills } from '../../../components/FilterPills';
+import { PillButton } from '../../../components/PillButton';
 import { SearchField } from '../../../components/SearchField';
-import { Column } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
+import { Heading } from '../../../components/Text';
 import { useI18n } from '../../../locales';
 import { RecordList } from '../editing/RecordList';
 import { RecordRow } from '../editing/RecordRow';
+import { MoveButtons } from './MoveButtons';
 import { SoldOutTag, StockSwitch } from './StockSwitch';
 import { useNameSearch } from './useNameSearch';
+import { useReordering } from './useReordering';
 
 type Props = {
   menu: Menu;
@@ -20,11 +24,14 @@ type Props = {
 
 export function ItemList({ menu, categoryId, onCategory, onEdit }: Props): ReactNode {
   const { t, name, money } = useI18n();
-  const { query, setQuery, matches } = useNameSearch(menu.items);
+  const { ordered, move } = useReordering('items', menu.items);
+  const { query, setQuery, matches } = useNameSearch(ordered);
+  const [arranging, setArranging] = useState(false);
+  const shown = matches.filter((item) => query || !categoryId || item.categoryId === categoryId);
   const categories = menu.categories.map((category) => ({ value: category.id, label: name(category) }));
   return (
     <RecordList
-      data={matches.filter((item) => query || !categoryId || item.categoryId === categoryId)}
+      data={shown}
       ListHeaderComponent={
         <Column gap="sm">
           <SearchField label={t('editor.search')} value={query} onChangeText={setQuery} />
@@ -49,17 +56,46 @@ export function ItemList({ menu, categoryId, onCategory, onEdit }: Props): React
           />
         )
       }
-      renderItem={({ item }) => (
-        <RecordRow
-          title={name(item)}
-          detail={money(item.priceHalalas)}
-          photoKey={item.photoKey}
-          tag={<SoldOutTag record={item} />}
-          onEdit={() => onEdit(item)}
-        >
-          <StockSwitch collection="items" record={item} />
-        </RecordRow>
-      )}
+      renderItem={({ item, index }) => {
+        const first = shown[index - 1]?.categoryId !== item.categoryId;
+        const last = shown[index + 1]?.categoryId !== item.categoryId;
+        return (
+          <Column gap="xs">
+            {first && (
+              <Row wrap spread>
+                <Heading>{categories.find(({ value }) => value === item.categoryId)?.label}</Heading>
+                {!query && !last && (
+                  <PillButton
+                    small
+                    variant="text"
+                    icon={arranging ? 'check' : 'swap-vertical'}
+                    label={t(arranging ? 'common.done' : 'editor.items.arrange')}
+                    onPress={() => setArranging(!arranging)}
+                  />
+                )}
+              </Row>
+            )}
+            <RecordRow
+              title={name(item)}
+              detail={money(item.priceHalalas)}
+              photoKey={item.photoKey}
+              tag={<SoldOutTag record={item} />}
+              onEdit={() => onEdit(item)}
+            >
+              {arranging && !query ? (
+                <MoveButtons
+                  name={name(item)}
+                  first={first}
+                  last={last}
+                  onMove={(step) => move(item, step)}
+                />
+              ) : (
+                <StockSwitch collection="items" record={item} />
+              )}
+            </RecordRow>
+          </Column>
+        );
+      }}
     />
   );
 }

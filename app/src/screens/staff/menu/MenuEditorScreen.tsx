@@ -1,9 +1,9 @@
-import type { Category, MenuItem } from '@burger/domain';
-import { space } from '@burger/theme';
+import type { Category, ItemInput, MenuItem } from '@burger/domain';
+
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+
 import { EmptyState } from '../../../components/EmptyState';
-import { FilterPills } from '../../../components/FilterPills';
+
 import { PillButton } from '../../../components/PillButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
@@ -14,13 +14,12 @@ import { CategoryList } from './CategoryList';
 import { ItemDialog } from './ItemDialog';
 import { ItemList } from './ItemList';
 import { OptionList } from './OptionList';
-
-const parts = ['items', 'options', 'categories'] as const;
+import { PartTabs, type Part } from './PartTabs';
 
 export function MenuEditorScreen(): ReactNode {
   const { t } = useI18n();
   const query = useMenu();
-  const [part, setPart] = useState<(typeof parts)[number]>('items');
+  const [part, setPart] = useState<Part>('items');
   const [filter, setFilter] = useState('');
   const [item, setItem] = useState<Partial<MenuItem>>();
   const [category, setCategory] = useState<Partial<Category>>();
@@ -31,6 +30,12 @@ export function MenuEditorScreen(): ReactNode {
   const addItem = {
     label: t('editor.items.add'),
     onPress: () => setItem({ categoryId: (filtered ?? categories[0])?.id }),
+  };
+  // A new item is shown among its neighbours, where the next one is likely to go too.
+  const showCategory = ({ categoryId }: ItemInput): void => {
+    if (item?.id) return;
+    setPart('items');
+    setFilter(categoryId);
   };
   const add = categories.length > 0 && (
     <PillButton small icon="plus" {...(part === 'categories' ? addCategory : addItem)} />
@@ -49,13 +54,7 @@ export function MenuEditorScreen(): ReactNode {
             />
           ) : (
             <>
-              <FilterPills
-                label={t('common.screens.MenuEditor')}
-                options={parts.map((value) => ({ value, label: t(`editor.${value}.title`) }))}
-                value={part}
-                onChange={setPart}
-                style={styles.parts}
-              />
+              <PartTabs value={part} onChange={setPart} />
               {part === 'items' && (
                 <ItemList
                   menu={menu}
@@ -70,10 +69,10 @@ export function MenuEditorScreen(): ReactNode {
           )
         }
       </QueryState>
-      {item && query.data && <ItemDialog menu={query.data} item={item} onClose={() => setItem(undefined)} />}
+      {item && query.data && (
+        <ItemDialog menu={query.data} item={item} onSaved={showCategory} onClose={() => setItem(undefined)} />
+      )}
       {category && <CategoryDialog category={category} onClose={() => setCategory(undefined)} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ parts: { paddingHorizontal: space.page, paddingVertical: space.xs } });

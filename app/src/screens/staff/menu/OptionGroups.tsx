@@ -25,7 +25,8 @@ export function OptionGroups({ sources }: { sources: MenuItem[] }): ReactNode {
           index={index}
           kind={kind}
           onRemove={() => groups.remove(index)}
-          onMoveUp={() => groups.move(index, index - 1)}
+          last={index === groups.fields.length - 1}
+          onMove={(step) => groups.move(index, index + step)}
         />
       ))}
       <Row wrap>

@@ -14,12 +14,27 @@ const optionFormSchema = optionGroupInputSchema.shape.options.element
   .omit({ available: true })
   .extend({ priceHalalas: typedAmountOrZero });
 
+type OptionValues = z.input<typeof optionFormSchema>;
+
+const isBlank = ({ nameAr, nameEn, priceHalalas }: OptionValues): boolean =>
+  !(nameAr + nameEn + priceHalalas).trim();
+
+// Blank rows are dropped only after the check, so that each error still finds its own row.
+const optionRowsSchema = z
+  .array(
+    z
+      .custom<OptionValues>()
+      .transform((row) => (isBlank(row) ? null : row))
+      .pipe(optionFormSchema.nullable()),
+  )
+  .transform((rows) => rows.filter((row) => row !== null));
+
 const groupFormSchema = z
   .object({
     ...optionGroupInputSchema.shape,
     min: typedWholeNumber,
     max: typedWholeNumberOrNull,
-    options: z.array(optionFormSchema),
+    options: optionRowsSchema,
   })
   .transform((group): z.input<typeof optionGroupInputSchema> => ({
     ...group,

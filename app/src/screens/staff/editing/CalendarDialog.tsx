@@ -1,0 +1,50 @@
+import { size, space } from '@burger/theme';
+import { paperTheme } from '@burger/theme/paper';
+import dayjs from 'dayjs';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { ar, Calendar, en, registerTranslation } from 'react-native-paper-dates';
+import { AppDialog } from '../../../components/AppDialog';
+import { Icon, type IconName } from '../../../components/Icon';
+import { LeftToRight } from '../../../components/Stack';
+import { useTheme } from '../../../components/theme';
+import { TranslatorContext, translators, useI18n } from '../../../locales';
+
+/** The Gregorian calendar with Latin digits, as everywhere else in the app. */
+const calendars = { ar: 'ar-u-ca-gregory-nu-latn', en: 'en' };
+registerTranslation(calendars.ar, ar);
+registerTranslation(calendars.en, en);
+
+// Paper's own icons reach a screen reader as nameless pictures. The grid never mirrors, so neither may these.
+const paperSettings = {
+  icon: ({ name }: { name: string }) => (
+    <TranslatorContext value={translators.en}>
+      <Icon name={name as IconName} color="muted" />
+    </TranslatorContext>
+  ),
+};
+
+/** Days are YYYY-MM-DD. */
+type Props = { title: string; day: string; onChoose: (day: string) => void; onClose: () => void };
+
+export function CalendarDialog({ title, day, onChoose, onClose }: Props): ReactNode {
+  const { locale } = useI18n();
+  const theme = useTheme();
+  const look = useMemo(() => paperTheme(theme), [theme]);
+  const choose = ({ date }: { date: Date | undefined }): void => {
+    if (date) onChoose(dayjs(date).format('YYYY-MM-DD'));
+    onClose();
+  };
+  return (
+    <AppDialog title={title} onDismiss={onClose}>
+      <LeftToRight style={styles.calendar}>
+        <PaperProvider theme={look} settings={paperSettings}>
+          <Calendar mode="single" locale={calendars[locale]} date={dayjs(day).toDate()} onChange={choose} />
+        </PaperProvider>
+      </LeftToRight>
+    </AppDialog>
+  );
+}
+
+const styles = StyleSheet.create({ calendar: { height: size.form, marginHorizontal: -space.lg } });
