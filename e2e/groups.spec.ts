@@ -59,7 +59,7 @@ test('a group of three, paying by card, Apple Pay and balance, gets its food', a
   }
   async function joinAndPay(page: Page, way: RegExp, ...confirmations: string[]) {
     await press(page, /^Join$/, 'Add from the menu');
-    await expect(page.getByText('Sara’s group order').last()).toBeVisible();
+    await expect(page.getByText('Group order with Sara').last()).toBeVisible();
     await addBurger(page, 'Add to the group order');
     await press(page, /^Pay my share/);
     await page.getByRole('radio', { name: way }).click();
@@ -67,6 +67,7 @@ test('a group of three, paying by card, Apple Pay and balance, gets its food', a
     await expect(page.getByText('The host sends the order once everyone has paid.')).toBeVisible();
   }
   const newcomer = await openAs('visitor', { path: `/group/${code.toLowerCase()}` });
+  await expect(newcomer.getByText('Sign in to join the group order')).toBeVisible();
   const regular = await openAs(omar, { path: `/group/${code}` });
   await Promise.all([
     payByCard(),
@@ -111,10 +112,12 @@ test('a sold-out line is named, and withdrawing, leaving, removal and cancelling
 
   await counter.setAvailable('Classic Burger', false);
   try {
-    await expect(host.getByRole('alert')).toContainText('Omar’s Classic Burger is no longer available');
+    await expect(host.getByRole('alert')).toContainText(
+      'Classic Burger, ordered by Omar, is no longer available',
+    );
     await expect(host.getByRole('button', { name: 'Lock and send the order' })).toBeDisabled();
     await press(omar, 'Take my payment back', 'Continue', 'Remove Classic Burger');
-    await expect(host.getByRole('alert')).toContainText('Noura’s Classic Burger');
+    await expect(host.getByRole('alert')).toContainText('ordered by Noura');
   } finally {
     await counter.setAvailable('Classic Burger', true);
   }
@@ -123,8 +126,13 @@ test('a sold-out line is named, and withdrawing, leaving, removal and cancelling
 
   const noura = await openAs(guests[1]!, { path });
   await expect(partOf(noura, 'Fahad')).toContainText('Paid');
-  await press(host, 'Remove Noura', 'Continue');
+  await partOf(host, 'Noura').getByRole('button', { name: 'Remove from the group' }).click();
+  await press(host, 'Continue');
   await expect(noura.getByText('You are not in this group')).toBeVisible();
+
+  await counter.staff.patch('/staff/branch', { isPaused: true });
+  await press(host, 'Lock and send the order');
+  await expect(host.getByRole('alert')).toContainText(/paused|not taking/i);
 
   await press(host, 'Cancel the group order', 'Continue');
   await expect(host.getByText(/cancelled.*went back to each balance/)).toBeVisible();

@@ -1,5 +1,6 @@
 import { expect, test } from './testing';
 import { openCounter } from './testing/counter';
+import { placeOrder } from './testing/paying';
 
 test('Acceptance 8: the tenth stamp becomes a reward, which the next checkout offers', async ({
   demo,
@@ -84,7 +85,7 @@ test('an order is followed live, and rated once when it is complete', async ({ d
   });
 });
 
-test('a usual is ordered again from Favourites, and asks before touching a cart in use', async ({
+test('a usual is ordered again from Favourites, asks before touching a cart in use, and goes as a gift', async ({
   demo,
   openAs,
 }) => {
@@ -101,6 +102,24 @@ test('a usual is ordered again from Favourites, and asks before touching a cart 
   await reorder.click();
   await page.getByRole('button', { name: 'Add to cart' }).click();
   await expect(page.getByRole('button', { name: /^Checkout.*50/ })).toBeVisible();
+
+  await page.getByRole('button', { name: /^Order for someone else/ }).click();
+  await page.getByLabel("Recipient's name").fill('Lama');
+  await page.getByLabel("Recipient's mobile number").fill('٠٥٥١٢٣٤٥٦٧');
+  await page.getByLabel('Gift note (optional)').fill('Get well soon');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByRole('button', { name: /^Checkout/ }).click();
+  await page.getByRole('radio', { name: /Cash/ }).click();
+  await placeOrder(page);
+  await expect(page).toHaveURL(/\/orders\/[\w-]+$/);
+  await expect(page.getByText('Get well soon')).toBeVisible();
+  const [{ id }] = (await sara.get('/orders')).body.orders;
+  expect((await counter.staff.get(`/orders/${id}`)).body).toMatchObject({
+    recipientName: 'Lama',
+    recipientPhone: '+966551234567',
+    giftNote: 'Get well soon',
+  });
+  await sara.post(`/orders/${id}/status`, { status: 'cancelled' });
 });
 
 test('a notice arrives in the language of this device, and a tap opens its order', async ({

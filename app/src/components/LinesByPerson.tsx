@@ -33,5 +33,5 @@ export function LinesByPerson({ lines, children }: Props): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   person: { padding: space.sm, borderRadius: radius.small, backgroundColor: colors.tint },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 }));

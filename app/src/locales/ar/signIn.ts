@@ -5,6 +5,7 @@ export const signIn: Translation<typeof english> = {
   tagline: 'من الشواية ليدك، بدون انتظار.',
   otherLanguage: 'English',
   phoneTitle: 'سجّل دخولك واطلب',
+  invitedTitle: 'سجّل دخولك وانضم للطلب الجماعي',
   phone: 'رقم الجوال',
   phoneHint: 'بنرسل لك رمز تحقق من 6 أرقام.',
   sendCode: 'إرسال الرمز',

@@ -2,6 +2,7 @@ export const signIn = {
   tagline: 'Hot off the grill, with no queue.',
   otherLanguage: 'العربية',
   phoneTitle: 'Sign in to order',
+  invitedTitle: 'Sign in to join the group order',
   phone: 'Mobile number',
   phoneHint: 'We will text you a six-digit code.',
   sendCode: 'Send code',

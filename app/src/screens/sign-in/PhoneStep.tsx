@@ -1,9 +1,10 @@
-import { formatPhone, parsePhone, type CodeSent } from '@burger/domain';
+import { formatPhone, parseGroupCode, parsePhone, type CodeSent } from '@burger/domain';
 import { useState, type ReactNode } from 'react';
 import { ErrorBanner } from '../../components/Banner';
 import { PillButton } from '../../components/PillButton';
 import { Heading } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { pendingLink } from '../../device/links';
 import { useI18n } from '../../locales';
 import { useRequestCode } from '../../queries/signIn';
 
@@ -16,6 +17,7 @@ export function PhoneStep({ lastSent, onSent }: Props): ReactNode {
   const [typed, setTyped] = useState(formatPhone(lastSent?.phone ?? ''));
   const [invalid, setInvalid] = useState(false);
   const request = useRequestCode();
+  const isInvited = parseGroupCode(pendingLink() ?? '') !== null;
 
   function submit(): void {
     const phone = parsePhone(typed);
@@ -37,7 +39,7 @@ export function PhoneStep({ lastSent, onSent }: Props): ReactNode {
 
   return (
     <>
-      <Heading>{t('signIn.phoneTitle')}</Heading>
+      <Heading>{t(isInvited ? 'signIn.invitedTitle' : 'signIn.phoneTitle')}</Heading>
       <TextField
         ltr
         icon="cellphone"

@@ -96,12 +96,12 @@ function RemoveButton({ group, person, onLeft }: Props): ReactNode {
   const remove = useRemoveParticipant(group.id);
   return (
     <RefundingStep
-      label={isMe ? t('groups.leave') : t('common.removeNamed', { name: person.name })}
-      message={t(isMe ? 'groups.refunds.leave' : 'groups.refunds.remove')}
+      label={t(isMe ? 'groups.leave' : 'groups.remove')}
+      message={isMe ? t('groups.refunds.leave') : t('groups.refunds.remove', { name: person.name })}
       step={remove}
       onConfirm={() => remove.mutateAsync(person.id).then(() => isMe && onLeft())}
     />
   );
 }
 
-const styles = StyleSheet.create({ name: { flexShrink: 1 } });
+const styles = StyleSheet.create({ name: { maxWidth: '100%' } });

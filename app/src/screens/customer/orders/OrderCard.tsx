@@ -2,8 +2,9 @@ import { isActive, type Order } from '@burger/domain';
 import { statusTones } from '@burger/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
-import { FavouriteButton } from '../../../components/FavouriteButton';
+
 import { PillButton } from '../../../components/PillButton';
 import { Column, Row } from '../../../components/Stack';
 import { StatusPill } from '../../../components/StatusPill';
@@ -12,6 +13,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useI18n } from '../../../locales';
 import { RateButton } from './RateButton';
 import { ReorderButton } from './ReorderButton';
+import { UsualButton } from './UsualButton';
 
 const SHOWN_LINES = 2;
 
@@ -57,7 +59,7 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
           </Row>
         </Column>
       </Touchable>
-      <Row>
+      <Row style={styles.actions}>
         <Row fill wrap>
           {isActive(order.status) ? (
             <PillButton small label={t('orders.track')} onPress={open} />
@@ -66,8 +68,10 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
           )}
           <RateButton small order={order} />
         </Row>
-        <FavouriteButton orderId={order.id} />
+        <UsualButton order={order} />
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ actions: { alignItems: 'flex-end' } });

@@ -12,6 +12,8 @@ export function CancelButton({ order }: { order: Order }): ReactNode {
   const move = useMoveOrder();
   const paid = sum(order.payments.map(refundableAmount));
 
+  const ownMoney = paid > 0 ? t('orders.cancel.refund', { amount: money(paid) }) : t('orders.cancel.free');
+
   // A toast, since this button and its dialog are gone if the kitchen accepted first.
   const cancel = (): void =>
     void move
@@ -28,7 +30,7 @@ export function CancelButton({ order }: { order: Order }): ReactNode {
         danger
         visible={asking}
         title={t('orders.cancel.title')}
-        message={paid > 0 ? t('orders.cancel.refund', { amount: money(paid) }) : t('orders.cancel.free')}
+        message={order.groupId ? t('groups.refunds.cancel') : ownMoney}
         confirmLabel={t('orders.cancel.confirm')}
         cancelLabel={t('orders.cancel.keep')}
         loading={move.isPending}

@@ -1,9 +1,9 @@
-import { allowedMoves, isActive, isCalledOff, type Order } from '@burger/domain';
+import { allowedMoves, isActive, isCalledOff, linesOf, type Order } from '@burger/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ChatButton } from '../../../components/ChatButton';
 import { DeliveryMap } from '../../../components/DeliveryMap';
-import { FavouriteButton } from '../../../components/FavouriteButton';
+
 import { ListRow } from '../../../components/ListRow';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
@@ -14,6 +14,7 @@ import { useOrder } from '../../../queries/orders';
 import { useNoticePermission } from '../../../queries/push';
 import { RateButton } from '../orders/RateButton';
 import { ReorderButton } from '../orders/ReorderButton';
+import { UsualButton } from '../orders/UsualButton';
 import { CancelButton } from './CancelButton';
 import { MoneyNotes } from './MoneyNotes';
 import { OrderContents } from './OrderContents';
@@ -24,6 +25,8 @@ function Tracking({ order }: { order: Order }): ReactNode {
   const { t } = useI18n();
   const navigation = useNavigation();
   const isOwn = useMe().id === order.userId;
+  // A group's guest is not shown the door, so their map is empty until the driver sets off.
+  const hasMap = isOwn || order.status === 'out_for_delivery';
   // Asked here, where the reason for notifications is plain.
   useNoticePermission(isActive(order.status));
   return (
@@ -31,7 +34,7 @@ function Tracking({ order }: { order: Order }): ReactNode {
       <OrderHeadline order={order} />
       <MoneyNotes order={order} />
       <RateButton order={order} />
-      {order.fulfilment === 'delivery' && isActive(order.status) && <DeliveryMap order={order} />}
+      {hasMap && <DeliveryMap order={order} />}
       {isOwn && <ChatButton orderId={order.id} />}
       <Timeline order={order} />
       <OrderContents order={order} />
@@ -49,7 +52,7 @@ function Tracking({ order }: { order: Order }): ReactNode {
 function footFor(order: Order, userId: string): ReactNode {
   if (order.userId === userId && allowedMoves(order, 'customer').includes('cancelled'))
     return <CancelButton order={order} />;
-  return isActive(order.status) ? null : <ReorderButton order={order} />;
+  return !isActive(order.status) && linesOf(order, userId).length > 0 && <ReorderButton order={order} />;
 }
 
 export function TrackingScreen({ route }: ScreenProps<'Tracking'>): ReactNode {
@@ -60,7 +63,7 @@ export function TrackingScreen({ route }: ScreenProps<'Tracking'>): ReactNode {
   return (
     <Screen
       title={order ? t('common.orderNumber', { number: order.number }) : t('common.screens.Tracking')}
-      actions={order && <FavouriteButton orderId={order.id} />}
+      actions={order && <UsualButton order={order} />}
       foot={order && footFor(order, me.id)}
     >
       <QueryState query={query}>{(loaded) => <Tracking order={loaded} />}</QueryState>

@@ -6,6 +6,7 @@ import { ShowMore } from '../../../components/ShowMore';
 import { useI18n } from '../../../locales';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useMarkRead, useMessages } from '../../../queries/chat';
+import { useMe } from '../../../queries/me';
 import { useOrder } from '../../../queries/orders';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
@@ -14,11 +15,12 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
   const { t } = useI18n();
   const { orderId } = route.params;
   const order = useOrder(orderId).data;
+  const isStaff = useMe().role === 'staff';
   const messages = useMessages(orderId);
   useMarkRead(orderId, useIsFocused());
   return (
     <Screen
-      title={t('common.screens.Chat')}
+      title={(isStaff && order?.customer?.name) || t('common.screens.Chat')}
       subtitle={order && t('common.orderNumber', { number: order.number })}
       scroll={false}
       foot={messages.data && <Composer key={orderId} orderId={orderId} />}

@@ -21,14 +21,12 @@ function ChatCard({ orderNumber, customerName, last, unread }: InboxEntry): Reac
       onPress={() => navigation.navigate('Chat', { orderId: last.orderId })}
     >
       <Row wrap spread>
-        <Row wrap>
-          <Text bold>{t('common.orderNumber', { number: orderNumber })}</Text>
-          <Text>{customerName}</Text>
-        </Row>
+        <Text bold>{t('common.orderNumber', { number: orderNumber })}</Text>
         <Text variant="caption" color="muted">
           {dateTime(last.createdAt)}
         </Text>
       </Row>
+      {customerName ? <Text>{customerName}</Text> : null}
       <Row>
         <Column fill>
           <Text numberOfLines={1} color={unread > 0 ? 'text' : 'muted'}>
