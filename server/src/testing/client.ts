@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 type Headers = Record<string, string>;
 
+export const withKey = (key: string = randomUUID()) => ({ 'idempotency-key': key });
+
 /** Calls the API over HTTP. Paths leave out /api, and a FormData body is sent as multipart. */
 export function createClient(url: string, token?: string) {
   const call =
@@ -10,7 +12,7 @@ export function createClient(url: string, token?: string) {
       const isForm = body instanceof FormData;
       const sent = new globalThis.Headers({
         ...(token && { authorization: `Bearer ${token}` }),
-        ...(method === 'POST' && { 'idempotency-key': randomUUID() }),
+        ...(method === 'POST' && withKey()),
         ...(body !== undefined && !isForm && { 'content-type': 'application/json' }),
       });
       for (const [name, value] of Object.entries(headers)) sent.set(name, value);

@@ -1,12 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 import { auditMoney } from '../audit/service';
-import { answerBank, applePay, APPROVED_CARD, newCard, tokenise } from '../demo/sandbox/testing/payer';
+import { answerBank, applePay, cardToSave, newCard } from '../demo/sandbox/testing/payer';
 import { startTestServer } from './server';
 
 export { answerBank, applePay };
 
-export const withKey = (key: string = randomUUID()) => ({ 'idempotency-key': key });
+export { withKey } from './client';
 
 /** A test server with the steps that ordering tests share. One Classic Burger costs 2500. */
 export async function openRestaurant(options?: Parameters<typeof startTestServer>[0]) {
@@ -42,11 +41,7 @@ export async function openRestaurant(options?: Parameters<typeof startTestServer
     complete,
     order,
     newCard: (number?: string) => newCard(server.sandbox, number),
-    async cardToSave(verified = true) {
-      const token = await tokenise(server.sandbox, { number: APPROVED_CARD });
-      if (verified) await answerBank(token.verification_url);
-      return { method: 'card', token: token.id, saveCard: true };
-    },
+    cardToSave: (verified?: boolean) => cardToSave(server.sandbox, verified),
     async customerWith(amount) {
       const customer = await server.signIn();
       await customer.post('/topups', { amount, payment: applePay() });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits';
+import { cleanText } from '../typed-input';
 import { fulfilments, optionKinds } from '../vocabulary';
 import {
   code,
@@ -13,7 +14,7 @@ import {
 } from './common';
 
 /** Any short string: one that the menu does not know is flagged on its line. */
-const menuId = z.string().max(64);
+const menuId = z.string().max(64).overwrite(cleanText);
 
 export const lineSchema = z.object({
   itemId: menuId,

@@ -29,6 +29,14 @@ export const text = (max: number, tooLong: ErrorCode = 'text_too_long'): z.ZodSt
     .refine((value) => value.length <= max * 16 && countCharacters(value) <= max, code(tooLong))
     .meta({ description: `At most ${max} characters` });
 
+const isWithinDepth = (value: unknown, depth: number): boolean =>
+  typeof value !== 'object' ||
+  value === null ||
+  (depth > 0 && Object.values(value).every((part) => isWithinDepth(part, depth - 1)));
+
+/** JSON that is passed on unread. Without a bound on its depth, writing it out again could overflow the stack. */
+export const opaqueSchema = z.unknown().refine((value) => isWithinDepth(value, 10), 'Nested too deeply');
+
 export const nameSchema = text(limits.name, 'name_too_long').min(1, code('required'));
 export const reasonSchema = text(limits.reason, 'reason_too_long');
 export const namesShape = { nameAr: nameSchema, nameEn: nameSchema };

@@ -15,6 +15,7 @@ import {
   halalasSchema,
   idSchema,
   instantSchema,
+  opaqueSchema,
   reasonSchema,
   wholeNumber,
 } from './common';
@@ -26,8 +27,7 @@ export const idempotencyHeadersSchema = z.looseObject({ 'idempotency-key': idemp
 
 export const paySchema = z.object({
   method: z.enum(paymentMethods),
-  token: z
-    .unknown()
+  token: opaqueSchema
     .optional()
     .describe("The processor's card token or the Apple Pay token; never a card number"),
   saveCard: z.boolean().optional(),

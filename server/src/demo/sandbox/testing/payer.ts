@@ -39,3 +39,9 @@ export async function answerBank(pageUrl: string | null, result: ChallengeResult
   const response = await fetch(pageUrl!, { method: 'POST', body, redirect: 'manual' });
   return new URL(response.headers.get('location')!);
 }
+
+export async function cardToSave(sandbox: Parameters<typeof tokenise>[0], verified = true) {
+  const token = await tokenise(sandbox, { number: APPROVED_CARD });
+  if (verified) await answerBank(token.verification_url);
+  return { method: 'card', token: token.id, saveCard: true };
+}
