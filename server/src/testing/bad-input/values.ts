@@ -42,7 +42,10 @@ function shapedLike(schema: Schema, name: string, known: Known): fc.Arbitrary<un
   switch (type) {
     case 'object': {
       const fields = Object.entries(properties).map(([field, part]) => [field, fitting(part, field, known)]);
-      return fc.record(Object.fromEntries(fields), { requiredKeys: required, noNullPrototype: true });
+      return fc.record<Record<string, unknown>, string>(Object.fromEntries(fields), {
+        requiredKeys: required,
+        noNullPrototype: true,
+      });
     }
     case 'array':
       return fc.array(fitting(items, name.replace(/s$/, ''), known), { maxLength: 3 });
