@@ -1,6 +1,7 @@
 import { formatPhone } from '@burger/domain';
 import type { Page } from '@playwright/test';
 import { type Account, expect, test } from './testing';
+import { openCounter } from './testing/counter';
 
 /** One Classic Burger without onion, for 25 SAR in cash. */
 async function placeOrder(customer: Account) {
@@ -141,4 +142,33 @@ test('a move that another tablet made first is explained', async ({ demo, openAs
   await expect(
     kitchen.getByText(`Someone changed order #${order.number} first. It is now: Rejected.`),
   ).toBeVisible();
+});
+
+test('in a rush, staff find an order, see its message, and take what ran out off the menu', async ({
+  demo,
+  openAs,
+}) => {
+  const [counter, customer] = [await openCounter(demo), await demo.signIn('customer', 'Maha')];
+  const newOrder = async () =>
+    (await customer.get(`/orders/${await counter.order(customer, ['Double Smash'])}`)).body;
+  const [first, second, third] = [await newOrder(), await newOrder(), await newOrder()];
+  const kitchen = await openAs(counter.staff);
+
+  await button(kitchen, 'Find an order').click();
+  await kitchen.getByRole('searchbox').fill(`#${second.number}`);
+  await expect(kitchen.getByRole('group', { name: /^Order #/ })).toHaveCount(1);
+  await customer.post(`/orders/${second.id}/messages`, { body: 'No pickles, please' });
+  await expect(button(ticketOf(kitchen, second), 'New message No pickles, please')).toBeVisible();
+
+  await button(ticketOf(kitchen, second), 'Reject').click();
+  await kitchen.getByRole('radio', { name: 'An item is sold out' }).click();
+  await kitchen.getByRole('switch', { name: /Double Smash/ }).click();
+  await button(kitchen, 'Until the next opening').click();
+  await button(kitchen, 'Reject order').click();
+  await button(kitchen, 'Show all orders').click();
+  await expect(ticketOf(kitchen, third).getByRole('status')).toContainText(/Sold out.*Double Smash/);
+  await counter.setAvailable('Double Smash', true);
+
+  for (const { id } of [first, third]) await customer.post(`/orders/${id}/status`, { status: 'cancelled' });
+  await expect(kitchen.getByText(`Orders ${first.number}, ${third.number} were cancelled.`)).toBeVisible();
 });

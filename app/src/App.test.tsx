@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
+import { clearInitialURL } from 'expo-linking';
 import { addNetworkStateListener } from 'expo-network';
+import * as Notifications from 'expo-notifications';
 import { joinOrderRoom } from './api/socket';
 import { storage } from './device/storage';
 import { persisted, queryClient } from './queries/client';
@@ -65,4 +67,32 @@ test('a reconnection rejoins the rooms and refetches', async () => {
   expect(currentSocket().emit).toHaveBeenCalledWith('order:join', { orderId: 'order' }, expect.any(Function));
   await waitFor(() => expect(server.callsTo('GET /menu').length).toBeGreaterThan(fetches));
   leave();
+});
+
+test('the notification that starts the app opens its order, as does one tapped later', async () => {
+  const tapOn = (orderId) => ({ notification: { request: { content: { data: { orderId } } } } });
+  jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce(tapOn('first'));
+  const server = await openApp();
+  await waitFor(() => expect(server.callsTo('GET /orders/first')).not.toEqual([]));
+
+  await connected();
+  await serverEmits('push', { orderId: 'second', status: 'ready', title: 'Order #2', body: 'Ready.' });
+  await waitFor(() =>
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: 'status:second',
+      content: { title: 'Order #2', body: 'Ready.', data: { orderId: 'second' } },
+      trigger: { channelId: 'orders' },
+    }),
+  );
+
+  jest.mocked(Notifications.addNotificationResponseReceivedListener).mock.lastCall[0](tapOn('third'));
+  await waitFor(() => expect(server.callsTo('GET /orders/third')).not.toEqual([]));
+});
+
+test('a link is forgotten once followed, so that a change of language does not open it again', async () => {
+  await openApp({ link: 'burger://settings' });
+  const back = await screen.findByRole('button', { name: 'Back' });
+  jest.mocked(clearInitialURL).mockClear();
+  fireEvent.press(back);
+  await waitFor(() => expect(clearInitialURL).toHaveBeenCalled());
 });

@@ -10,7 +10,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { useI18n } from '../locales';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -57,30 +57,33 @@ function OpenDialog({ title, onDismiss, actions, wide, children }: Props): React
       onRequestClose={onDismiss}
     >
       <View style={[StyleSheet.absoluteFill, styles.backdrop]} />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <SafeAreaView style={[styles.centre, narrow && styles.tight]}>
-          <View style={[styles.dialog, wide && styles.wide]}>
-            <Row style={styles.head}>
-              <TextLimit value={largestText.bar}>
-                <Heading style={styles.fill}>{title}</Heading>
-              </TextLimit>
-              <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
-            </Row>
-            <Fade from="top" />
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <CoverContext value={setCovered}>
-                <TextLimit value={largestText.page}>{children}</TextLimit>
-              </CoverContext>
-            </ScrollView>
-            <Fade from="bottom" />
-            {actions ? (
-              <Row wrap style={styles.actions}>
-                <TextLimit value={largestText.bar}>{actions}</TextLimit>
+      {/* On a phone a modal is a window of its own, out of reach of the app's provider. */}
+      <SafeAreaProvider>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <SafeAreaView style={[styles.centre, narrow && styles.tight]}>
+            <View style={[styles.dialog, wide && styles.wide]}>
+              <Row style={styles.head}>
+                <TextLimit value={largestText.bar}>
+                  <Heading style={styles.fill}>{title}</Heading>
+                </TextLimit>
+                <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
               </Row>
-            ) : null}
-          </View>
-        </SafeAreaView>
-      </KeyboardAvoidingView>
+              <Fade from="top" />
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                <CoverContext value={setCovered}>
+                  <TextLimit value={largestText.page}>{children}</TextLimit>
+                </CoverContext>
+              </ScrollView>
+              <Fade from="bottom" />
+              {actions ? (
+                <Row wrap style={styles.actions}>
+                  <TextLimit value={largestText.bar}>{actions}</TextLimit>
+                </Row>
+              ) : null}
+            </View>
+          </SafeAreaView>
+        </KeyboardAvoidingView>
+      </SafeAreaProvider>
     </Modal>
   );
 }

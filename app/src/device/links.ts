@@ -4,3 +4,6 @@ import { clearInitialURL, getLinkingURL } from 'expo-linking';
 export const pendingLink = (): string | null => getLinkingURL();
 
 export const forgetLink = (): void => clearInitialURL();
+
+/** The phone would otherwise open it again after the reload that a change of language needs. */
+export const onLinkFollowed: (() => void) | undefined = forgetLink;

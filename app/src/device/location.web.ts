@@ -20,7 +20,7 @@ export function followLocation({ onMove, onFailure }: Follower): () => void {
     const coords = (await locate().catch(() => undefined))?.coords;
     if (!following) return;
     if (coords) onMove({ lat: coords.latitude, lng: coords.longitude, heading: coords.heading || 0 });
-    else onFailure();
+    else onFailure('failed');
     timer = setTimeout(() => void report(), REPORT_EVERY);
   }
   void report();

@@ -24,7 +24,9 @@ export async function allowNotifications(channelName: string): Promise<boolean> 
 }
 
 export async function areNotificationsBlocked(): Promise<boolean> {
-  return (await Notifications.getPermissionsAsync()).status === 'denied';
+  // Android 13 says "denied" even before it has been asked.
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  return status === 'denied' && !canAskAgain;
 }
 
 /** Replaces any notification with the same key. Does nothing without permission. */

@@ -2,7 +2,7 @@ import type { Role } from '@burger/domain';
 import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { useTheme } from '../components/theme';
-import { forgetLink } from '../device/links';
+import { forgetLink, onLinkFollowed } from '../device/links';
 import { keepOfflineCopy } from '../device/offlineCopy';
 import { useI18n } from '../locales';
 import { useAccountSync } from '../queries/me';
@@ -42,10 +42,12 @@ export function SignedInApp({ role }: { role: Role }): ReactNode {
       theme={navigation}
       direction={direction}
       linking={linksFor(role)}
+      onStateChange={onLinkFollowed}
       documentTitle={{ formatter: (options) => options?.title ?? t('common.appName') }}
     >
-      <Background role={role} />
       <Navigator />
+      {/* After the navigator, which must be mounted before a tapped notification can open its order. */}
+      <Background role={role} />
     </NavigationContainer>
   );
 }

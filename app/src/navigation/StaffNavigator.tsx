@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AccountDataScreen } from '../screens/customer/account/AccountDataScreen';
 import { ChatScreen } from '../screens/shared/chat/ChatScreen';
 import { SettingsScreen } from '../screens/shared/settings/SettingsScreen';
@@ -21,10 +22,12 @@ import { StaffTopBar } from './StaffTopBar';
 const Tab = createBottomTabNavigator<StaffTabs>();
 
 function Board(): ReactNode {
+  // Tab screens count on a bottom bar to clear the home bar, and this one is at the side.
+  const sceneStyle = { paddingBottom: useSafeAreaInsets().bottom };
   return (
     <Tab.Navigator
       tabBar={(props) => <StaffSidebar {...props} />}
-      screenOptions={{ headerShown: false, tabBarPosition: 'left' }}
+      screenOptions={{ headerShown: false, tabBarPosition: 'left', sceneStyle }}
     >
       <Tab.Screen name="Queue" component={QueueScreen} />
       <Tab.Screen name="PastOrders" component={PastOrdersScreen} />

@@ -49,13 +49,15 @@ function SidebarTab({ name, chosen, compact, count, onPress }: TabProps): ReactN
   );
 }
 
-export function StaffSidebar({ state, navigation }: BottomTabBarProps): ReactNode {
+export function StaffSidebar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const compact = useWindowDimensions().width < size.tablet;
   const badges = useSidebarBadges();
   const names = state.routeNames as (keyof StaffTabs)[];
   return (
-    <View style={[styles.sidebar, { width: compact ? size.rail : size.sidebar }]}>
+    <View
+      style={[styles.sidebar, { width: compact ? size.rail : size.sidebar, paddingBottom: insets.bottom }]}
+    >
       <ScrollView>
         <View role="tablist" style={styles.tabs}>
           {names.map((name, index) => (
@@ -92,5 +94,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.accent,
   },
-  cornerBadge: { position: 'absolute', top: space.xs, end: space.xs },
+  cornerBadge: { position: 'absolute', top: 0, end: 0 },
 }));

@@ -35,6 +35,7 @@ export const tabIcons: Record<TabName, [IconName, IconName]> = {
 const barLook = ({ colors, type }: Theme, homeBar: number): BottomTabNavigationOptions => ({
   headerShown: false,
   tabBarLabelPosition: 'below-icon',
+  tabBarHideOnKeyboard: true,
   tabBarActiveTintColor: colors.green,
   tabBarInactiveTintColor: colors.muted,
   // As in the platforms' own bars, a label keeps its size: four have to fit side by side.

@@ -2,13 +2,14 @@ import type { DeliveryProgress, LocationInput, Order } from '@burger/domain';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { fetchDeliveryProgress, fetchDriverOrders, sendLocation } from '../api/delivery';
 import type { ApiError } from '../api/errors';
-import { queryClient } from './client';
+import { persisted, queryClient } from './client';
 import { useOrderRoom, useSocketEvent } from './socket';
 
 export const driverOrdersKey = ['orders', 'driver'];
 
+/** Kept on the device, so that the address is still there where the signal is not. */
 export function useDriverOrders(): UseQueryResult<Order[]> {
-  return useQuery({ queryKey: driverOrdersKey, queryFn: fetchDriverOrders });
+  return useQuery({ queryKey: driverOrdersKey, queryFn: fetchDriverOrders, ...persisted });
 }
 
 export function useDeliveryProgress({ id, status, driverId }: Order): UseQueryResult<DeliveryProgress> {

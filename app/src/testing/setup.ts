@@ -1,9 +1,12 @@
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanup, configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 60_000 });
 
 // The whole app updates by itself, from timers and answers, so tests wait for what they expect instead.
-beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
+Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+// The library's own clean-up is asynchronous, and warns of any answer that arrives during it.
+afterEach(cleanup);
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -21,6 +24,7 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   getLinkingURL: jest.fn(() => null),
   clearInitialURL: jest.fn(),
+  openSettings: jest.fn(async () => undefined),
   openURL: jest.fn(async () => true),
 }));
 jest.mock('expo-secure-store', () => {
@@ -56,8 +60,12 @@ jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
   cancelScheduledNotificationAsync: jest.fn(async () => undefined),
   cancelAllScheduledNotificationsAsync: jest.fn(async () => undefined),
-  getLastNotificationResponse: () => null,
+  getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
 }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({
@@ -65,6 +73,8 @@ jest.mock('expo-location', () => ({
   ActivityType: { AutomotiveNavigation: 2 },
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
   startLocationUpdatesAsync: jest.fn(async () => undefined),
+  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  hasServicesEnabledAsync: jest.fn(async () => true),
   hasStartedLocationUpdatesAsync: jest.fn(async () => true),
   stopLocationUpdatesAsync: jest.fn(async () => undefined),
 }));

@@ -22,3 +22,14 @@ test.each([
 test.each(['Atlantis', '124.75, 46.625', '24.75'])('"%s" finds nothing', (query) =>
   expect(findPlaces(query)).toEqual([]),
 );
+
+test.each([
+  ['حى الشفاء', 'Ash Shifa'],
+  ['الملقى', 'Al Malqa'],
+  ['Ulayya', 'Al Olaya'],
+  ['Al-Sulaymaniya, Riyadh', 'As Sulimaniyah'],
+  ['Yasmeen', 'Al Yasmin'],
+  ['شارع التحلية، حي السليمانية، الرياض 12244', 'As Sulimaniyah'],
+])('"%s", spelt another way or inside an address, finds %s', (query, nameEn) =>
+  expect(findPlaces(query)).toMatchObject([{ nameEn }]),
+);

@@ -1,4 +1,4 @@
-import { createSearch, latinDigits, type Place, type Point } from '@burger/domain';
+import { createSearch, foldForSearch, latinDigits, type Place, type Point } from '@burger/domain';
 import { pointSchema } from '@burger/domain/schemas';
 import { districts } from './districts';
 
@@ -9,6 +9,28 @@ const searchDistricts = createSearch(districts, ({ nameEn, nameAr }) => [
   nameAr,
   'district Riyadh حي الرياض',
 ]);
+
+/** A name without its article, vowels and doubled letters, which are where its spellings differ. */
+const outline = (text: string): string =>
+  ` ${foldForSearch(text)} `
+    .replace(/\b(riyadh|[ae][ldnrstz]h?)\b|الرياض|(?<=\s)ال/g, '')
+    .replace(/[aeiouyw'’اءوي]|[hه](?=\s)/g, '')
+    .replace(/\s+/g, ' ')
+    .replace(/(.)\1/g, '$1');
+
+const outlines = districts.map((place) => ({ place, names: [place.nameEn, place.nameAr].map(outline) }));
+
+/** For another spelling, or a whole address that has the district in it. */
+function districtsNamedIn(text: string): Place[] {
+  const typed = outline(text);
+  return outlines.filter(({ names }) => names.some((name) => typed.includes(name))).map(({ place }) => place);
+}
+
+function findDistricts(query: string): Place[] {
+  const words = query.replace(/[\p{Pd},،]/gu, ' ');
+  const matches = searchDistricts(words);
+  return matches.length > 0 ? matches : districtsNamedIn(words);
+}
 
 const DECIMALS = /(-?\d{1,3}\.\d+)°?\s*N?(?:\s*(?:[,،]|%2C)[\s+]*|\s+)(-?\d{1,3}\.\d+)/i;
 /** In a map's link this is the pin, while the pair after "@" is only where the view was. */
@@ -33,7 +55,7 @@ function parseCoordinates(pasted: string): Point | undefined {
 
 export function findPlaces(query: string): Place[] {
   const point = parseCoordinates(query);
-  if (!point) return searchDistricts(query.replace(/[\p{Pd},،]/gu, ' '));
+  if (!point) return findDistricts(query);
   const name = `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`;
   return [{ ...point, nameEn: name, nameAr: name, approximate: false }];
 }

@@ -50,9 +50,11 @@ export function PhoneMap({
       initialRegion={toRegion(camera)}
       userInterfaceStyle={theme.dark ? 'dark' : 'light'}
       toolbarEnabled={false}
+      moveOnMarkerPress={false}
       rotateEnabled={false}
       pitchEnabled={false}
-      onPress={movePin}
+      // On Android a tap on a marker arrives here too, with the marker's own place.
+      onPress={(event) => event.nativeEvent.action !== 'marker-press' && movePin(event)}
       onPoiClick={movePin}
     >
       {zone && (

@@ -27,7 +27,7 @@ export const delivery: Translation<typeof english> = {
   movePin: 'اسحب الدبوس أو اضغط على الخريطة لتحديد بابك.',
   movePinFromCentre: 'هذا وسط الحي فقط. حرّك الدبوس إلى بابك.',
   pinFirst: 'ضع الدبوس على بابك أولًا.',
-  outsideZone: 'يبعد %{km} كم عن المطعم، ونوصل حتى %{radius} كم.',
+  outsideZone: 'يبعد %{km} كم عن المطعم، ونوصل حتى %{radius} كم. يمكنك الطلب والاستلام من الفرع.',
   label: 'اسم العنوان',
   labelHint: 'مثل البيت أو العمل',
   line: 'الحي والشارع',

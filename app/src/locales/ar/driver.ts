@@ -2,10 +2,12 @@ import type { driver as english } from '../en/driver';
 import type { Translation } from '../types';
 
 export const driver: Translation<typeof english> = {
-  none: 'لا توجد توصيلات بعد',
+  none: 'لا توجد توصيلات حاليًا',
   noneHelp: 'اترك التطبيق مفتوحًا، وستسمع تنبيهًا عندما يسند المطعم إليك طلبًا.',
   assigned: 'توصيلة جديدة',
-  call: 'اتصال',
+  ready: 'جاهز للاستلام',
+  takenBack: 'الطلب رقم %{number} لم يعد ضمن توصيلاتك. إن كان معك فراجع المطعم.',
+  seen: 'تم',
   callNamed: 'اتصال بـ %{name}',
   navigate: 'الاتجاهات',
   cannotOpen: 'لا يوجد تطبيق على هذا الجهاز يفتح ذلك.',

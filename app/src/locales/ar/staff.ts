@@ -3,17 +3,27 @@ import type { Translation } from '../types';
 
 export const staff: Translation<typeof english> = {
   reason: 'السبب',
+  listSeparator: '، ',
   alerts: {
     lost: 'انقطع الاتصال: الطلبات الجديدة لا تصل إلى هذه الشاشة',
     lostHelp: 'تأكد من الواي فاي. تعود اللوحة للعمل تلقائيًا.',
     soundBlocked: 'المتصفح يمنع صوت تنبيه الطلبات.',
     turnOnSound: 'تشغيل الصوت',
-    cancelled: 'أُلغي الطلب رقم %{number}. أوقف تحضيره.',
-    unanswered: 'رُفض الطلب رقم %{number} تلقائيًا لتأخر الرد عليه.',
+    cancelled: {
+      single: 'أُلغي الطلب رقم %{numbers}. أوقف تحضيره.',
+      several: 'أُلغيت الطلبات %{numbers}. أوقف تحضيرها.',
+    },
+    rejected: {
+      single: 'رُفض الطلب رقم %{numbers} تلقائيًا لتأخر الرد عليه.',
+      several: 'رُفضت الطلبات %{numbers} تلقائيًا لتأخر الرد عليها.',
+    },
     seen: 'تم',
   },
   queue: {
     filter: 'عرض الطلبات حسب الحالة',
+    find: 'البحث عن طلب',
+    findBy: 'رقم الطلب أو الاسم أو الجوال',
+    endSearch: 'إغلاق البحث',
     empty: 'لا توجد طلبات حاليًا',
     emptyHelp: 'اترك الشاشة مفتوحة. تظهر الطلبات الجديدة هنا مع صوت تنبيه.',
     noneHere: 'لا توجد طلبات هنا',
@@ -30,6 +40,7 @@ export const staff: Translation<typeof english> = {
   },
   ticket: {
     open: 'فتح الطلب رقم %{number}',
+    newMessage: 'رسالة جديدة',
     justNow: 'الآن',
     waiting: 'منذ %{minutes} د',
     due: 'موعده %{time}',
@@ -70,6 +81,7 @@ export const staff: Translation<typeof english> = {
       original: 'يُعاد %{amount} إلى بطاقة العميل.',
     },
     unpaid: 'لا يوجد مبلغ يُسترجع في هذا الطلب.',
+    switchOff: 'أوقف الصنف الذي نفد',
     keep: 'إبقاء الطلب',
     usual: 'أسباب شائعة',
     seen: 'يظهر السبب للعميل.',

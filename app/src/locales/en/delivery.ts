@@ -24,7 +24,8 @@ export const delivery = {
   movePin: 'Drag the pin, or tap the map, to mark your door.',
   movePinFromCentre: 'This is only the middle of the district. Move the pin to your door.',
   pinFirst: 'Put the pin on your door first.',
-  outsideZone: 'It is %{km} km from the restaurant, and we deliver within %{radius} km.',
+  outsideZone:
+    'It is %{km} km from the restaurant, and we deliver within %{radius} km. You can still order for pickup.',
   label: 'Address name',
   labelHint: 'Such as Home or Work',
   line: 'District and street',

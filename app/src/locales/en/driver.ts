@@ -1,8 +1,10 @@
 export const driver = {
-  none: 'No deliveries yet',
+  none: 'No deliveries right now',
   noneHelp: 'Keep the app open. You will hear a sound when the restaurant gives you an order.',
   assigned: 'New delivery',
-  call: 'Call',
+  ready: 'Ready to pick up',
+  takenBack: 'Order #%{number} is no longer yours to deliver. If you have it, check with the restaurant.',
+  seen: 'Got it',
   callNamed: 'Call %{name}',
   navigate: 'Navigate',
   cannotOpen: 'No app on this device can open that.',

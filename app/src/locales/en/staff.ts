@@ -1,16 +1,26 @@
 export const staff = {
   reason: 'Reason',
+  listSeparator: ', ',
   alerts: {
     lost: 'No connection: new orders are not reaching this screen',
     lostHelp: 'Check the Wi-Fi. The board reconnects by itself.',
     soundBlocked: 'This browser is keeping the order alarm silent.',
     turnOnSound: 'Turn on sound',
-    cancelled: 'Order #%{number} was cancelled. Stop making it.',
-    unanswered: 'Order #%{number} was rejected because nobody answered it in time.',
+    cancelled: {
+      single: 'Order #%{numbers} was cancelled. Stop making it.',
+      several: 'Orders %{numbers} were cancelled. Stop making them.',
+    },
+    rejected: {
+      single: 'Order #%{numbers} was rejected because nobody answered it in time.',
+      several: 'Orders %{numbers} were rejected because nobody answered them in time.',
+    },
     seen: 'Got it',
   },
   queue: {
     filter: 'Show orders by status',
+    find: 'Find an order',
+    findBy: 'Order number, name or phone',
+    endSearch: 'Close the search',
     empty: 'No orders waiting',
     emptyHelp: 'Keep this screen open. New orders appear here with a sound.',
     noneHere: 'No orders here',
@@ -27,6 +37,7 @@ export const staff = {
   },
   ticket: {
     open: 'Open order #%{number}',
+    newMessage: 'New message',
     justNow: 'Just now',
     waiting: 'Waiting %{minutes} min',
     due: 'Due %{time}',
@@ -68,6 +79,7 @@ export const staff = {
     },
     unpaid: 'There is nothing to refund on this order.',
     keep: 'Keep order',
+    switchOff: 'Switch off what has run out',
     usual: 'Common reasons',
     seen: 'The customer sees this.',
   },

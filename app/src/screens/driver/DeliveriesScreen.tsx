@@ -1,3 +1,4 @@
+import { orderStatuses, type Order } from '@burger/domain';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryState } from '../../components/QueryState';
@@ -6,6 +7,12 @@ import { useI18n } from '../../locales';
 import { useDriverOrders } from '../../queries/delivery';
 import { DeliveryCard } from './DeliveryCard';
 import { SharingBanner } from './SharingBanner';
+
+const progress = ({ status }: Order): number => orderStatuses.indexOf(status);
+
+/** What is in the bag, then what waits on the counter, then what is still cooking. */
+const furthestAlongFirst = (orders: Order[]): Order[] =>
+  [...orders].sort((first, second) => progress(second) - progress(first));
 
 export function DeliveriesScreen(): ReactNode {
   const { t } = useI18n();
@@ -18,7 +25,7 @@ export function DeliveriesScreen(): ReactNode {
           orders.length === 0 ? (
             <EmptyState icon="moped-outline" title={t('driver.none')} message={t('driver.noneHelp')} />
           ) : (
-            orders.map((order) => <DeliveryCard key={order.id} order={order} />)
+            furthestAlongFirst(orders).map((order) => <DeliveryCard key={order.id} order={order} />)
           )
         }
       </QueryState>

@@ -5,9 +5,10 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { DeliveryMap } from '../../components/DeliveryMap';
 import { describeAddress } from '../../components/describeAddress';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { PillButton } from '../../components/PillButton';
-import { Column, Row } from '../../components/Stack';
+import { Row } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { Heading, Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
@@ -26,21 +27,15 @@ function Door({ address }: { address: Destination }): ReactNode {
   const handOff = useHandOff();
   return (
     <>
-      <ListRow
-        icon="map-marker-outline"
-        label={address.label}
-        description={describeAddress(address, i18n)}
-        trailing={
-          <PillButton
-            small
-            variant="secondary"
-            icon="navigation-variant-outline"
-            label={t('driver.navigate')}
-            onPress={() => handOff(openDirections(address))}
-          />
-        }
-      />
+      <ListRow icon="map-marker-outline" label={address.label} description={describeAddress(address, i18n)} />
       {address.notes ? <Banner tone="warning" icon="note-text-outline" message={address.notes} /> : null}
+      <PillButton
+        small
+        variant="secondary"
+        icon="navigation-variant-outline"
+        label={t('driver.navigate')}
+        onPress={() => handOff(openDirections(address))}
+      />
     </>
   );
 }
@@ -54,12 +49,10 @@ function Contact({ name, phone, note }: { name: string; phone: string; note?: st
       label={name}
       description={[`\u2066${formatPhone(phone)}\u2069`, note].filter(Boolean).join(' · ')}
       trailing={
-        <PillButton
-          small
-          variant="secondary"
+        <IconButton
           icon="phone-outline"
-          label={t('driver.call')}
-          aria-label={t('driver.callNamed', { name })}
+          fill="tint"
+          label={t('driver.callNamed', { name })}
           onPress={() => handOff(dial(phone))}
         />
       }
@@ -72,22 +65,21 @@ export function DeliveryCard({ order }: { order: Order }): ReactNode {
   const { address, customer, recipientName, recipientPhone } = order;
   return (
     <Card stripe={statusTones[order.status]} testID={`delivery-${order.number}`}>
-      <Row spread>
-        <Column fill>
-          <Heading>{t('common.orderNumber', { number: order.number })}</Heading>
-          <Text variant="label" color="muted">
-            {t('common.items', { count: sum(order.lines.map(({ qty }) => qty)) })} · {t('driver.paid')}
-          </Text>
-        </Column>
+      <Row spread wrap>
+        <Heading>{t('common.orderNumber', { number: order.number })}</Heading>
         <StatusPill status={order.status} />
       </Row>
-      <DeliveryMap order={order} />
+      <Text variant="label" color="muted">
+        {t('common.items', { count: sum(order.lines.map(({ qty }) => qty)) })} · {t('driver.paid')}
+      </Text>
+
       {address && <Door address={address} />}
       {recipientName && recipientPhone ? (
         <Contact name={recipientName} phone={recipientPhone} note={t('driver.recipient')} />
       ) : null}
       {customer?.phone ? <Contact name={customer.name} phone={customer.phone} /> : null}
       <NextStep order={order} />
+      <DeliveryMap order={order} />
     </Card>
   );
 }

@@ -8,7 +8,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { followLocation } from '../../device/location';
+import { followLocation, type LocationFailure } from '../../device/location';
 import { useI18n } from '../../locales';
 import { useDriverOrders, useSendLocation } from '../../queries/delivery';
 import { simulateDrive } from './simulatedDrive';
@@ -16,7 +16,7 @@ import { simulateDrive } from './simulatedDrive';
 type Drive = { orderId: Order['id']; from: Point; to: Point };
 
 type Sharing = {
-  state: 'idle' | 'sharing' | 'failed' | 'simulating';
+  state: 'idle' | 'sharing' | 'simulating' | LocationFailure;
   retry?: () => void;
   simulate?: (drive: Drive) => void;
 };
@@ -30,7 +30,7 @@ export function LocationSharing({ children }: PropsWithChildren): ReactNode {
   const { t } = useI18n();
   const orders = useDriverOrders().data ?? [];
   const send = useSendLocation();
-  const [failed, setFailed] = useState(false);
+  const [failure, setFailure] = useState<LocationFailure>();
   const [attempt, setAttempt] = useState(0);
   const [lastDrive, simulate] = useState<Drive>();
 
@@ -39,7 +39,7 @@ export function LocationSharing({ children }: PropsWithChildren): ReactNode {
   const drive = lastDrive && orderIds.includes(lastDrive.orderId) ? lastDrive : undefined;
 
   const onMove = useEffectEvent((location: LocationInput) => {
-    setFailed(false);
+    setFailure(undefined);
     send.mutate({ orderIds, location });
   });
   useEffect(() => {
@@ -47,12 +47,12 @@ export function LocationSharing({ children }: PropsWithChildren): ReactNode {
     if (drive) return simulateDrive(drive.from, drive.to, (location) => onMove(location));
     return followLocation({
       onMove: (location) => onMove(location),
-      onFailure: () => setFailed(true),
+      onFailure: setFailure,
       notice: { title: t('driver.sharingTitle'), body: t('driver.sharing') },
     });
   }, [active, drive, attempt, t]);
 
-  const whileActive = drive ? 'simulating' : failed ? 'failed' : 'sharing';
+  const whileActive = drive ? 'simulating' : (failure ?? 'sharing');
   const retry = (): void => setAttempt(attempt + 1);
   return (
     <SharingContext value={{ state: active ? whileActive : 'idle', retry, simulate }}>

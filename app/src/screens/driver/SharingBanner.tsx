@@ -1,3 +1,4 @@
+import { openSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { useI18n } from '../../locales';
@@ -7,12 +8,11 @@ export function SharingBanner(): ReactNode {
   const { t } = useI18n();
   const { state, retry } = useLocationSharing();
   if (state === 'idle') return null;
-  if (state !== 'failed') return <Banner icon="crosshairs-gps" message={t(`driver.${state}`)} />;
-  return (
-    <Banner
-      tone="warning"
-      message={t('driver.locationOff')}
-      action={retry && { label: t('common.retry'), onPress: retry }}
-    />
-  );
+  if (state === 'sharing' || state === 'simulating')
+    return <Banner icon="crosshairs-gps" message={t(`driver.${state}`)} />;
+  const action =
+    state === 'blocked'
+      ? { label: t('settings.unblock'), onPress: () => void openSettings() }
+      : retry && { label: t('common.retry'), onPress: retry };
+  return <Banner tone="warning" message={t('driver.locationOff')} action={action} />;
 }

@@ -1,10 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { translators } from '../../locales';
 import { openApp } from '../../testing/app';
+import { returnToApp } from '../../testing/device';
 import { customer } from '../../testing/fixtures';
+import { serverEmits } from '../../testing/socket';
 
 const [[, reportFromTheSystem]] = jest.mocked(defineTask).mock.calls;
+
+beforeEach(() => jest.clearAllMocks());
 
 function openRound(status) {
   const address = { label: 'Home', lat: 24.72, lng: 46.67, line: '', building: '', floor: '', notes: '' };
@@ -45,11 +51,30 @@ test("the phone's location is in use from pickup until delivery, and no longer",
   fireEvent.press(screen.getByText('Delivered'));
   fireEvent.press(await screen.findByText('Yes, delivered'));
   await waitFor(() => expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledTimes(1));
+  expect(screen.queryByText(/no longer yours/)).toBeNull();
 });
 
-test('a driver who refuses location is told, and can still deliver', async () => {
-  jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValueOnce({ granted: false });
+test('a driver who has blocked location can still deliver, and is followed once back from Settings', async () => {
+  jest
+    .mocked(Location.requestForegroundPermissionsAsync)
+    .mockResolvedValueOnce({ granted: false, canAskAgain: false });
   await openRound('out_for_delivery');
-  expect(await screen.findByText(/The customer cannot follow you/)).toBeTruthy();
+  await screen.findByText(/The customer cannot follow you/);
   expect(screen.getByText('Delivered')).toBeTruthy();
+
+  fireEvent.press(screen.getByText(translators.en.t('settings.unblock')));
+  expect(openSettings).toHaveBeenCalled();
+  returnToApp();
+  await waitFor(() => expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1));
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a driver is told when location is switched off, and when a delivery is taken back', async () => {
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValueOnce(false);
+  const server = await openRound('out_for_delivery');
+  await screen.findByText(/The customer cannot follow you/);
+
+  server.answers['GET /driver/orders'] = { orders: [] };
+  await serverEmits('order:status', { orderId: 'o1', status: 'cancelled' });
+  expect(await screen.findByText(/#7 is no longer yours to deliver/)).toBeTruthy();
 });

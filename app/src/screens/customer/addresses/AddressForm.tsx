@@ -109,7 +109,12 @@ export function AddressForm({ address, zone }: { address?: Address; zone: Zone }
         </Column>
       </Row>
       <FormField multiline control={control} name="notes" label={t('delivery.notes')} />
-      <Exit unsaved={Object.keys(formState.dirtyFields).length > 0} saved={save.isSuccess} />
+      <Exit
+        unsaved={
+          Object.keys(formState.dirtyFields).length > 0 || (moved?.kind === 'door' && isInZone(zone, moved))
+        }
+        saved={save.isSuccess}
+      />
     </Screen>
   );
 }

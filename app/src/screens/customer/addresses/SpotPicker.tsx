@@ -17,18 +17,21 @@ type Props = { spot: Spot; zone: Zone; onChange: (spot: Spot) => void; onDistric
 
 export function SpotPicker({ spot, zone, onChange, onDistrict }: Props): ReactNode {
   const { t, name } = useI18n();
-  const markDoor = ({ lat, lng }: Point): void => onChange({ lat, lng, kind: 'door' });
-  const locate = useMutation({ mutationFn: currentPoint, onSuccess: markDoor });
+  const locate = useMutation({ mutationFn: currentPoint });
+  function mark({ lat, lng }: Point, kind: Spot['kind'] = 'door'): void {
+    // Clears a refusal, and keeps a slow fix from moving a pin that was placed by hand meanwhile.
+    locate.reset();
+    onChange({ lat, lng, kind });
+  }
   return (
     <Column gap="sm">
       <PlaceSearch
         onChoose={(place) => {
-          if (!place.approximate) return markDoor(place);
-          onChange({ lat: place.lat, lng: place.lng, kind: 'district' });
-          onDistrict(name(place));
+          mark(place, place.approximate ? 'district' : 'door');
+          if (place.approximate) onDistrict(name(place));
         }}
       />
-      <PinMap point={spot} zone={zone} onChange={markDoor} />
+      <PinMap point={spot} zone={zone} onChange={mark} />
       <Text variant="label" color="muted" aria-live="polite">
         {t(spot.kind === 'district' ? 'delivery.movePinFromCentre' : 'delivery.movePin')}
       </Text>
@@ -38,7 +41,7 @@ export function SpotPicker({ spot, zone, onChange, onDistrict }: Props): ReactNo
         icon="crosshairs-gps"
         label={t('delivery.useMyLocation')}
         loading={locate.isPending}
-        onPress={() => locate.mutate()}
+        onPress={() => locate.mutate(undefined, { onSuccess: (point) => mark(point) })}
       />
       {locate.isError && <Banner tone="warning" message={t('delivery.locationOff')} />}
     </Column>

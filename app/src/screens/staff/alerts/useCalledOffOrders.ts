@@ -1,16 +1,19 @@
 import type { Order } from '@burger/domain';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { wasAskedHere } from '../../../queries/ownMoves';
 import { fetchOutcome, useQueue } from '../../../queries/staff';
-import { cancelledHere } from '../ticket/useStaffMove';
 
 const isNews = ({ id, status, rejectReason }: Order): boolean =>
-  status === 'cancelled' ? !cancelledHere.has(id) : status === 'rejected' && rejectReason === null;
+  status === 'cancelled' ? !wasAskedHere(id, status) : status === 'rejected' && rejectReason === null;
 
 /**
  * Orders cancelled elsewhere, or rejected for want of an answer, until each is dismissed.
  * They are found by comparing queues, so one that went while the socket was down is noticed too.
  */
-export function useCalledOffOrders(onNews: () => void): { orders: Order[]; dismiss: (id: string) => void } {
+export function useCalledOffOrders(onNews: () => void): {
+  orders: Order[];
+  dismiss: (seen: Order[]) => void;
+} {
   const queue = useQueue().data;
   const earlier = useRef<Order[]>([]);
   const [orders, setOrders] = useState<Order[]>([]);
@@ -27,5 +30,5 @@ export function useCalledOffOrders(onNews: () => void): { orders: Order[]; dismi
     for (const { id } of gone) fetchOutcome(id).then((order) => report(order), console.warn);
   }, [queue]);
 
-  return { orders, dismiss: (id) => setOrders((shown) => shown.filter((order) => order.id !== id)) };
+  return { orders, dismiss: (seen) => setOrders((shown) => shown.filter((order) => !seen.includes(order))) };
 }

@@ -1,14 +1,20 @@
 import { activeStatuses, type Order } from '@burger/domain';
+import { size, space } from '@burger/theme';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner, ErrorBanner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { FilterPills } from '../../../components/FilterPills';
+import { IconButton } from '../../../components/IconButton';
 import { PillButton } from '../../../components/PillButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { SearchField } from '../../../components/SearchField';
+import { Row } from '../../../components/Stack';
 import { useI18n } from '../../../locales';
 import { useBranch } from '../../../queries/branch';
 import { usePauseOrdering, useQueue } from '../../../queries/staff';
+import { findOrders } from './findOrders';
 import { TicketBoard } from './TicketBoard';
 
 const filters = ['all', ...activeStatuses] as const;
@@ -17,26 +23,57 @@ type Filter = (typeof filters)[number];
 function FilteredQueue({ orders }: { orders: Order[] }): ReactNode {
   const { t } = useI18n();
   const [filter, setFilter] = useState<Filter>('all');
+  const [search, setSearch] = useState<string>();
+
   const under = (value: Filter): Order[] =>
     orders.filter(({ status }) => value === 'all' || status === value);
   const options = filters.map((value) => ({
     value,
     label: `${t(value === 'all' ? 'common.all' : `common.status.${value}`)} (${under(value).length})`,
   }));
-  const shown = under(filter);
-  if (orders.length === 0) {
-    return <EmptyState icon="chef-hat" title={t('staff.queue.empty')} message={t('staff.queue.emptyHelp')} />;
+  const shown = search === undefined ? under(filter) : findOrders(orders, search);
+  function showAll(): void {
+    setFilter('all');
+    setSearch(undefined);
   }
   return (
     <>
-      <FilterPills label={t('staff.queue.filter')} options={options} value={filter} onChange={setFilter} />
+      {search === undefined ? (
+        <Row>
+          <IconButton
+            icon="magnify"
+            fill="surface"
+            label={t('staff.queue.find')}
+            onPress={() => setSearch('')}
+          />
+          <View style={styles.fill}>
+            <FilterPills
+              label={t('staff.queue.filter')}
+              options={options}
+              value={filter}
+              onChange={setFilter}
+            />
+          </View>
+        </Row>
+      ) : (
+        <Row>
+          <IconButton icon="arrow-left" label={t('staff.queue.endSearch')} onPress={showAll} />
+          <SearchField
+            autoFocus
+            label={t('staff.queue.findBy')}
+            value={search}
+            onChangeText={setSearch}
+            style={styles.fill}
+          />
+        </Row>
+      )}
       {shown.length > 0 ? (
-        <TicketBoard orders={shown} inLanes={filter === 'all'} />
+        <TicketBoard orders={shown} inLanes={search === undefined && filter === 'all'} />
       ) : (
         <EmptyState
           icon="chef-hat"
           title={t('staff.queue.noneHere')}
-          action={{ label: t('staff.queue.showAll'), onPress: () => setFilter('all') }}
+          action={{ label: t('staff.queue.showAll'), onPress: showAll }}
         />
       )}
     </>
@@ -48,25 +85,45 @@ export function QueueScreen(): ReactNode {
   const queue = useQueue();
   const branch = useBranch().data;
   const pause = usePauseOrdering();
+  const compact = useWindowDimensions().width < size.tablet;
   const paused = branch?.isPaused ?? false;
-  const pauseButton = (
-    <PillButton
-      small
-      variant={paused ? 'primary' : 'secondary'}
-      icon={paused ? 'play' : 'pause'}
-      label={t(paused ? 'staff.queue.resume' : 'staff.queue.pause')}
-      loading={pause.isPending}
-      onPress={() => pause.mutate(!paused)}
-    />
+  const toggle = {
+    icon: paused ? 'play' : 'pause',
+    label: t(paused ? 'staff.queue.resume' : 'staff.queue.pause'),
+    onPress: () => pause.mutate(!paused),
+  } as const;
+  const pauseButton = compact ? (
+    <IconButton {...toggle} fill={paused ? 'primary' : 'surface'} disabled={pause.isPending} />
+  ) : (
+    <PillButton {...toggle} small variant={paused ? 'primary' : 'secondary'} loading={pause.isPending} />
   );
   return (
-    <Screen wide title={t('common.screens.Queue')} actions={pauseButton}>
+    <Screen
+      wide
+      scroll={false}
+      title={t('common.screens.Queue')}
+      actions={pauseButton}
+      contentStyle={styles.content}
+    >
       <ErrorBanner error={pause.error} />
       {paused && <Banner tone="warning" icon="pause" message={t('staff.queue.paused')} />}
       {branch && !branch.isOpen && !paused && (
         <Banner message={t('staff.queue.closed', { time: time(branch.nextOpensAt) })} />
       )}
-      <QueryState query={queue}>{(orders) => <FilteredQueue orders={orders} />}</QueryState>
+      <QueryState query={queue}>
+        {(orders) =>
+          orders.length > 0 ? (
+            <FilteredQueue orders={orders} />
+          ) : (
+            <EmptyState icon="chef-hat" title={t('staff.queue.empty')} message={t('staff.queue.emptyHelp')} />
+          )
+        }
+      </QueryState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, paddingHorizontal: space.page, paddingTop: space.xs },
+  fill: { flex: 1 },
+});

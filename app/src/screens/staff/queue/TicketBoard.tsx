@@ -2,11 +2,12 @@ import type { Order, OrderStatus } from '@burger/domain';
 import { radius, size, space } from '@burger/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Column } from '../../../components/Stack';
 import { Heading, Text } from '../../../components/Text';
 import { makeStyles } from '../../../components/theme';
 import { useI18n } from '../../../locales';
+import { useInbox } from '../../../queries/chat';
 import { Ticket } from '../ticket/Ticket';
 
 const lanes: { name: 'fresh' | 'cooking' | 'leaving'; statuses: OrderStatus[] }[] = [
@@ -15,11 +16,18 @@ const lanes: { name: 'fresh' | 'cooking' | 'leaving'; statuses: OrderStatus[] }[
   { name: 'leaving', statuses: ['ready', 'out_for_delivery'] },
 ];
 
-/** Three lanes where there is room for them. Otherwise a grid, in the lanes' order, so new orders come first. */
+// A tap on a ticket's button counts while the search's keyboard is open.
+const scrolling = { keyboardShouldPersistTaps: 'handled' } as const;
+
+/**
+ * Three lanes where there is room for them, each scrolling by itself, so that a rush of new orders never hides the
+ * ready ones. Otherwise a grid, in the lanes' order, so new orders come first.
+ */
 export function TicketBoard({ orders, inLanes }: { orders: Order[]; inLanes: boolean }): ReactNode {
   const styles = useStyles();
   const { t } = useI18n();
   const navigation = useNavigation();
+  const chats = useInbox().data;
   const room = useWindowDimensions().width - size.sidebar;
   const columns = Math.max(1, Math.min(lanes.length, Math.floor(room / size.ticket)));
   const filled = lanes.map(({ name, statuses }) => ({
@@ -30,38 +38,48 @@ export function TicketBoard({ orders, inLanes }: { orders: Order[]; inLanes: boo
     <Ticket
       key={order.id}
       order={order}
+      unread={chats?.find(({ last, unread }) => unread > 0 && last.orderId === order.id)?.last}
       onOpen={() => navigation.navigate('StaffOrder', { orderId: order.id })}
     />
   );
-  const cell = [styles.cell, { width: `${100 / columns}%` as const }];
 
+  if (!inLanes || columns < lanes.length) {
+    return (
+      <ScrollView {...scrolling} style={styles.bleed} contentContainerStyle={[styles.tickets, styles.grid]}>
+        {filled
+          .flatMap(({ held }) => held)
+          .map((order) => (
+            <View key={order.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
+              {ticket(order)}
+            </View>
+          ))}
+      </ScrollView>
+    );
+  }
   return (
-    <View style={styles.grid}>
-      {inLanes && columns === lanes.length
-        ? filled.map(({ name, held }) => (
-            <Column key={name} gap="md" style={cell}>
-              <Heading color="green">{t(`staff.lanes.${name}`)}</Heading>
-              {held.map(ticket)}
-              {held.length === 0 && (
-                <Text color="muted" align="center" style={styles.vacant}>
-                  {t('staff.queue.noneHere')}
-                </Text>
-              )}
-            </Column>
-          ))
-        : filled
-            .flatMap(({ held }) => held)
-            .map((order) => (
-              <View key={order.id} style={cell}>
-                {ticket(order)}
-              </View>
-            ))}
+    <View style={styles.lanes}>
+      {filled.map(({ name, held }) => (
+        <Column key={name} fill gap="sm">
+          <Heading color="green">{`${t(`staff.lanes.${name}`)} (${held.length})`}</Heading>
+          <ScrollView {...scrolling} contentContainerStyle={styles.tickets}>
+            {held.map(ticket)}
+            {held.length === 0 && (
+              <Text color="muted" align="center" style={styles.vacant}>
+                {t('staff.queue.noneHere')}
+              </Text>
+            )}
+          </ScrollView>
+        </Column>
+      ))}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, marginHorizontal: -space.md / 2 },
+  lanes: { flex: 1, flexDirection: 'row', gap: space.md },
+  tickets: { rowGap: space.md, paddingBottom: space.xl },
+  bleed: { marginHorizontal: -space.md / 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { paddingHorizontal: space.md / 2 },
   vacant: {
     padding: space.xl,

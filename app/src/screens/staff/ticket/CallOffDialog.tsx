@@ -2,6 +2,7 @@ import {
   canRefundToOriginal,
   isCardMethod,
   refundableAmount,
+  sum,
   type Order,
   type RefundTarget,
 } from '@burger/domain';
@@ -15,13 +16,14 @@ import { FilterPills } from '../../../components/FilterPills';
 import { FormField } from '../../../components/FormField';
 import { useI18n } from '../../../locales';
 import { RefundTargets } from '../refunds/RefundTargets';
+import { StockSwitches } from './SoldOut';
 import { useStaffMove } from './useStaffMove';
 
 const formSchema = z.object({ reason: reasonSchema.min(1, 'reason_required') });
 
 const usualReasons = {
   rejected: ['soldOut', 'busy', 'closing'],
-  cancelled: ['asked', 'noShow', 'undelivered'],
+  cancelled: ['asked', 'soldOut', 'noShow', 'undelivered'],
 } as const;
 
 type Props = { order: Order; status: 'rejected' | 'cancelled'; onClose: () => void };
@@ -36,7 +38,7 @@ export function CallOffDialog({ order, status, onClose }: Props): ReactNode {
   });
   const reason = useWatch({ control, name: 'reason' });
   const reasons = usualReasons[status].map((key) => t(`staff.reasons.${key}`));
-  const owed = order.payments.reduce((sum, payment) => sum + refundableAmount(payment), 0);
+  const owed = sum(order.payments.map(refundableAmount));
   const card = order.payments.find(
     (payment) => isCardMethod(payment.method) && refundableAmount(payment) > 0,
   );
@@ -64,6 +66,7 @@ export function CallOffDialog({ order, status, onClose }: Props): ReactNode {
         onChange={(value) => setValue('reason', value, { shouldValidate: true })}
       />
       <FormField control={control} name="reason" label={t('staff.reason')} hint={t('staff.callOff.seen')} />
+      {reason === t('staff.reasons.soldOut') && <StockSwitches order={order} />}
       {card && (
         <RefundTargets
           payment={card}

@@ -1,4 +1,4 @@
-import { formatPhone, isActive, type Order } from '@burger/domain';
+import { formatPhone, isActive, type ChatMessage, type Order } from '@burger/domain';
 import { size, space, statusTones } from '@burger/theme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,14 +13,20 @@ import { Heading, Text } from '../../../components/Text';
 import { makeStyles } from '../../../components/theme';
 import { useI18n } from '../../../locales';
 import { DriverRow } from './DriverRow';
+import { SoldOutWarning } from './SoldOut';
 import { TicketActions } from './TicketActions';
 import { TicketLine } from './TicketLine';
+import { UnreadMessage } from './UnreadMessage';
 import { Waiting } from './Waiting';
+
+const shrinks = { flexShrink: 1 };
 
 function Contact({ name, phone }: { name: string; phone: string | null }): ReactNode {
   return (
     <Row spread wrap>
-      <Text bold>{name}</Text>
+      <Text bold style={shrinks}>
+        {name}
+      </Text>
       {phone ? (
         <Text ltr selectable variant="label" color="muted">
           {formatPhone(phone)}
@@ -51,15 +57,17 @@ function Payment({ order }: { order: Order }): ReactNode {
   return (
     <Row>
       <Icon name={cash ? 'cash' : 'check'} tone={cash ? 'warning' : 'success'} />
-      <Text bold={cash} tone={cash ? 'warning' : 'success'}>
+      <Text bold={cash} tone={cash ? 'warning' : 'success'} style={shrinks}>
         {t(cash ? 'staff.ticket.collect' : 'staff.ticket.paid', { amount: money(order.total) })}
       </Text>
     </Row>
   );
 }
 
+type Props = { order: Order; unread?: ChatMessage; onOpen?: () => void };
+
 /** All that the kitchen needs to make an order and move it on. */
-export function Ticket({ order, onOpen }: { order: Order; onOpen?: () => void }): ReactNode {
+export function Ticket({ order, unread, onOpen }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useI18n();
   const { number, status, fulfilment, customer } = order;
@@ -86,6 +94,8 @@ export function Ticket({ order, onOpen }: { order: Order; onOpen?: () => void })
       </Row>
       {active && <Waiting order={order} />}
       <Contact name={customer?.name || t('common.roles.customer')} phone={customer?.phone ?? null} />
+      {unread && <UnreadMessage message={unread} />}
+      {(status === 'placed' || status === 'accepted') && <SoldOutWarning order={order} />}
       <View style={styles.rule} />
       <Column gap="md">
         <LinesByPerson lines={order.lines}>{(line) => <TicketLine line={line} />}</LinesByPerson>

@@ -1,4 +1,5 @@
 import { allowedMoves, nextStatus, type Order, type OrderStatus } from '@burger/domain';
+import { space } from '@burger/theme';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ErrorBanner } from '../../../components/Banner';
@@ -31,7 +32,7 @@ export function TicketActions({ order }: { order: Order }): ReactNode {
   return (
     <>
       <ErrorBanner error={move.error} />
-      <Row wrap>
+      <Row wrap gap="xs">
         <PillButton
           label={t(steps[next] ?? lastStep)}
           loading={move.pending}
@@ -43,6 +44,7 @@ export function TicketActions({ order }: { order: Order }): ReactNode {
           variant="text"
           label={t(`staff.callOff.${exit}.short`)}
           onPress={() => setAsking(exit)}
+          style={styles.exit}
         />
       </Row>
       {asking === 'accepted' && <AcceptDialog order={order} onClose={close} />}
@@ -51,4 +53,7 @@ export function TicketActions({ order }: { order: Order }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ next: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  next: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md },
+  exit: { paddingHorizontal: space.sm },
+});

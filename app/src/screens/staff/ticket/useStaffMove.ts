@@ -4,9 +4,6 @@ import { showToast } from '../../../components/toast';
 import { useI18n } from '../../../locales';
 import { useMoveOrder } from '../../../queries/orders';
 
-/** This tablet needs no alarm for the orders that it cancelled itself. */
-export const cancelledHere = new Set<string>();
-
 type StaffMove = { send: (change: StatusChange) => void; pending: boolean; error: ApiError | null };
 
 /** Moves an order. A conflict is told in a toast, because the ticket that asked has moved or gone by then. */
@@ -15,7 +12,6 @@ export function useStaffMove({ id, number }: Order, onDone?: () => void): StaffM
   const move = useMoveOrder();
 
   function explain(error: unknown): void {
-    cancelledHere.delete(id);
     if (!(error instanceof ApiError) || error.code !== 'status_conflict') return;
     const current = orderStatuses.find((status) => status === error.details.status);
     const status = current ? t(`common.status.${current}`) : '';
@@ -24,7 +20,6 @@ export function useStaffMove({ id, number }: Order, onDone?: () => void): StaffM
   }
 
   function send(change: StatusChange): void {
-    if (change.status === 'cancelled') cancelledHere.add(id);
     move.mutateAsync({ id, ...change }).then(() => onDone?.(), explain);
   }
 
