@@ -40,7 +40,7 @@ export function TextField({
   const styles = useStyles();
   const { colors, dark } = useTheme();
   const { isRTL } = useI18n();
-  // With a most lines given, a field starts at one line and grows.
+  // Given a limit to its lines, a field starts at one and grows.
   const grows = input.multiline && input.numberOfLines !== undefined;
   const [focused, setFocused] = useState(false);
   return (

@@ -1,0 +1,45 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { scheduleNotificationAsync } from 'expo-notifications';
+import { openApp, restartApp } from '../../../testing/app';
+import { serverEmits } from '../../../testing/socket';
+
+const reply = {
+  id: 'm1',
+  orderId: 'o1',
+  senderId: 'staff',
+  fromStaff: true,
+  body: 'Which car?',
+  photoKey: null,
+  createdAt: '2027-01-06T16:00:00.000Z',
+  readAt: null,
+};
+const answers = {
+  'GET /orders/o1/messages': { messages: [], nextCursor: null },
+  'POST /orders/o1/messages': reply,
+};
+const link = 'burger://orders/o1/chat';
+
+beforeEach(() => jest.mocked(scheduleNotificationAsync).mockClear());
+
+test('a reply is announced for any chat but the open one, whose unsent text survives a restart', async () => {
+  const { callsTo } = await openApp({ answers, link });
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'The orange\none');
+  await serverEmits('chat:message', reply);
+  await serverEmits('chat:message', { ...reply, orderId: 'o2' });
+  expect(jest.mocked(scheduleNotificationAsync).mock.calls).toMatchObject([
+    [{ content: { body: 'Which car?', data: { orderId: 'o2' } } }],
+  ]);
+
+  await restartApp();
+  fireEvent.press(await screen.findByRole('button', { name: 'Send' }));
+  await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
+  expect(callsTo('POST /orders/o1/messages')).toMatchObject([{ body: { body: 'The orange\none' } }]);
+});
+
+test('with notifications off, a reply raises no notice', async () => {
+  await openApp({ answers, link, saved: { settings: { notifications: false } } });
+  await screen.findByLabelText('Message');
+  await serverEmits('chat:message', { ...reply, orderId: 'o2' });
+  expect(screen.queryByText('Which car?')).toBeNull();
+  expect(scheduleNotificationAsync).not.toHaveBeenCalled();
+});
