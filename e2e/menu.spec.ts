@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { expect, test } from './testing';
+import { expectAccessible, tabTo } from './testing/access';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
@@ -52,6 +52,8 @@ test('acceptance check 12: offline, the cached menu opens and Checkout is disabl
     .poll(async () => JSON.stringify(await page.context().storageState()))
     .toContain('Double Smash');
 
+  await expect.poll(async () => JSON.stringify(await page.context().storageState())).toContain('nextCursor');
+
   await page.context().setOffline(true);
   await page.reload();
   await expect(page.getByText('Double Smash', { exact: true })).toBeVisible();
@@ -89,10 +91,33 @@ test('a cart shows a new price, and flags a line that has left the menu', async 
   await expect(button(page, /^Checkout/)).toBeDisabled();
 });
 
-async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
-}
+test('a keyboard alone fills the cart, in double-size text at 320 px', async ({ openAs }) => {
+  const page = await openAs('customer', { viewport: { width: 320, height: 700 } });
+  const settings = await page.context().newCDPSession(page);
+  await settings.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.reload();
+
+  await tabTo(page.getByRole('searchbox'), 'Space');
+  await page.keyboard.type('classic burger');
+  await expect(page.getByRole('radiogroup')).toBeHidden();
+  await tabTo(button(page, 'Add Classic Burger'), 'Enter');
+  await expect(page.getByText('Water', { exact: true }).last()).toHaveCSS('font-size', '32px');
+  await tabTo(page.getByRole('radio', { name: 'Water' }), 'Space');
+  await expect(button(page, /^Add to cart/)).toBeInViewport({ ratio: 1 });
+  await tabTo(button(page, /^Add to cart/), 'Enter');
+  await expect(button(page, 'Add Classic Burger')).toBeFocused();
+
+  await tabTo(button(page, /^View cart/), 'Space');
+  const gift = button(page, /^Order for someone else/);
+  await tabTo(gift, 'Enter');
+  const close = page.getByRole('dialog').getByRole('button', { name: 'Close' });
+  await expect(close).toBeFocused();
+  await page.keyboard.press('Shift+Tab');
+  await expect(button(page, 'Save')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(gift).toBeFocused();
+  await expect(button(page, /^Checkout/)).toBeInViewport({ ratio: 1 });
+});
 
 const labels = {
   en: { item: 'Add Classic Burger', drink: 'Water', add: /^Add to cart/, cart: /^View cart/ },

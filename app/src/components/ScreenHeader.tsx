@@ -27,7 +27,7 @@ export function ScreenHeader({ title, subtitle, actions, onBack }: HeaderProps):
         <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack ?? navigation.goBack} />
       )}
       <Column fill>
-        <Heading aria-level={1} variant={stacked ? 'heading' : 'title'} numberOfLines={2}>
+        <Heading aria-level={1} variant={stacked ? 'heading' : 'title'} numberOfLines={3}>
           {title}
         </Heading>
         {subtitle ? (

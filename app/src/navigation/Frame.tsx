@@ -4,6 +4,9 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { makeStyles } from '../components/theme';
 import { useBranch } from '../queries/branch';
 import { DemoBar } from '../screens/demo/DemoBar';
+import { deferred } from './deferred';
+
+const DemoControls = deferred('DemoControls', null);
 
 /** Keeps the screens clear of the status bar, the notch and the keyboard, under the demo's bar. */
 export function Frame({ fullBleed, children }: PropsWithChildren<{ fullBleed?: boolean }>): ReactNode {
@@ -19,7 +22,7 @@ export function Frame({ fullBleed, children }: PropsWithChildren<{ fullBleed?: b
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View role="main" style={[styles.page, inset && margins]}>
-        {branch?.demo && <DemoBar branch={branch} />}
+        {branch?.demo && <DemoBar branch={branch} Controls={DemoControls} />}
         <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>
       </View>
     </KeyboardAvoidingView>

@@ -17,6 +17,7 @@ export { OrdersScreen } from '../screens/customer/orders/OrdersScreen';
 export { ReceiptScreen } from '../screens/customer/receipt/ReceiptScreen';
 export { TrackingScreen } from '../screens/customer/tracking/TrackingScreen';
 export { WalletScreen } from '../screens/customer/wallet/WalletScreen';
+export { DemoControls } from '../screens/demo/DemoControls';
 export { ChatScreen } from '../screens/shared/chat/ChatScreen';
 export { SettingsScreen } from '../screens/shared/settings/SettingsScreen';
 export { DriverNavigator } from './DriverNavigator';

@@ -92,23 +92,24 @@ export function CartLineCard({ seen, current, position, problems }: Props): Reac
           disabled={gone}
           onChange={(qty) => dispatch(lineEdited(withQuantity(seen, qty)))}
         />
-        <Column fill />
-        {!gone && (
-          <PillButton
-            small
-            variant="text"
-            icon="pencil-outline"
-            label={t('common.edit')}
-            aria-label={t('cart.editNamed', { name })}
-            onPress={edit}
+        <Row style={styles.actions}>
+          {!gone && (
+            <PillButton
+              small
+              variant="text"
+
+              label={t('common.edit')}
+              aria-label={t('cart.editNamed', { name })}
+              onPress={edit}
+            />
+          )}
+          <IconButton
+            icon="trash-can-outline"
+            color={gone ? 'error' : 'muted'}
+            label={t('common.removeNamed', { name })}
+            onPress={remove}
           />
-        )}
-        <IconButton
-          icon="trash-can-outline"
-          color={gone ? 'error' : 'muted'}
-          label={t('common.removeNamed', { name })}
-          onPress={remove}
-        />
+        </Row>
       </Row>
     </Card>
   );
@@ -116,6 +117,7 @@ export function CartLineCard({ seen, current, position, problems }: Props): Reac
 
 const styles = StyleSheet.create({
   card: { padding: space.md },
+  actions: { gap: 0, marginStart: 'auto' },
   top: { alignItems: 'flex-start' },
   title: { alignItems: 'flex-start', rowGap: 0 },
   name: { flex: 1, minWidth: '55%' },

@@ -3,7 +3,7 @@ import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from
 import { StyleSheet, View } from 'react-native';
 import type { Collection, Inputs } from '../../../api/editor';
 import { AppDialog } from '../../../components/AppDialog';
-import { ErrorBanner } from '../../../components/Banner';
+
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { PillButton } from '../../../components/PillButton';
 import { showToast } from '../../../components/toast';
@@ -11,6 +11,7 @@ import { useLeaveWarning } from '../../../device/leaveWarning';
 import { useI18n } from '../../../locales';
 import { useDeleteRecord, useSaveRecord } from '../../../queries/editor';
 import { useIsUploadingPhoto } from '../../../queries/media';
+import { FormProblem } from './FormProblem';
 
 type Props<Name extends Collection, Values extends FieldValues> = PropsWithChildren<{
   collection: Name;
@@ -35,7 +36,7 @@ export function EditorDialog<Name extends Collection, Values extends FieldValues
   const { t } = useI18n();
   const save = useSaveRecord(collection, id);
   const uploading = useIsUploadingPhoto();
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
   const [question, setQuestion] = useState<'discard' | 'delete'>();
   const kind: Collection = collection;
   const unsaved = isDirty || uploading;
@@ -49,12 +50,11 @@ export function EditorDialog<Name extends Collection, Values extends FieldValues
   const submit = form.handleSubmit((input) => save.mutate(input, { onSuccess: saved }));
   const dismiss = (): void => (unsaved ? setQuestion('discard') : onClose());
   const keepEditing = (): void => setQuestion(undefined);
-  const problem = Object.keys(errors).length > 0 ? 'invalid_input' : save.error;
 
   const actions = (
     <>
       <View style={styles.wholeLine}>
-        <ErrorBanner error={problem} />
+        <FormProblem saveError={save.error} />
       </View>
       {id && (
         <PillButton
@@ -76,26 +76,28 @@ export function EditorDialog<Name extends Collection, Values extends FieldValues
     </>
   );
   return (
-    <AppDialog
-      wide={wide}
-      title={t(`editor.${kind}.${id ? 'edit' : 'add'}`)}
-      onDismiss={dismiss}
-      actions={actions}
-    >
-      <FormProvider {...form}>{children}</FormProvider>
-      <ConfirmDialog
-        danger
-        visible={question === 'discard'}
-        title={t('editor.discardTitle')}
-        confirmLabel={t('editor.discard')}
-        cancelLabel={t('editor.keepEditing')}
-        onConfirm={onClose}
-        onDismiss={keepEditing}
-      />
-      {id && question === 'delete' && (
-        <DeleteQuestion collection={collection} id={id} onDeleted={onClose} onDismiss={keepEditing} />
-      )}
-    </AppDialog>
+    <FormProvider {...form}>
+      <AppDialog
+        wide={wide}
+        title={t(`editor.${kind}.${id ? 'edit' : 'add'}`)}
+        onDismiss={dismiss}
+        actions={actions}
+      >
+        {children}
+        <ConfirmDialog
+          danger
+          visible={question === 'discard'}
+          title={t('editor.discardTitle')}
+          confirmLabel={t('editor.discard')}
+          cancelLabel={t('editor.keepEditing')}
+          onConfirm={onClose}
+          onDismiss={keepEditing}
+        />
+        {id && question === 'delete' && (
+          <DeleteQuestion collection={collection} id={id} onDeleted={onClose} onDismiss={keepEditing} />
+        )}
+      </AppDialog>
+    </FormProvider>
   );
 }
 

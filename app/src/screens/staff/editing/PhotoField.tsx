@@ -12,12 +12,15 @@ import { makeStyles } from '../../../components/theme';
 import { pickPhoto, type PickedPhoto } from '../../../device/photos';
 import { useI18n } from '../../../locales';
 import { useUploadPhoto } from '../../../queries/media';
+import { useAppSelector } from '../../../store';
 
 /** Edits the form's `photoKey`. The preview has the shape in which customers see the photo. */
 export function PhotoField({ aspectRatio, hint }: { aspectRatio: number; hint: string }): ReactNode {
   const styles = useStyles();
   const { t } = useI18n();
   const { field } = useController({ name: 'photoKey' });
+  // An upload is its owner's alone until a save publishes it.
+  const token = useAppSelector(({ session }) => session.token);
   const upload = useUploadPhoto();
   const send = (photo: PickedPhoto | null | undefined): void => {
     if (photo) upload.mutate(photo, { onSuccess: (key) => field.onChange(key) });
@@ -27,7 +30,7 @@ export function PhotoField({ aspectRatio, hint }: { aspectRatio: number; hint: s
   return (
     <Column gap="sm">
       <Row wrap gap="lg">
-        <Photo photoKey={field.value} style={[styles.preview, { aspectRatio }]} />
+        <Photo photoKey={field.value} token={token} style={[styles.preview, { aspectRatio }]} />
         <Column gap="sm" style={styles.controls}>
           {upload.isPending ? (
             <Progress percent={Math.round(upload.progress * 100)} />

@@ -26,15 +26,13 @@ export function RecordRow({ title, detail, photoKey, tag, onEdit, children }: Pr
     <>
       {photoKey !== undefined && <Photo photoKey={photoKey} size={size.thumbnail} />}
       <Column fill>
-        <Row gap="xs">
-          <Text bold style={styles.title}>
-            {title}
+        <Text bold>{title}</Text>
+        <Row>
+          <Text variant="label" color="muted" style={styles.detail}>
+            {detail}
           </Text>
           {onEdit && <Icon name="pencil-outline" color="muted" size={size.iconSmall} />}
         </Row>
-        <Text variant="label" color="muted">
-          {detail}
-        </Text>
       </Column>
     </>
   );
@@ -73,5 +71,5 @@ const styles = StyleSheet.create({
     minHeight: size.target,
     borderRadius: radius.photo,
   },
-  title: { flexShrink: 1, minWidth: 0 },
+  detail: { flexShrink: 1 },
 });

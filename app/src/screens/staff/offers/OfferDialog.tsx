@@ -1,8 +1,8 @@
 import { offerTypes, type Offer, type OfferInput } from '@burger/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
-import { ErrorBanner } from '../../../components/Banner';
+import { useForm, useWatch } from 'react-hook-form';
+
 import { useI18n } from '../../../locales';
 import { serverNow } from '../../../queries/branch';
 import { EditorDialog } from '../editing/EditorDialog';
@@ -27,7 +27,7 @@ export function OfferDialog({ offer, onClose }: { offer: Partial<Offer>; onClose
     defaultValues,
   });
   const type = useWatch({ control: form.control, name: 'type' });
-  const { errors } = useFormState({ control: form.control });
+
   const [proposal, setProposal] = useState(proposedMinimum(defaultValues));
 
   // A minimum that staff typed themselves is left alone.
@@ -64,7 +64,6 @@ export function OfferDialog({ offer, onClose }: { offer: Partial<Offer>; onClose
             <TimeField name={`${edge}.time`} label={t(`editor.offers.${edge}.time`)} />
           </SideBySide>
         ))}
-        <ErrorBanner error={errors.endsAt?.root?.message ?? errors.endsAt?.message} />
       </Section>
       <SwitchField
         name="active"
