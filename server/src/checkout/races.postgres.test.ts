@@ -52,6 +52,12 @@ test('two checkouts cannot spend one reward', async () => {
   ]);
 });
 
+test('cards tried at once stop at the limit on declines', async () => {
+  const customer = await shop.signIn();
+  const tryCard = () => customer.post('/topups', { amount: 1000, payment: applePay('declined') });
+  expect(accepted(await atOnce(15, tryCard))).toHaveLength(10);
+});
+
 test('simultaneous refunds cannot pass what was paid', async () => {
   const customer = await shop.signIn();
   const orderId = await shop.order(customer, applePay());

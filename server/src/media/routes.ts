@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { limits, photoSizes } from '@burger/domain';
 import { idSchema } from '@burger/domain/schemas';
 import multipart from '@fastify/multipart';
@@ -17,7 +18,9 @@ export type PrivatePhotoGuard = (
 
 async function uploadedFile(request: FastifyRequest): Promise<Buffer> {
   const part = (await request.file().catch(refuseUnreadable)) ?? refuseUnreadable();
-  const bytes = await part.toBuffer().catch(() => null);
+  // The rest of a file that is too large is not waited for.
+  const tooLarge = once(part.file, 'limit').then(() => null);
+  const bytes = await Promise.race([part.toBuffer(), tooLarge]).catch(() => null);
   if (part.file.truncated) throw new Refusal('photo_too_large');
   return bytes ?? refuseUnreadable();
 }

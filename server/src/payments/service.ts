@@ -1,5 +1,5 @@
-import { cardMethods, HOUR, limits, type PaymentConfig, paymentMethods } from '@burger/domain';
-import { and, count, eq, gt, inArray, isNotNull, ne, sql } from 'drizzle-orm';
+import { cardMethods, HOUR, limits, MINUTE, type PaymentConfig, paymentMethods } from '@burger/domain';
+import { and, count, eq, gt, inArray, isNotNull, ne, or, sql } from 'drizzle-orm';
 import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
@@ -14,6 +14,7 @@ export type PaidFor = { orderId?: string; participantId?: string };
 
 // Written into the statement, so that a prepared plan can use the index of pending payments.
 const isPending = sql`${payments.status} = 'pending'`;
+const isOpenCard = and(isPending, inArray(payments.method, [...cardMethods]));
 
 export const paymentConfig = ({ processor }: Context): PaymentConfig =>
   processor
@@ -79,10 +80,7 @@ export async function closeCashPayment(ctx: Context, orderId: string, collected:
 
 /** Card payments on which the processor has not said its last word. */
 export const openCardPayments = (ctx: Context): Promise<PaymentRow[]> =>
-  ctx.db
-    .select()
-    .from(payments)
-    .where(and(isPending, inArray(payments.method, [...cardMethods])));
+  ctx.db.select().from(payments).where(isOpenCard);
 
 export async function hasOpenPayments(ctx: Context, userId: string): Promise<boolean> {
   return (await ctx.db.$count(payments, and(eq(payments.userId, userId), isPending))) > 0;
@@ -100,9 +98,11 @@ export async function checkCashLimit(ctx: Context, userId: string): Promise<void
   if (found(cash).unpaid >= limits.unfinishedCashOrders) throw new Refusal('too_many_cash_orders');
 }
 
+/** Charges that were just sent count until they are answered, or many sent at once would all pass. */
 export async function checkDeclineLimit(ctx: Context, userId: string): Promise<void> {
   const declined = and(isNotNull(payments.declineCode), ne(payments.declineCode, 'challenge_cancelled'));
+  const justSent = and(isOpenCard, gt(payments.createdAt, isoTime(ctx.clock, -MINUTE)));
   const recent = and(eq(payments.userId, userId), gt(payments.createdAt, isoTime(ctx.clock, -HOUR)));
-  if ((await ctx.db.$count(payments, and(recent, declined))) >= limits.hourlyDeclines)
+  if ((await ctx.db.$count(payments, and(recent, or(declined, justSent)))) >= limits.hourlyDeclines)
     throw new Refusal('too_many_declines');
 }

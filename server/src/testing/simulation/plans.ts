@@ -39,7 +39,7 @@ const visit = fc.record({
   }),
   refundTo: fc.constantFrom('balance', 'original'),
   faultyCall: weighted({ charge: 3, fetch: 2, refund: 1, void: 1 }),
-  fault: weighted({ none: 15, timeout: 2, late: 2, error: 2, drop: 2, hold: 1 }),
+  fault: weighted({ none: 15, timeout: 2, late: 2, error: 2, drop: 2, refuse: 1, hold: 1 }),
 });
 
 const round = fc.record({
