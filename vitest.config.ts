@@ -2,7 +2,7 @@ import { defaultExclude, defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['packages/**/*.test.ts', 'server/**/*.test.ts'],
+    include: ['packages/**/*.test.ts', 'server/**/*.test.ts', 'deploy/*.test.ts'],
     exclude: [...defaultExclude, ...(process.env.TEST_DATABASE_URL ? [] : ['**/*.postgres.test.ts'])],
     globalSetup: 'server/src/testing/global-setup.ts',
     testTimeout: 60_000,

@@ -1,4 +1,4 @@
-// Runs every stage, or those named: npm test -- lint server. With --ci, phones are built too and a skip is a failure.
+// Runs every stage, or those named: npm test -- lint server. --ci adds its own stages and fails on a skip.
 import { parseArgs } from 'node:util';
 import { ensureInstalled } from './lib/install.js';
 import { quit } from './lib/run.js';

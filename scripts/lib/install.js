@@ -30,6 +30,7 @@ export async function ensureInstalled() {
   checkNode();
   if (isInstalled()) return;
   await step('Installing packages', () =>
-    run(['npm', 'ci', '--include=dev', '--no-audit', '--no-fund', '--loglevel=error']),
+    // An `npm install -g` that led here passes its flag on.
+    run(['npm', 'ci', '--global=false', '--include=dev', '--no-audit', '--no-fund', '--loglevel=error']),
   );
 }

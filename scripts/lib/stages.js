@@ -3,6 +3,7 @@ import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { ensureWebBuilt } from './build.js';
 import { ensureChromium } from './chromium.js';
+import { findNginx } from './nginx.js';
 import { findPostgres, startPostgres } from './postgres.js';
 import { expoSettings, root, succeeds } from './run.js';
 
@@ -60,6 +61,18 @@ const vitest = (filters, databaseUrl) =>
     },
   );
 
+/** @type {(program: string) => Tally} */
+const without = (program) => ({ passed: 0, failed: 0, skipped: 1, note: `${program} is not installed` });
+
+/** @type {(filters: string[]) => Promise<Tally>} */
+async function vitestOnPostgres(filters) {
+  const programs = findPostgres();
+  if (!programs) return without('PostgreSQL');
+  const { url, stop } = startPostgres(programs);
+  process.once('exit', stop);
+  return vitest(filters, url);
+}
+
 /** @type {Record<string, () => Promise<Tally>>} */
 export const stages = {
   format: () => check(['npx', 'prettier', '--check', '.', '--log-level=warn']),
@@ -67,13 +80,13 @@ export const stages = {
   imports: () => check(['npm', 'run', '--silent', 'imports']),
   types: () => check(['npm', 'run', '--silent', 'types']),
   server: () => vitest([], ''),
-  async postgres() {
-    const programs = findPostgres();
-    if (!programs) return { passed: 0, failed: 0, skipped: 1, note: 'PostgreSQL is not installed' };
-    const { url, stop } = startPostgres(programs);
-    process.once('exit', stop);
-    return vitest(['server/', ...withoutPostgres.map((files) => `--exclude=server/src/${files}`)], url);
-  },
+  postgres: () =>
+    vitestOnPostgres([
+      'server/',
+      'deploy/backup',
+      ...withoutPostgres.map((files) => `--exclude=server/src/${files}`),
+    ]),
+  nginx: async () => (findNginx() ? vitestOnPostgres(['deploy/nginx']) : without('nginx')),
   app: () =>
     suite(['npx', 'jest', workers, '--json', `--outputFile=${report}`], { cwd: path.join(root, 'app') }),
   async browser() {
@@ -87,6 +100,7 @@ export const stages = {
 
 /** @type {typeof stages} */
 export const ciStages = {
+  package: () => check(['npm', 'run', '--silent', 'check:install', 'tarball']),
   // Hermes's compiler does not run on Arm Linux, and the bundles prove the imports without it.
   phones: () =>
     check(

@@ -1,7 +1,8 @@
 #!/usr/bin/env node
 import { program } from 'commander';
+import { version } from '../../package.json';
 import { SetupError } from './platform/errors';
-import { addStaff, audit, removeStaff } from './production/commands';
+import { addStaff, audit, listStaff, removeStaff } from './production/commands';
 import { startProduction } from './production/start';
 
 /** Requests under way are finished first. A launcher may pass a signal on, so repeats are ignored. */
@@ -17,6 +18,7 @@ function finish(message: string, exitCode = 0): void {
 
 program
   .name('burger-ordering')
+  .version(version)
   .description('Ordering server for one burger restaurant. Settings come from the environment.');
 
 program
@@ -33,6 +35,10 @@ program
   .action(async () => closeOnSignal(await startProduction(process.env)));
 
 const staff = program.command('staff').description('say who works the staff board');
+staff
+  .command('list')
+  .description('show the numbers that are staff')
+  .action(async () => finish(await listStaff(process.env)));
 staff
   .command('add <phone...>')
   .description('make a number staff, creating its account if needed')

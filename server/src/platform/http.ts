@@ -63,6 +63,8 @@ export function createHttpServer({ config, log }: Context): Api {
     requestTimeout: 120 * SECOND,
     trustProxy: config.trustProxy,
     frameworkErrors: answerError,
+    // A request that has already reached a closing server is served, since a proxy won't send a POST twice.
+    return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
@@ -73,6 +75,14 @@ export function createHttpServer({ config, log }: Context): Api {
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) =>
     body ? parseJson(request, body, done) : done(null),
   );
+
+  let closing = false;
+  app.addHook('preClose', async () => void (closing = true));
+  // A connection that was busy when closing began would otherwise be kept alive, and the process with it.
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (closing) void reply.header('connection', 'close');
+    done();
+  });
 
   // The route's pattern is logged, not its address, which can hold a signed link.
   app.addHook('onResponse', ({ method, routeOptions, ip, log }, { statusCode, elapsedTime }, done) => {

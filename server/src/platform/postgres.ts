@@ -23,7 +23,14 @@ async function migrateAlone(connectionString: string): Promise<void> {
 
 export async function openPostgres(connectionString: string, log: Logger): Promise<Database> {
   await migrateAlone(connectionString);
-  const pool = new pg.Pool({ connectionString, max: 20, connectionTimeoutMillis: 10 * SECOND });
+  const pool = new pg.Pool({
+    connectionString,
+    max: 20,
+    connectionTimeoutMillis: 10 * SECOND,
+    // The listening connection sends nothing, so only this would notice that the database's machine has gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+  });
   // Without listeners, a database restart would end the process. The pool replaces broken connections.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));

@@ -1,11 +1,12 @@
 import type { ClientEvents, ServerEvents } from '@burger/domain';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
 import type { Database } from './database';
+import { createSocketAdapter } from './socket-adapter';
 
 /** News for everyone, which also makes each server drop what it has cached of the subject. */
-export type Topic = 'menu:changed' | 'branch:changed';
+const topics = ['menu:changed', 'branch:changed'] as const;
+export type Topic = (typeof topics)[number];
 
 export type SocketServer = Server<
   ClientEvents,
@@ -41,8 +42,6 @@ export type Realtime = {
 
 export function createRealtime({ pool, afterCommit }: Database, log: Logger): Realtime {
   const io: SocketServer = new Server({ serveClient: false, maxHttpBufferSize: 10_000 });
-  if (pool)
-    io.adapter(createAdapter(pool, { errorHandler: (err) => log.warn({ err }, 'socket adapter failed') }));
 
   const revisions: Record<Topic, number> = { 'menu:changed': 0, 'branch:changed': 0 };
   // Each server tells its own clients, so none of them can refetch from a cache that is still stale.
@@ -51,6 +50,13 @@ export function createRealtime({ pool, afterCommit }: Database, log: Logger): Re
     io.local.emit(topic);
   }
   io.on('announce', announceHere);
+
+  /** Any news may have been missed, a sign-out too. A dropped client comes back, is checked again and refetches. */
+  function catchUp(): void {
+    for (const topic of topics) revisions[topic] += 1;
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  }
+  if (pool) io.adapter(createSocketAdapter(pool, log, catchUp));
 
   let disconnecting: Promise<unknown> = Promise.resolve();
   function disconnect(room: string): void {

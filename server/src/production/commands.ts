@@ -1,5 +1,12 @@
 import { formatPhone, parsePhone } from '@burger/domain';
-import { ensureAccount, findAccountByPhone, lockAccount, setRole } from '../accounts/service';
+import {
+  asPerson,
+  ensureAccount,
+  findAccountByPhone,
+  listAccounts,
+  lockAccount,
+  setRole,
+} from '../accounts/service';
 import { auditMoney } from '../audit/service';
 import { deliveriesOf } from '../orders/lists';
 import type { Context } from '../platform/context';
@@ -14,6 +21,13 @@ function readPhone(typed: string): string {
   const phone = parsePhone(typed);
   if (!phone) throw new SetupError(`"${typed}" is not a mobile number. Write it like 0551234567.`);
   return phone;
+}
+
+export async function listStaff(env: Environment): Promise<string> {
+  const staff = (await listAccounts(await open(env), 'staff')).map(asPerson);
+  return (
+    staff.map(({ phone, name }) => `${formatPhone(phone)}  ${name}`.trim()).join('\n') || 'Nobody is staff.'
+  );
 }
 
 export async function addStaff(env: Environment, typed: string): Promise<string> {

@@ -93,6 +93,7 @@ test('nothing of the demo is there, and the demo refuses this database', async (
 
 test("adding and removing staff reaches a running server's sockets", async () => {
   expect((await run('staff', 'add', '056', '111', '2222')).code).toBe(0);
+  expect((await run('staff', 'list')).output).toBe('056 111 2222\n');
   const { token, get } = await signIn('0561112222');
   expect((await get('/staff/queue')).status).toBe(200);
   const socket = io(url, { auth: { token }, transports: ['websocket'], reconnection: false });

@@ -106,6 +106,7 @@ export async function startProductionRig(databaseUrl: string, moreSettings: Reco
     server,
     settings,
     sandbox,
+    codes: gateway.codes,
     anonymous,
     addServer,
     run,

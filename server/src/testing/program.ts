@@ -2,9 +2,9 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { serverProgram } from '../../../scripts/lib/build.js';
 
-/** Runs the built `burger-ordering` with these settings and no others. */
-export function runProgram(args: string[], env: Record<string, string>) {
-  const child = spawn(process.execPath, [serverProgram, ...args], { env: { PORT: '0', ...env } });
+/** Runs the built `burger-ordering`, or an installed one, with these settings and no others. */
+export function runProgram(args: string[], env: Record<string, string>, program = serverProgram) {
+  const child = spawn(process.execPath, [program, ...args], { env: { PORT: '0', ...env } });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
   const ended = once(child, 'close').then(([code]) => ({ code, output }));
