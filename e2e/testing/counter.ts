@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
+import { applePay } from '../../server/src/demo/sandbox/testing/payer';
 import type { Account, Demo } from './demo';
 
 /** Places and serves orders through the API, for journeys that begin after them. */
@@ -16,12 +16,16 @@ export async function openCounter(demo: Demo) {
       .map(({ options }) => options[0].id),
   });
 
-  async function order(customer: Account, names = ['Classic Burger'], method = 'cash'): Promise<string> {
+  async function checkOut(customer: Account, payment: object, names = ['Classic Burger']) {
     const cart = { lines: names.map(line), fulfilment: 'pickup' };
     const expectedTotal = (await customer.post('/quote', cart)).body.total;
-    const { body } = await customer.post('/checkouts', { cart, expectedTotal, payment: { method } });
-    expect(body).toMatchObject({ status: 'succeeded' });
-    return body.orderId;
+    return (await customer.post('/checkouts', { cart, expectedTotal, payment })).body;
+  }
+
+  async function order(customer: Account, names?: string[], method = 'cash'): Promise<string> {
+    const checkout = await checkOut(customer, method === 'applepay' ? applePay() : { method }, names);
+    expect(checkout).toMatchObject({ status: 'succeeded' });
+    return checkout.orderId;
   }
 
   async function move(orderId: string, ...statuses: string[]) {
@@ -30,8 +34,7 @@ export async function openCounter(demo: Demo) {
   }
 
   async function topUp(customer: Account, amount: number) {
-    const token = { simulated: true, result: 'approved', network: 'mada', nonce: randomUUID() };
-    const { body } = await customer.post('/topups', { amount, payment: { method: 'applepay', token } });
+    const { body } = await customer.post('/topups', { amount, payment: applePay() });
     expect(body).toMatchObject({ status: 'succeeded' });
   }
 
@@ -39,6 +42,7 @@ export async function openCounter(demo: Demo) {
     staff,
     item,
     line,
+    checkOut,
     order,
     move,
     topUp,

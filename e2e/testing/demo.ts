@@ -14,7 +14,7 @@ async function bodyOf(call: Promise<{ status: number; body: ReturnType<typeof JS
 /** What `npm start` runs, on a free port and with a data folder of its own. */
 export async function startDemo() {
   const folder = await mkdtemp(path.join(tmpdir(), 'burger-demo-'));
-  const program = runProgram(['demo'], { DATA_DIR: folder });
+  const program = runProgram(['demo'], { DATA_DIR: folder, LOG_LEVEL: 'debug' });
   const url = await program.listening();
   const anonymous = createClient(url);
 
@@ -65,7 +65,7 @@ export async function startDemo() {
     await rm(folder, { recursive: true, force: true });
   }
 
-  return { url, anonymous, signIn, clock, reopen, log: program.output, close };
+  return { url, folder, anonymous, signIn, clock, reopen, log: program.output, close };
 }
 
 export type Demo = Awaited<ReturnType<typeof startDemo>>;

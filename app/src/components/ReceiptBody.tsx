@@ -1,15 +1,19 @@
-import type { Order, Payment, PricedLine, Refund } from '@burger/domain';
+import type { Order, Payment, PricedLine, Refund, Totals } from '@burger/domain';
+import { size, space } from '@burger/theme';
 import type { ReactNode } from 'react';
-import { useI18n } from '../locales';
+import { View } from 'react-native';
+import { useI18n, type Translator } from '../locales';
 import { Card } from './Card';
 import { cardName } from './cardNames';
 import { LineChoices } from './LineChoices';
+import { LinesByPerson } from './LinesByPerson';
 import { ListRow } from './ListRow';
 import { Column, Row } from './Stack';
 import { Heading, Text } from './Text';
+import { makeStyles } from './theme';
 import { TotalsRows } from './TotalsRows';
 
-function ReceiptLine({ line }: { line: PricedLine }): ReactNode {
+export function ReceiptLine({ line }: { line: PricedLine }): ReactNode {
   const { t, name, money } = useI18n();
   return (
     <Column>
@@ -24,29 +28,40 @@ function ReceiptLine({ line }: { line: PricedLine }): ReactNode {
   );
 }
 
-function PaymentRow({
-  payment: { method, brand, lastFour, status, amount },
-}: {
-  payment: Payment;
-}): ReactNode {
-  const { t, money } = useI18n();
+/** The totals, ruled off from the lines above them. */
+export function BillTotals({ totals }: { totals: Totals }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.ruled}>
+      <TotalsRows totals={totals} />
+    </View>
+  );
+}
+
+function paymentName(t: Translator['t'], { method, brand, lastFour }: Payment): string {
   const card = brand && lastFour && cardName(t, brand, lastFour);
   const methodName = t(`common.method.${method}`);
-  const label = card && method === 'applepay' ? `${methodName} · ${card}` : card || methodName;
+  return card && method === 'applepay' ? `${methodName} · ${card}` : card || methodName;
+}
+
+function PaymentRow({ payment }: { payment: Payment }): ReactNode {
+  const { t, money } = useI18n();
   return (
     <ListRow
-      label={label}
-      description={t(`receipt.status.${status}`)}
-      trailing={<Text>{money(amount)}</Text>}
+      label={paymentName(t, payment)}
+      description={t(`receipt.status.${payment.status}`)}
+      trailing={<Text>{money(payment.amount)}</Text>}
     />
   );
 }
 
-function RefundRow({ refund }: { refund: Refund }): ReactNode {
+function RefundRow({ refund, payment }: { refund: Refund; payment?: Payment }): ReactNode {
   const { t, money, dateTime } = useI18n();
   return (
     <ListRow
-      label={t(`receipt.refundTo.${refund.to}`)}
+      label={
+        refund.to === 'original' && payment ? paymentName(t, payment) : t(`receipt.refundTo.${refund.to}`)
+      }
       description={`${t(`receipt.refundStatus.${refund.status}`)} · ${dateTime(refund.createdAt)}`}
       trailing={<Text color={refund.status === 'failed' ? 'muted' : 'green'}>{money(refund.amount)}</Text>}
     />
@@ -59,12 +74,8 @@ export function ReceiptBody({ order }: { order: Order }): ReactNode {
   return (
     <Column gap="lg">
       <Card>
-        {order.lines.map((line) => (
-          <ReceiptLine key={line.id} line={line} />
-        ))}
-      </Card>
-      <Card>
-        <TotalsRows totals={order} />
+        <LinesByPerson lines={order.lines}>{(line) => <ReceiptLine line={line} />}</LinesByPerson>
+        <BillTotals totals={order} />
       </Card>
       <Card>
         <Heading>{t('receipt.payment')}</Heading>
@@ -77,10 +88,18 @@ export function ReceiptBody({ order }: { order: Order }): ReactNode {
         <Card>
           <Heading>{t('receipt.refunds')}</Heading>
           {order.refunds.map((refund) => (
-            <RefundRow key={refund.id} refund={refund} />
+            <RefundRow
+              key={refund.id}
+              refund={refund}
+              payment={order.payments.find(({ id }) => id === refund.paymentId)}
+            />
           ))}
         </Card>
       )}
     </Column>
   );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  ruled: { paddingTop: space.md, borderTopWidth: size.hairline, borderColor: colors.hairline },
+}));

@@ -20,18 +20,17 @@ function ignoreDismissal(error: unknown): null {
   throw error;
 }
 
+function requestFor(label: string, halalas: number): PaymentRequest {
+  const data = { ...region, supportedNetworks, merchantIdentifier: merchantId() };
+  const total = { label, amount: { currency: region.currencyCode, value: decimalAmount(halalas) } };
+  return new PaymentRequest([{ supportedMethods: PaymentMethodNameEnum.ApplePay, data }], { total });
+}
+
 export const applePay: ApplePay = {
-  isAvailable: () => merchantId() !== '',
+  // The library asks the device only through a request, whose total plays no part in the answer.
+  isAvailable: async () => merchantId() !== '' && requestFor(merchantId(), 100).canMakePayment(),
   async show({ merchant, halalas, charge }) {
-    const data = { ...region, supportedNetworks, merchantIdentifier: merchantId() };
-    const total = {
-      label: merchant,
-      amount: { currency: region.currencyCode, value: decimalAmount(halalas) },
-    };
-    const request = new PaymentRequest([{ supportedMethods: PaymentMethodNameEnum.ApplePay, data }], {
-      total,
-    });
-    const response = await request.show().catch(ignoreDismissal);
+    const response = await requestFor(merchant, halalas).show().catch(ignoreDismissal);
     if (!response) return;
     const paid = await charge(response.details.applePayToken.paymentData);
     // The payment's outcome stands even if the sheet has timed out meanwhile.

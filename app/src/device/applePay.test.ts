@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { applePay } from './applePay';
 import { applePay as safari } from './applePay.web';
 
-const mockSheet = { show: jest.fn(), complete: jest.fn(async () => undefined) };
+const mockSheet = { show: jest.fn(), canMakePayments: jest.fn(), complete: jest.fn(async () => undefined) };
 jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
   const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
   const payments = new Proxy({}, { get: (_, method: keyof typeof mockSheet) => mockSheet[method] });
@@ -47,6 +47,14 @@ if (Platform.OS === 'ios') {
       expect(mockSheet.complete).toHaveBeenCalledWith(result);
     });
 
+    test('is offered only by a build with a merchant ID, on a device that can pay', async () => {
+      mockSheet.canMakePayments.mockResolvedValueOnce(false).mockResolvedValue(true);
+      expect(await applePay.isAvailable()).toBe(false);
+      expect(await applePay.isAvailable()).toBe(true);
+      process.env.EXPO_PUBLIC_APPLE_MERCHANT_ID = '';
+      expect(await applePay.isAvailable()).toBe(false);
+    });
+
     test('charges nothing when the sheet is dismissed, and reports one that cannot open', async () => {
       const request = requestAnswering(true);
       mockSheet.show.mockRejectedValueOnce({ code: 'payment_error' });
@@ -57,7 +65,7 @@ if (Platform.OS === 'ios') {
     });
   });
 } else {
-  test('is not offered on Android', () => expect(applePay.isAvailable()).toBe(false));
+  test('is not offered on Android', () => expect(applePay.isAvailable()).resolves.toBe(false));
 }
 
 describe('in Safari', () => {
@@ -98,11 +106,13 @@ describe('in Safari', () => {
     expect(session.completePayment).toHaveBeenCalledWith({ status });
   });
 
-  test('charges nothing when cancelled', async () => {
+  test('charges nothing when cancelled, and leaves the closed sheet alone', async () => {
     const request = requestAnswering(true);
     const { session, closed } = open(request);
+    const validating = session.onvalidatemerchant({ validationURL: 'https://apple.test' });
     session.oncancel();
-    await closed;
+    await Promise.all([closed, validating]);
+    expect(session.completeMerchantValidation).not.toHaveBeenCalled();
     expect(request.charge).not.toHaveBeenCalled();
   });
 

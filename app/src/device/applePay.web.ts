@@ -22,7 +22,7 @@ const VERSION = 3;
 
 export const applePay: ApplePay = {
   // Safari throws when asked from a page that is not https.
-  isAvailable: () =>
+  isAvailable: async () =>
     typeof ApplePaySession !== 'undefined' &&
     location.protocol === 'https:' &&
     ApplePaySession.canMakePayments(),
@@ -34,21 +34,25 @@ export const applePay: ApplePay = {
         merchantCapabilities: ['supports3DS', 'supportsCredit', 'supportsDebit'],
         total: { label: merchant, amount: decimalAmount(halalas) },
       });
-      session.oncancel = () => resolve();
+      // Safari throws at any call on a sheet that was cancelled or has timed out.
+      let open = true;
+      session.oncancel = () => {
+        open = false;
+        resolve();
+      };
       session.onvalidatemerchant = ({ validationURL }) =>
         validateMerchant(validationURL).then(
-          (merchantSession) => session.completeMerchantValidation(merchantSession),
+          (merchantSession) => open && session.completeMerchantValidation(merchantSession),
           (error) => {
             reject(error);
-            session.abort();
+            if (open) session.abort();
           },
         );
       session.onpaymentauthorized = async ({ payment }) => {
         const paid = await charge(JSON.stringify(payment.token));
         resolve();
-        session.completePayment({
-          status: paid ? ApplePaySession.STATUS_SUCCESS : ApplePaySession.STATUS_FAILURE,
-        });
+        const status = paid ? ApplePaySession.STATUS_SUCCESS : ApplePaySession.STATUS_FAILURE;
+        if (open) session.completePayment({ status });
       };
       session.begin();
     }),

@@ -8,7 +8,7 @@ export type ApplePayRequest = {
 };
 
 export type ApplePay = {
-  isAvailable: () => boolean;
+  isAvailable: () => Promise<boolean>;
   /** Resolves once the sheet has closed, also when it was cancelled. Call it straight from a tap. */
   show: (request: ApplePayRequest) => Promise<void>;
 };

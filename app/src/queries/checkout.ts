@@ -4,7 +4,7 @@ import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-q
 import { ApiError } from '../api/errors';
 import { cancelCheckout, fetchCheckout, resolveKey, startCheckout, type PayRequest } from '../api/payments';
 import { store, useAppSelector } from '../store';
-import { cartCleared } from '../store/cart';
+import { cartCleared, linesAdded } from '../store/cart';
 import { attemptChanged, type Attempt, type PayTarget, type Progress } from '../store/payment';
 import { storeSaved } from '../store/persistence';
 import { queryClient } from './client';
@@ -27,11 +27,18 @@ const progressOf = ({ id, status, orderId, actionUrl, failureCode }: Checkout): 
   failure: failureCode,
 });
 
+/** Lines that were added while the payment was unanswered were not paid for, so they stay. */
+function clearPaidLines({ lineKeys }: Attempt): void {
+  const unpaid = store.getState().cart.lines.filter(({ key }) => lineKeys && !lineKeys.includes(key));
+  store.dispatch(cartCleared());
+  store.dispatch(linesAdded(unpaid));
+}
+
 /** The first final answer stands, however late the others come. */
 function record(key: string, progress: Progress): void {
   const attempt = currentAttempt();
   if (attempt?.key !== key || attempt.status !== 'pending') return;
-  if (progress.status === 'succeeded' && attempt.target.purpose === 'cart') store.dispatch(cartCleared());
+  if (progress.status === 'succeeded' && attempt.target.purpose === 'cart') clearPaidLines(attempt);
   store.dispatch(attemptChanged({ ...attempt, ...progress }));
   if (progress.status !== 'pending') void queryClient.invalidateQueries();
 }
@@ -51,15 +58,28 @@ function targetOf(request: PayRequest): PayTarget {
   return 'cart' in request ? { purpose: 'cart' } : { purpose: 'topup', amount: request.amount };
 }
 
-/** Pays once, unless an earlier payment is still unanswered. True if it succeeded at once. */
-export async function pay(userId: string, request: PayRequest): Promise<boolean> {
-  if (currentAttempt()?.status === 'pending') return false;
+/** Pays once, unless an earlier payment is still unanswered. */
+export async function pay(userId: string, request: PayRequest): Promise<void> {
+  if (currentAttempt()?.status === 'pending') return;
   const key = nanoid();
+  const lineKeys = store.getState().cart.lines.map((line) => line.key);
 
-  store.dispatch(attemptChanged({ key, userId, target: targetOf(request), status: 'pending' }));
+  store.dispatch(attemptChanged({ key, userId, target: targetOf(request), lineKeys, status: 'pending' }));
   sending = send(key, request);
   await sending;
-  return currentAttempt()?.status === 'succeeded';
+}
+
+/** Waits for the pending attempt's end, which after a lost answer comes from a later poll. */
+export function succeedsWithin(ms: number): Promise<boolean> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(finish, ms);
+    const unsubscribe = store.subscribe(() => currentAttempt()?.status !== 'pending' && finish());
+    function finish(): void {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve(currentAttempt()?.status === 'succeeded');
+    }
+  });
 }
 
 async function ask(): Promise<null> {
@@ -70,6 +90,9 @@ async function ask(): Promise<null> {
   record(attempt.key, checkout ? progressOf(checkout) : { status: 'failed', failure: 'payment_not_sent' });
   return null;
 }
+
+/** Asks now, rather than at the next poll. */
+export const askAgain = (): void => void queryClient.invalidateQueries({ queryKey: ['attempt'] });
 
 /** Keeps asking what became of a pending attempt, also one from before a restart. */
 export function useFollowAttempt(): void {

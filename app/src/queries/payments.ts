@@ -2,12 +2,17 @@ import { type PaymentConfig, type SavedCard } from '@burger/domain';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type { ApiError } from '../api/errors';
 import { deleteCard, fetchCards, fetchPaymentConfig } from '../api/payments';
+import { applePay } from '../device/applePay';
 import { persistedForAll, queryClient } from './client';
 
-export const cardsKey = ['cards'];
+const cardsKey = ['cards'];
 
 export function usePaymentConfig(): UseQueryResult<PaymentConfig> {
   return useQuery({ queryKey: ['payment-config'], queryFn: fetchPaymentConfig, ...persistedForAll });
+}
+
+export function useHasApplePay(): UseQueryResult<boolean> {
+  return useQuery({ queryKey: ['apple-pay'], queryFn: applePay.isAvailable });
 }
 
 export function useSavedCards(): UseQueryResult<SavedCard[]> {

@@ -10,7 +10,13 @@ export type Progress = Partial<Pick<Checkout, 'id' | 'orderId' | 'actionUrl'>> &
   Pick<Checkout, 'status'> & { failure?: string };
 
 /** One tap on the pay button, kept on the device until the customer has seen how it ended. */
-export type Attempt = Progress & { key: string; userId: string; target: PayTarget };
+export type Attempt = Progress & {
+  key: string;
+  userId: string;
+  target: PayTarget;
+  /** The cart's lines when it was sent. */
+  lineKeys?: string[];
+};
 
 type PaymentState = { attempt: Attempt | null; lastCardId: string | null };
 

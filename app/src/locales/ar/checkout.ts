@@ -2,16 +2,21 @@ import type { checkout as english } from '../en/checkout';
 import type { Translation } from '../types';
 
 export const checkout: Translation<typeof english> = {
+  yourOrder: 'طلبك',
   payWith: 'طريقة الدفع',
   newCard: 'بطاقة جديدة',
   brands: 'مدى أو فيزا أو ماستركارد',
   cashHelp: 'ادفع عند الاستلام',
   available: 'المتاح %{amount}',
-  balanceShort: 'المتاح %{amount}، ما يكفي لهذا الطلب',
+  balanceShort: 'المتاح %{amount}، وما يكفي',
   freeMeal: 'استخدم وجبتي المجانية',
   freeMealHelp: 'الوجبة الأقل سعرًا علينا',
   giftFor: 'هدية إلى %{name}',
   nothingToPay: 'ما عليك أي مبلغ لهذا الطلب.',
+  waysMissing: 'تعذر تحميل بطاقاتك المحفوظة أو رصيدك.',
+  review: 'مراجعة',
+  totalRose: 'ارتفع الإجمالي من %{before} إلى %{after}، ولم يُخصم أي مبلغ.',
+  acceptTotal: 'موافق',
   placeOrder: 'تأكيد الطلب',
   topUp: 'شحن الرصيد',
   placed: 'تم إرسال طلبك',
@@ -26,11 +31,14 @@ export const checkout: Translation<typeof english> = {
     save: 'حفظ البطاقة',
     saveHelp: 'تُحفظ عند مزوّد الدفع، ورقمها الكامل ما يوصلنا.',
     testCards: 'للتجربة: عبّئ بطاقة تجريبية',
-    test: { approved: 'بطاقة مقبولة', declined: 'بطاقة مرفوضة', insufficient_funds: 'بدون رصيد' },
+    testCard: 'بطاقة %{kind}',
+    test: { approved: 'مقبولة', declined: 'مرفوضة', insufficient_funds: 'بدون رصيد' },
   },
   bank: {
     title: 'التحقق من البنك',
     cancel: 'إلغاء الدفع',
+    reload: 'إعادة تحميل الصفحة',
+    failed: 'صفحة البنك ما فتحت',
     verifying: 'لحفظ البطاقة يحجز البنك ريالًا واحدًا ثم يرجعه، وبعدها يتم الدفع.',
   },
   waiting: {

@@ -77,7 +77,7 @@ export const common: Translation<typeof english> = {
     Cart: 'السلة',
     Checkout: 'الدفع',
     Tracking: 'طلبك',
-    Receipt: 'الفاتورة',
+    Receipt: 'الإيصال',
     AddressPicker: 'موقع التوصيل',
     Addresses: 'العناوين',
     SavedCards: 'البطاقات المحفوظة',

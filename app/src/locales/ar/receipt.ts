@@ -4,7 +4,7 @@ import type { Translation } from '../types';
 export const receipt: Translation<typeof english> = {
   line: '%{count} × %{name}',
   payment: 'الدفع',
-  cardEnding: 'بطاقة %{brand} تنتهي بـ %{lastFour}',
+  cardEnding: '%{brand} تنتهي بـ %{lastFour}',
   brands: { mada: 'مدى', visa: 'فيزا', master: 'ماستركارد' },
   nothingToPay: 'لا يوجد مبلغ للدفع.',
   status: {

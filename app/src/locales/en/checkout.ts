@@ -1,4 +1,5 @@
 export const checkout = {
+  yourOrder: 'Your order',
   payWith: 'Pay with',
   newCard: 'New card',
   brands: 'mada, Visa or Mastercard',
@@ -9,6 +10,10 @@ export const checkout = {
   freeMealHelp: 'Your lowest-priced meal is on us',
   giftFor: 'A gift for %{name}',
   nothingToPay: 'There is nothing to pay for this order.',
+  waysMissing: 'We could not load your saved cards or balance.',
+  review: 'Review',
+  totalRose: 'The total went up from %{before} to %{after}. Nothing was charged.',
+  acceptTotal: 'Accept',
   placeOrder: 'Place order',
   topUp: 'Top up',
   placed: 'Order placed',
@@ -23,11 +28,14 @@ export const checkout = {
     save: 'Save this card',
     saveHelp: 'The payment provider keeps it. We never see its full number.',
     testCards: 'Demo: fill in a test card',
-    test: { approved: 'Working card', declined: 'Declined card', insufficient_funds: 'Empty card' },
+    testCard: '%{kind} card',
+    test: { approved: 'Working', declined: 'Declined', insufficient_funds: 'Empty' },
   },
   bank: {
     title: 'Confirm with your bank',
     cancel: 'Cancel payment',
+    reload: 'Reload the page',
+    failed: "Your bank's page did not load",
     verifying: 'To save the card, your bank first holds 1 SAR and releases it. The payment comes next.',
   },
   waiting: {

@@ -1,7 +1,8 @@
 import { TEST_CARDS, type TestCard } from '@burger/domain';
-import { StyleSheet } from 'react-native';
+import { space } from '@burger/theme';
 import type { ReactNode } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { CheckRow } from '../../../components/ChoiceRows';
 import { FormField } from '../../../components/FormField';
 import { PillButton } from '../../../components/PillButton';
@@ -15,35 +16,38 @@ import {
   formatCardNumber,
   formatExpiry,
   formatSecurityCode,
+  nextField,
   type CardFields,
-  type CheckedCard,
 } from './cardRules';
-
-export type CardFormState = UseFormReturn<CardFields, unknown, CheckedCard>;
+import type { Payer } from './usePayer';
 
 const testResults = ['approved', 'declined', 'insufficient_funds'] as const;
 
-function TestCards({ form }: { form: CardFormState }): ReactNode {
+function TestCards({ payer }: { payer: Payer }): ReactNode {
   const { t } = useI18n();
-  const fill = (result: TestCard['result']): void =>
-    form.reset({
+  const fill = (result: TestCard['result']): void => {
+    payer.clearFailure();
+    payer.form.reset({
       number: formatCardNumber(TEST_CARDS.find((card) => card.result === result)?.number ?? ''),
       expiry: formatExpiry(`12/${serverNow().getUTCFullYear() + 3}`),
       cvc: '123',
       name: 'Test Customer',
     });
+  };
   return (
     <Column gap="xs">
       <Text variant="caption" color="muted">
         {t('checkout.card.testCards')}
       </Text>
-      <Row wrap>
+      <Row wrap gap="xs">
         {testResults.map((result) => (
           <PillButton
             key={result}
             small
             variant="secondary"
             label={t(`checkout.card.test.${result}`)}
+            aria-label={t('checkout.card.testCard', { kind: t(`checkout.card.test.${result}`) })}
+            style={styles.testCard}
             onPress={() => fill(result)}
           />
         ))}
@@ -52,11 +56,9 @@ function TestCards({ form }: { form: CardFormState }): ReactNode {
   );
 }
 
-type Props = { form: CardFormState; save: boolean; onSaveChange: (save: boolean) => void };
-
-export function CardForm({ form, save, onSaveChange }: Props): ReactNode {
+export function CardForm({ payer }: { payer: Payer }): ReactNode {
   const { t } = useI18n();
-  const { control, setValue, formState } = form;
+  const { control, setValue, setFocus, getValues, formState } = payer.form;
   const brand = brandOf(useWatch({ control, name: 'number' }));
   const demo = useBranch().data?.demo;
   const digits = (name: keyof CardFields, format: (typed: string) => string) =>
@@ -65,12 +67,17 @@ export function CardForm({ form, save, onSaveChange }: Props): ReactNode {
       name,
       ltr: true,
       inputMode: 'numeric',
-      onChangeText: (typed: string) =>
-        setValue(name, format(typed), { shouldValidate: formState.isSubmitted }),
+      onChangeText(typed: string) {
+        setValue(name, format(typed), { shouldValidate: formState.isSubmitted });
+        payer.clearFailure();
+        // A phone's number pad has no key for moving on.
+        const next = nextField(getValues(), name, serverNow());
+        if (next) setFocus(next);
+      },
     }) as const;
   return (
     <Column gap="md">
-      {demo && <TestCards form={form} />}
+      {demo && <TestCards payer={payer} />}
       <FormField
         {...digits('number', formatCardNumber)}
         label={t('checkout.card.number')}
@@ -101,15 +108,20 @@ export function CardForm({ form, save, onSaveChange }: Props): ReactNode {
         autoComplete="cc-name"
         autoCapitalize="words"
         autoCorrect={false}
+        onChangeText={payer.clearFailure}
       />
       <CheckRow
         label={t('checkout.card.save')}
         description={t('checkout.card.saveHelp')}
-        checked={save}
-        onChange={onSaveChange}
+        checked={payer.saveCard}
+        onChange={payer.setSaveCard}
       />
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' }, half: { flex: 1 } });
+const styles = StyleSheet.create({
+  pair: { alignItems: 'flex-start' },
+  half: { flex: 1 },
+  testCard: { flexGrow: 1, paddingHorizontal: space.sm },
+});

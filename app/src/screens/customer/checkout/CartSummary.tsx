@@ -4,11 +4,13 @@ import { Card } from '../../../components/Card';
 import { SwitchRow } from '../../../components/ChoiceRows';
 import { describeAddress } from '../../../components/describeAddress';
 import { ListRow } from '../../../components/ListRow';
-import { TotalsRows } from '../../../components/TotalsRows';
+import { BillTotals, ReceiptLine } from '../../../components/ReceiptBody';
+import { Column } from '../../../components/Stack';
+import { Heading, Text } from '../../../components/Text';
 import { useI18n } from '../../../locales';
 import { useAddresses } from '../../../queries/addresses';
 import { useWallet } from '../../../queries/wallet';
-import { useAppDispatch } from '../../../store';
+import { useAppDispatch, useAppSelector } from '../../../store';
 import { cartChanged } from '../../../store/cart';
 
 function FreeMeal({ used, hasMeal }: { used: boolean; hasMeal: boolean }): ReactNode {
@@ -49,7 +51,30 @@ export function CartSummary({ cart, quote }: { cart: Cart; quote: Quote }): Reac
         used={cart.useStampReward === true}
         hasMeal={quote.lines.some((line) => line.countsForStamp)}
       />
-      <TotalsRows totals={quote} />
+    </Card>
+  );
+}
+
+export function CartBill({ quote }: { quote: Quote }): ReactNode {
+  const { t, money } = useI18n();
+  const seenLines = useAppSelector((state) => state.cart.lines);
+  return (
+    <Card>
+      <Heading>{t('checkout.yourOrder')}</Heading>
+      {quote.lines.map((line, position) => {
+        const seen = seenLines[position];
+        return (
+          <Column key={seen?.key}>
+            <ReceiptLine line={line} />
+            {seen && seen.lineTotal !== line.lineTotal && (
+              <Text variant="label" tone="warning">
+                {t('cart.priceChanged', { before: money(seen.lineTotal), after: money(line.lineTotal) })}
+              </Text>
+            )}
+          </Column>
+        );
+      })}
+      <BillTotals totals={quote} />
     </Card>
   );
 }

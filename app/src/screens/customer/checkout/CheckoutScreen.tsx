@@ -1,14 +1,12 @@
-import { closedReason, type PaymentConfig } from '@burger/domain';
+import { type PaymentConfig } from '@burger/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { AmountRow } from '../../../components/AmountRow';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Loading, QueryState } from '../../../components/QueryState';
-import { Screen } from '../../../components/Screen';
 import { useI18n } from '../../../locales';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useBranch, useServerNow } from '../../../queries/branch';
 import { useCartQuote } from '../../../queries/cart';
 import { useAttempt } from '../../../queries/checkout';
 import { useMenu } from '../../../queries/menu';
@@ -16,7 +14,8 @@ import { usePaymentConfig } from '../../../queries/payments';
 import { useAppDispatch } from '../../../store';
 import { outcomeSeen } from '../../../store/payment';
 import { topUpProblem } from '../wallet/topUpRules';
-import { CartSummary } from './CartSummary';
+import { CartBill, CartSummary } from './CartSummary';
+import { NotReady } from './NotReady';
 import { Paid } from './Paid';
 import { PayForm } from './PayForm';
 import { ShareCheckout } from './ShareCheckout';
@@ -26,8 +25,6 @@ function CartCheckout({ config }: { config: PaymentConfig }): ReactNode {
   const navigation = useNavigation();
   const priced = useCartQuote();
   const menu = useMenu();
-  const branch = useBranch().data;
-  const now = useServerNow();
 
   if (!priced || priced.cart.lines.length === 0) {
     const browse = {
@@ -35,7 +32,7 @@ function CartCheckout({ config }: { config: PaymentConfig }): ReactNode {
       onPress: () => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true }),
     };
     return (
-      <Screen title={t('common.screens.Checkout')}>
+      <NotReady>
         <QueryState query={menu}>
           {() =>
             priced ? (
@@ -45,7 +42,7 @@ function CartCheckout({ config }: { config: PaymentConfig }): ReactNode {
             )
           }
         </QueryState>
-      </Screen>
+      </NotReady>
     );
   }
   const { cart, quote } = priced;
@@ -53,7 +50,8 @@ function CartCheckout({ config }: { config: PaymentConfig }): ReactNode {
     <PayForm
       config={config}
       purchase={{ purpose: 'cart', amount: quote.total, fulfilment: cart.fulfilment, cart }}
-      obstacle={(branch && closedReason(branch, now)) ?? quote.problems[0]?.code}
+      obstacle={quote.problems[0]?.code}
+      details={<CartBill quote={quote} />}
     >
       <CartSummary cart={cart} quote={quote} />
     </PayForm>
@@ -72,7 +70,6 @@ function TopUpCheckout({ amount, config }: { amount: number; config: PaymentConf
 }
 
 export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): ReactNode {
-  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const config = usePaymentConfig();
@@ -81,9 +78,9 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
   if (attempt?.status === 'succeeded') return <Paid attempt={attempt} />;
   if (!config.data) {
     return (
-      <Screen title={t('common.screens.Checkout')}>
+      <NotReady>
         <QueryState query={config}>{() => null}</QueryState>
-      </Screen>
+      </NotReady>
     );
   }
   // A link can carry any amount, or none.

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { AmountRow } from '../../../components/AmountRow';
 import { Card } from '../../../components/Card';
 import { QueryState } from '../../../components/QueryState';
-import { Screen } from '../../../components/Screen';
 import { useI18n } from '../../../locales';
 import { participantOf, useGroup } from '../../../queries/groups';
 import { useMe } from '../../../queries/me';
+import { NotReady } from './NotReady';
 import { PayForm } from './PayForm';
 
 export function ShareCheckout({ groupId, config }: { groupId: string; config: PaymentConfig }): ReactNode {
@@ -16,12 +16,13 @@ export function ShareCheckout({ groupId, config }: { groupId: string; config: Pa
   const mine = group.data && participantOf(group.data, me.id);
   if (!mine) {
     return (
-      <Screen title={t('common.screens.Checkout')}>
+      <NotReady>
         <QueryState query={group}>{() => null}</QueryState>
-      </Screen>
+      </NotReady>
     );
   }
-  const obstacle = group.data?.status === 'open' ? mine.problems[0]?.code : 'group_closed';
+  const ownObstacle = mine.paid ? 'share_paid' : mine.problems[0]?.code;
+  const obstacle = group.data?.status === 'open' ? ownObstacle : 'group_closed';
   return (
     <PayForm config={config} purchase={{ purpose: 'share', amount: mine.share, groupId }} obstacle={obstacle}>
       <Card tile>

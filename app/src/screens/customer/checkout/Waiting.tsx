@@ -9,7 +9,7 @@ import { Column } from '../../../components/Stack';
 import { Heading, Text } from '../../../components/Text';
 import { useTheme } from '../../../components/theme';
 import { useI18n } from '../../../locales';
-import { useCancelAttempt } from '../../../queries/checkout';
+import { askAgain, useCancelAttempt } from '../../../queries/checkout';
 import { useOnline } from '../../../queries/connection';
 import type { Attempt } from '../../../store/payment';
 import { BankPage } from './BankPage';
@@ -27,16 +27,46 @@ function useSituation(): 'sending' | 'slow' | 'lost' {
   return slow ? 'slow' : 'sending';
 }
 
-/** Takes the form's place until the payment's end is known, so it cannot be sent twice. */
-export function Waiting({ attempt: { key, id, actionUrl } }: { attempt: Attempt }): ReactNode {
+/** `wayOut` is offered once the answer is slow. */
+function Confirming({ wayOut }: { wayOut: ReactNode }): ReactNode {
   const { t } = useI18n();
   const { colors } = useTheme();
   const situation = useSituation();
+  return (
+    <Screen title={t('common.screens.Checkout')} foot={situation === 'slow' && wayOut}>
+      <Column fill gap="md" role="status" aria-live="polite" style={styles.centre}>
+        <ActivityIndicator aria-hidden size="large" color={colors.green} />
+        <Heading align="center">{t(`checkout.waiting.${situation}.title`)}</Heading>
+        <Text color="muted" align="center">
+          {t(`checkout.waiting.${situation}.help`)}
+        </Text>
+      </Column>
+    </Screen>
+  );
+}
+
+/** Takes the form's place until the payment's end is known, so it cannot be sent twice. */
+export function Waiting({ attempt: { key, id, actionUrl } }: { attempt: Attempt }): ReactNode {
+  const { t } = useI18n();
+  const [backFromBank, setBackFromBank] = useState(false);
   const { mutate, isPending, error } = useCancelAttempt(key);
 
-  if (id && actionUrl)
-    return <BankPage url={actionUrl} cancelling={isPending} error={error} onCancel={() => mutate(id)} />;
-  const foot = id && situation === 'slow' && (
+  if (id && actionUrl && !backFromBank) {
+    const onReturn = (): void => {
+      setBackFromBank(true);
+      askAgain();
+    };
+    return (
+      <BankPage
+        url={actionUrl}
+        cancelling={isPending}
+        error={error}
+        onCancel={() => mutate(id)}
+        onReturn={onReturn}
+      />
+    );
+  }
+  const wayOut = id && (
     <>
       <ErrorBanner error={error} />
       <PillButton
@@ -47,17 +77,7 @@ export function Waiting({ attempt: { key, id, actionUrl } }: { attempt: Attempt 
       />
     </>
   );
-  return (
-    <Screen title={t('common.screens.Checkout')} foot={foot}>
-      <Column fill gap="md" role="status" aria-live="polite" style={styles.centre}>
-        <ActivityIndicator aria-hidden size="large" color={colors.green} />
-        <Heading align="center">{t(`checkout.waiting.${situation}.title`)}</Heading>
-        <Text color="muted" align="center">
-          {t(`checkout.waiting.${situation}.help`)}
-        </Text>
-      </Column>
-    </Screen>
-  );
+  return <Confirming wayOut={wayOut} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,14 @@
 import type { PaymentMethod } from '@burger/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Banner } from '../../../components/Banner';
 import { cardName } from '../../../components/cardNames';
 import { RadioRow } from '../../../components/ChoiceRows';
 import type { IconName } from '../../../components/Icon';
+import { Loading } from '../../../components/QueryState';
 import { useI18n } from '../../../locales';
+import { CardForm } from './CardForm';
+import type { Payer } from './usePayer';
 import type { Ways } from './useWays';
 import { isNewCard, type Way } from './ways';
 
@@ -16,10 +20,11 @@ const icons: Record<PaymentMethod, IconName> = {
   cash: 'cash',
 };
 
-type Props = { ways: Ways; cardForm: ReactNode };
+type Props = { ways: Ways; payer: Payer };
 
-export function WayRows({ ways: { all, chosen, choose, balance }, cardForm }: Props): ReactNode {
+export function WayRows({ ways, payer }: Props): ReactNode {
   const { t, money, errorText } = useI18n();
+  const { all, chosen, balance } = ways;
 
   function wordsFor(way: Way): { label: string; description?: string } {
     const { method, card, problem } = way;
@@ -35,6 +40,13 @@ export function WayRows({ ways: { all, chosen, choose, balance }, cardForm }: Pr
     };
   }
 
+  function choose(way: Way): void {
+    if (payer.busy) return;
+    ways.choose(way.id);
+    payer.clearFailure();
+  }
+
+  if (ways.loading) return <Loading />;
   return (
     <View role="radiogroup" aria-label={t('checkout.payWith')}>
       {all.map((way) => (
@@ -44,11 +56,18 @@ export function WayRows({ ways: { all, chosen, choose, balance }, cardForm }: Pr
             icon={isNewCard(way) ? 'credit-card-plus-outline' : icons[way.method]}
             checked={way === chosen}
             disabled={way.problem !== null}
-            onPress={() => choose(way.id)}
+            onPress={() => choose(way)}
           />
-          {way === chosen && isNewCard(way) && cardForm}
+          {way === chosen && isNewCard(way) && <CardForm payer={payer} />}
         </View>
       ))}
+      {ways.retry && (
+        <Banner
+          tone="warning"
+          message={t('checkout.waysMissing')}
+          action={{ label: t('common.retry'), onPress: ways.retry }}
+        />
+      )}
     </View>
   );
 }

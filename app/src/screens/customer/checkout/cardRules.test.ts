@@ -1,5 +1,5 @@
 import { TEST_CARDS } from '@burger/domain';
-import { brandOf, cardSchema, formatCardNumber, formatExpiry } from './cardRules';
+import { brandOf, cardSchema, formatCardNumber, formatExpiry, nextField } from './cardRules';
 import { madaPrefixes } from './madaPrefixes';
 
 const schema = cardSchema(() => new Date('2027-03-31T12:00:00Z'));
@@ -19,6 +19,8 @@ test.each([
   ['1/30', '01/30'],
   ['12 / 2030', '12/30'],
   ['١٢٣٠', '12/30'],
+  ['12/203', '12/203'],
+  ['12/301', '12/30'],
   ['12/', '12'],
   ['1', '1'],
 ])('shows the expiry %s as %s', (typed, shown) => expect(formatExpiry(typed)).toBe(shown));
@@ -42,4 +44,19 @@ test.each([
   [{ name: 'سارة علي' }, 'card_name_invalid'],
 ])('refuses %o as %s', (change, code) => {
   expect(schema.safeParse({ ...card, ...change }).error?.issues[0]?.message).toBe(code);
+});
+
+test('takes a pasted name with its unseen marks and curly apostrophe', () => {
+  expect(schema.parse({ ...card, name: '\u200FSa’ad\u00A0 Al-Ali ' }).name).toBe("Sa'ad Al-Ali");
+});
+
+test.each([
+  ['number', { expiry: '' }, 'expiry'],
+  ['number', { expiry: '', number: '4111 1111 1111 111' }, undefined],
+  ['number', {}, undefined],
+  ['expiry', { cvc: '' }, 'cvc'],
+  ['expiry', { cvc: '', expiry: '12/20' }, undefined],
+  ['cvc', { name: '' }, 'name'],
+] as const)('after the %s of a card with %o, moves to %s', (field, change, next) => {
+  expect(nextField({ ...card, ...change }, field, new Date('2027-03-01'))).toBe(next);
 });

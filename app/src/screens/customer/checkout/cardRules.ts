@@ -34,7 +34,7 @@ export function formatExpiry(typed: string): string {
       .trim()
       .replace(/^([2-9]|1(?=\D))/, '0$1'),
   );
-  const year = digits.slice(2, 6).replace(/^20(\d\d)$/, '$1');
+  const year = /^(20\d|\d{0,2})/.exec(digits.slice(2).replace(/^20(?=\d\d)/, ''))?.[0];
   return year ? `${digits.slice(0, 2)}/${year}` : digits;
 }
 
@@ -48,25 +48,46 @@ function parseExpiry(typed: string): { month: number; year: number } {
 export type CardFields = { number: string; expiry: string; cvc: string; name: string };
 export type CheckedCard = Omit<CardFields, 'expiry'> & { month: number; year: number };
 
+/** Drops what keyboards and pasting add unseen: direction marks, curly apostrophes and odd spaces. */
+const plainName = (typed: string): string =>
+  typed
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim();
+
+const fieldRules = (now: () => Date) => ({
+  number: z
+    .string()
+    .transform(digitsOnly)
+    .refine((number) => validator.number(number).isValid, 'card_number_invalid')
+    .refine(brandOf, 'card_brand_unsupported'),
+  expiry: z
+    .string()
+    .transform(parseExpiry)
+    .refine(({ month, year }) => Date.UTC(year, month) > now().getTime(), 'card_expiry_invalid'),
+  cvc: z
+    .string()
+    .transform(digitsOnly)
+    .refine((code) => validator.cvv(code).isValid, 'card_code_invalid'),
+  name: z
+    .string()
+    .transform(plainName)
+    .refine((name) => /^[a-z][a-z.'-]*( [a-z][a-z.'-]*)+$/i.test(name), 'card_name_invalid'),
+});
+
 export const cardSchema = (now: () => Date): z.ZodType<CheckedCard, CardFields> =>
-  z
-    .object({
-      number: z
-        .string()
-        .transform(digitsOnly)
-        .refine((number) => validator.number(number).isValid, 'card_number_invalid')
-        .refine(brandOf, 'card_brand_unsupported'),
-      expiry: z
-        .string()
-        .transform(parseExpiry)
-        .refine(({ month, year }) => Date.UTC(year, month) > now().getTime(), 'card_expiry_invalid'),
-      cvc: z
-        .string()
-        .transform(digitsOnly)
-        .refine((code) => validator.cvv(code).isValid, 'card_code_invalid'),
-      name: z
-        .string()
-        .trim()
-        .regex(/^[a-z][a-z.'-]*( +[a-z][a-z.'-]*)+$/i, 'card_name_invalid'),
-    })
-    .transform(({ expiry, ...card }) => ({ ...card, ...expiry }));
+  z.object(fieldRules(now)).transform(({ expiry, ...card }) => ({ ...card, ...expiry }));
+
+const following = { number: 'expiry', expiry: 'cvc', cvc: 'name', name: undefined } as const;
+
+/** The field to move on to, once this one is complete and that one still empty. */
+export function nextField(
+  card: CardFields,
+  field: keyof CardFields,
+  now: Date,
+): keyof CardFields | undefined {
+  const next = following[field];
+  const complete = fieldRules(() => now)[field].safeParse(card[field]).success;
+  return next && complete && !card[next] ? next : undefined;
+}

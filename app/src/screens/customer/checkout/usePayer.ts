@@ -1,17 +1,17 @@
-import type { Bill, Cart, Pay, PaymentConfig } from '@burger/domain';
+import { SECOND, type Bill, type Cart, type Pay, type PaymentConfig } from '@burger/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import { applePay } from '../../../device/applePay';
 import { useI18n } from '../../../locales';
 import { serverNow, useBranch } from '../../../queries/branch';
-import { pay, tokeniseCard, validateMerchant } from '../../../queries/checkout';
+import { pay, succeedsWithin, tokeniseCard, useAttempt, validateMerchant } from '../../../queries/checkout';
 import { useMe } from '../../../queries/me';
 import { useAppDispatch } from '../../../store';
 import { cardUsed, outcomeSeen } from '../../../store/payment';
 import { settingsChanged } from '../../../store/settings';
-import type { CardFormState } from './CardForm';
-import { brandOf, cardSchema, type CheckedCard } from './cardRules';
+import { brandOf, cardSchema, type CardFields, type CheckedCard } from './cardRules';
 import { isNewCard, methodOfBrand, type Way } from './ways';
 
 export type Purchase = Bill & { cart?: Cart; groupId?: string };
@@ -19,19 +19,23 @@ export type Purchase = Bill & { cart?: Cart; groupId?: string };
 /** Something that the customer must answer before the payment is sent. `answer` gets null if they back out. */
 export type Step =
   | { kind: 'verification'; url: string; answer: (returnAddress: string | null) => void }
-  | { kind: 'simulatedSheet'; answer: (token: object | null) => void };
+  | { kind: 'simulatedSheet'; amount: number; answer: (token: object | null) => void };
 
 export type Payer = {
-  form: CardFormState;
+  form: UseFormReturn<CardFields, unknown, CheckedCard>;
   saveCard: boolean;
   setSaveCard: (save: boolean) => void;
   step: Step | undefined;
   busy: boolean;
-  /** What went wrong before anything was sent. */
+  /** Why the last try failed, before or after it was sent. */
   failure: unknown;
+  clearFailure: () => void;
   /** A total of 0 needs no way to pay. */
   submit: (way: Way | undefined) => Promise<void>;
 };
+
+/** Apple closes its sheet 30 seconds after the customer approves. */
+const SHEET_WAITS_FOR = 25 * SECOND;
 
 const resolver = zodResolver(cardSchema(serverNow));
 const defaultValues = { number: '', expiry: '', cvc: '', name: '' };
@@ -39,6 +43,8 @@ const defaultValues = { number: '', expiry: '', cvc: '', name: '' };
 /** Turns the chosen way into a token where it needs one, and sends the payment. */
 export function usePayer({ amount, cart, groupId }: Purchase, config: PaymentConfig): Payer {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const attempt = useAttempt();
   const { name } = useI18n();
   const me = useMe();
   const branch = useBranch().data;
@@ -49,7 +55,12 @@ export function usePayer({ amount, cart, groupId }: Purchase, config: PaymentCon
   const [failure, setFailure] = useState<unknown>();
   const submitting = useRef(false);
 
-  function send(payment: Pay): Promise<boolean> {
+  function clearFailure(): void {
+    setFailure(undefined);
+    dispatch(outcomeSeen());
+  }
+
+  function send(payment: Pay): Promise<void> {
     if (amount > 0) {
       dispatch(settingsChanged({ lastPaymentMethod: payment.method }));
       dispatch(cardUsed(payment.savedCardId ?? null));
@@ -60,6 +71,8 @@ export function usePayer({ amount, cart, groupId }: Purchase, config: PaymentCon
 
   async function payByNewCard(card: CheckedCard): Promise<unknown> {
     const { id, usable, verificationUrl: url } = await tokeniseCard(config, card, saveCard);
+    // Someone who went back while the card was on its way no longer means to pay.
+    if (!navigation.isFocused()) return;
     if (!usable) return setFailure('card_not_verified');
     if (url) {
       const address = await new Promise<string | null>((answer) =>
@@ -74,9 +87,14 @@ export function usePayer({ amount, cart, groupId }: Purchase, config: PaymentCon
   }
 
   async function payByApplePay(): Promise<unknown> {
-    const charge = (token: unknown): Promise<boolean> => send({ method: 'applepay', token });
+    function charge(token: unknown): Promise<boolean> {
+      void send({ method: 'applepay', token });
+      return succeedsWithin(SHEET_WAITS_FOR);
+    }
     if (branch?.demo) {
-      const token = await new Promise<object | null>((answer) => setStep({ kind: 'simulatedSheet', answer }));
+      const token = await new Promise<object | null>((answer) =>
+        setStep({ kind: 'simulatedSheet', amount, answer }),
+      );
       setStep(undefined);
       return token && charge(token);
     }
@@ -103,12 +121,20 @@ export function usePayer({ amount, cart, groupId }: Purchase, config: PaymentCon
     if (submitting.current) return;
     submitting.current = true;
     setBusy(true);
-    setFailure(undefined);
-    dispatch(outcomeSeen());
+    clearFailure();
     await payBy(way).catch(setFailure);
     submitting.current = false;
     setBusy(false);
   }
 
-  return { form, saveCard, setSaveCard, step, busy, failure, submit };
+  return {
+    form,
+    saveCard,
+    setSaveCard,
+    step,
+    busy,
+    failure: failure ?? attempt?.failure,
+    clearFailure,
+    submit,
+  };
 }

@@ -42,6 +42,8 @@ export function RefundDialog({ order, payment, onClose }: Props): ReactNode {
   const { t, money } = useI18n();
   const refund = useRefundOrder();
   const left = refundableAmount(payment);
+  // One key for the dialog, so that a double tap or a retry refunds once.
+  const [key] = useState(randomUUID);
   const [to, setTo] = useState<RefundTarget>('balance');
   const { control, handleSubmit, setValue, setFocus } = useForm({
     resolver: zodResolver(formSchema(left)),
@@ -58,9 +60,7 @@ export function RefundDialog({ order, payment, onClose }: Props): ReactNode {
       },
     });
   }
-  const submit = handleSubmit((form) =>
-    send({ ...form, to, orderId: order.id, paymentId: payment.id, key: randomUUID() }),
-  );
+  const submit = handleSubmit((form) => send({ ...form, to, orderId: order.id, paymentId: payment.id, key }));
 
   function chooseExtent(extent: 'full' | 'part'): void {
     setValue('amount', extent === 'full' ? formatAmount(left) : '', { shouldValidate: extent === 'full' });

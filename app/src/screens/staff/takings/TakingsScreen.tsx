@@ -1,6 +1,8 @@
 import { riyadhWallClock, type Takings } from '@burger/domain';
+import { space } from '@burger/theme';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { PillButton } from '../../../components/PillButton';
@@ -18,7 +20,7 @@ function Refunds({ title, refunds }: { title: string; refunds: Takings['refunds'
   const { t } = useI18n();
   const navigation = useNavigation();
   return (
-    <Card role="group" aria-label={title}>
+    <Card role="group" aria-label={title} style={styles.refunds}>
       <Heading>{title}</Heading>
       {refunds.length === 0 && <Text color="muted">{t('staff.takings.noRefunds')}</Text>}
       {refunds.map(({ orderId, orderNumber, method, byName, ...refund }) => (
@@ -99,3 +101,5 @@ export function TakingsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ refunds: { gap: space.xl } });
