@@ -1,9 +1,9 @@
-import { radius, size, space } from '@burger/theme';
+import { largestText, radius, size, space } from '@burger/theme';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../components/Icon';
-import { Text } from '../components/Text';
+import { Text, TextLimit } from '../components/Text';
 import { makeStyles } from '../components/theme';
 import { Touchable } from '../components/Touchable';
 import { useI18n } from '../locales';
@@ -58,20 +58,22 @@ export function StaffSidebar({ state, navigation, insets }: BottomTabBarProps): 
     <View
       style={[styles.sidebar, { width: compact ? size.rail : size.sidebar, paddingBottom: insets.bottom }]}
     >
-      <ScrollView>
-        <View role="tablist" style={styles.tabs}>
-          {names.map((name, index) => (
-            <SidebarTab
-              key={name}
-              name={name}
-              chosen={index === state.index}
-              compact={compact}
-              count={badges[name]}
-              onPress={() => navigation.navigate(name)}
-            />
-          ))}
-        </View>
-      </ScrollView>
+      <TextLimit value={largestText.bar}>
+        <ScrollView>
+          <View role="tablist" style={styles.tabs}>
+            {names.map((name, index) => (
+              <SidebarTab
+                key={name}
+                name={name}
+                chosen={index === state.index}
+                compact={compact}
+                count={badges[name]}
+                onPress={() => navigation.navigate(name)}
+              />
+            ))}
+          </View>
+        </ScrollView>
+      </TextLimit>
     </View>
   );
 }

@@ -1,8 +1,8 @@
-import { size, space } from '@burger/theme';
+import { largestText, size, space } from '@burger/theme';
 import type { ReactNode } from 'react';
 import { Icon } from '../components/Icon';
 import { Row } from '../components/Stack';
-import { Text } from '../components/Text';
+import { Text, TextLimit } from '../components/Text';
 import { makeStyles } from '../components/theme';
 import { useI18n } from '../locales';
 import { useBranch } from '../queries/branch';
@@ -14,15 +14,17 @@ export function StaffTopBar(): ReactNode {
   const branch = useBranch().data;
   const me = useMe();
   return (
-    <Row gap="md" style={styles.bar}>
-      <Icon name="hamburger" color="green" />
-      <Text variant="heading" color="green" numberOfLines={1} style={styles.brand}>
-        {branch ? name(branch) : t('common.appName')}
-      </Text>
-      <Text variant="label" color="muted" numberOfLines={1} style={styles.person}>
-        {me.name}
-      </Text>
-    </Row>
+    <TextLimit value={largestText.bar}>
+      <Row gap="md" style={styles.bar}>
+        <Icon name="hamburger" color="green" />
+        <Text variant="heading" color="green" numberOfLines={1} style={styles.brand}>
+          {branch ? name(branch) : t('common.appName')}
+        </Text>
+        <Text variant="label" color="muted" numberOfLines={1} style={styles.person}>
+          {me.name}
+        </Text>
+      </Row>
+    </TextLimit>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { User } from '@burger/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { App } from '../App';
 import { storage } from '../device/storage';
@@ -20,8 +20,7 @@ async function launch() {
 /** Ends the app as closing it would: the device's storage stays, and memory goes. */
 async function quit() {
   await storeSaved();
-  cleanup();
-  await new Promise((resolve) => setImmediate(resolve));
+  await cleanupAsync();
   queryClient.clear();
   onlineManager.setOnline(true);
   store.dispatch(restored({}));

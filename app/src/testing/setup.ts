@@ -1,12 +1,9 @@
-import '@testing-library/react-native/dont-cleanup-after-each';
-import { cleanup, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 60_000 });
 
 // The whole app updates by itself, from timers and answers, so tests wait for what they expect instead.
-Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-// The library's own clean-up is asynchronous, and warns of any answer that arrives during it.
-afterEach(cleanup);
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -2,14 +2,16 @@ import { distanceKm, isInZone, type Address, type Zone } from '@burger/domain';
 import { addressInputSchema } from '@burger/domain/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import { Banner, ErrorBanner } from '../../../components/Banner';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { FormField } from '../../../components/FormField';
 import { PillButton } from '../../../components/PillButton';
 import { Screen } from '../../../components/Screen';
 import { Column, Row } from '../../../components/Stack';
+import { useLeaveWarning } from '../../../device/leaveWarning';
 import { useI18n } from '../../../locales';
 import { useSaveAddress } from '../../../queries/addresses';
 import { useAppDispatch } from '../../../store';
@@ -25,6 +27,7 @@ function Exit({ unsaved, saved }: { unsaved: boolean; saved: boolean }): ReactNo
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(unsaved && !saved, ({ data }) => setLeaving(data.action));
+  useLeaveWarning(unsaved && !saved);
   useEffect(() => {
     if (saved) navigation.goBack();
   }, [saved, navigation]);
@@ -60,20 +63,28 @@ export function AddressForm({ address, zone }: { address?: Address; zone: Zone }
   const { t } = useI18n();
   const dispatch = useAppDispatch();
   const save = useSaveAddress();
+  const page = useRef<ScrollView>(null);
+  const [moved, setMoved] = useState<Spot>();
+  const spot: Spot = moved ?? (address ? { ...address, kind: 'door' } : { ...zone, kind: 'branch' });
+  const pinned = spot.kind === 'door';
   const { control, handleSubmit, formState, getFieldState, setValue } = useForm({
     resolver,
     defaultValues: address ?? blank,
+    // A missing pin comes first, and the keyboard would cover the map.
+    shouldFocusError: pinned,
   });
-  const [moved, setMoved] = useState<Spot>();
-  const spot: Spot = moved ?? (address ? { ...address, kind: 'door' } : { ...zone, kind: 'branch' });
 
-  const submit = handleSubmit((details) => {
-    if (spot.kind !== 'door') return;
+  const saveIfValid = handleSubmit((details) => {
+    if (!pinned) return;
     save.mutate(
       { ...details, id: address?.id, lat: spot.lat, lng: spot.lng },
       { onSuccess: ({ id }) => address ?? dispatch(cartChanged({ addressId: id })) },
     );
   });
+  function submit(): void {
+    if (!pinned) page.current?.scrollTo({ y: 0 });
+    void saveIfValid();
+  }
   function suggestLine(district: string): void {
     if (!address && !getFieldState('line').isDirty) setValue('line', district);
   }
@@ -86,12 +97,12 @@ export function AddressForm({ address, zone }: { address?: Address; zone: Zone }
         label={t('delivery.saveAddress')}
         disabled={!isInZone(zone, spot)}
         loading={save.isPending}
-        onPress={() => void submit()}
+        onPress={submit}
       />
     </>
   );
   return (
-    <Screen title={t('common.screens.AddressPicker')} foot={foot}>
+    <Screen title={t('common.screens.AddressPicker')} foot={foot} scrollRef={page}>
       <SpotPicker spot={spot} zone={zone} onChange={setMoved} onDistrict={suggestLine} />
       <FormField
         control={control}
@@ -110,9 +121,7 @@ export function AddressForm({ address, zone }: { address?: Address; zone: Zone }
       </Row>
       <FormField multiline control={control} name="notes" label={t('delivery.notes')} />
       <Exit
-        unsaved={
-          Object.keys(formState.dirtyFields).length > 0 || (moved?.kind === 'door' && isInZone(zone, moved))
-        }
+        unsaved={Object.keys(formState.dirtyFields).length > 0 || (moved !== undefined && pinned)}
         saved={save.isSuccess}
       />
     </Screen>

@@ -1,8 +1,8 @@
-import { size, space } from '@burger/theme';
+import { largestText, size, space } from '@burger/theme';
 import type { ReactNode } from 'react';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { Text, TextLimit } from '../../../components/Text';
 import { makeStyles } from '../../../components/theme';
 import { useI18n } from '../../../locales';
 import { useOnline } from '../../../queries/connection';
@@ -20,12 +20,14 @@ export function LostServerBar(): ReactNode {
   return (
     <Row role="alert" aria-live="assertive" gap="lg" style={styles.bar}>
       <Icon name="wifi-off" color="onError" size={size.iconLarge} />
-      <Column fill>
-        <Text variant="heading" color="onError">
-          {t('staff.alerts.lost')}
-        </Text>
-        <Text color="onError">{t('staff.alerts.lostHelp')}</Text>
-      </Column>
+      <TextLimit value={largestText.bar}>
+        <Column fill>
+          <Text variant="heading" color="onError">
+            {t('staff.alerts.lost')}
+          </Text>
+          <Text color="onError">{t('staff.alerts.lostHelp')}</Text>
+        </Column>
+      </TextLimit>
     </Row>
   );
 }

@@ -58,9 +58,9 @@ export function DriversScreen(): ReactNode {
   const { t } = useI18n();
   const drivers = useDrivers();
   const [adding, setAdding] = useState(false);
-  const add = <PillButton small icon="plus" label={t('staff.drivers.add')} onPress={() => setAdding(true)} />;
+  const add = <PillButton icon="plus" label={t('staff.drivers.add')} onPress={() => setAdding(true)} />;
   return (
-    <Screen title={t('common.screens.Drivers')} actions={add}>
+    <Screen title={t('common.screens.Drivers')} foot={add}>
       <QueryState query={drivers}>
         {(people) =>
           people.length === 0 ? (

@@ -1,10 +1,10 @@
 import type { Order, OrderStatus } from '@burger/domain';
-import { radius, size, space } from '@burger/theme';
+import { largestText, radius, size, space } from '@burger/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Column } from '../../../components/Stack';
-import { Heading, Text } from '../../../components/Text';
+import { Heading, Text, TextLimit } from '../../../components/Text';
 import { makeStyles } from '../../../components/theme';
 import { useI18n } from '../../../locales';
 import { useInbox } from '../../../queries/chat';
@@ -60,7 +60,9 @@ export function TicketBoard({ orders, inLanes }: { orders: Order[]; inLanes: boo
     <View style={styles.lanes}>
       {filled.map(({ name, held }) => (
         <Column key={name} fill gap="sm">
-          <Heading color="green">{`${t(`staff.lanes.${name}`)} (${held.length})`}</Heading>
+          <TextLimit value={largestText.bar}>
+            <Heading color="green">{`${t(`staff.lanes.${name}`)} (${held.length})`}</Heading>
+          </TextLimit>
           <ScrollView {...scrolling} contentContainerStyle={styles.tickets}>
             {held.map(ticket)}
             {held.length === 0 && (
