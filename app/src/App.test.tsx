@@ -72,7 +72,8 @@ test('a reconnection rejoins the rooms and refetches', async () => {
 test('the notification that starts the app opens its order, as does one tapped later', async () => {
   const tapOn = (orderId) => ({ notification: { request: { content: { data: { orderId } } } } });
   jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce(tapOn('first'));
-  const server = await openApp();
+  const log = jest.spyOn(console, 'info').mockImplementation();
+  const server = await openApp({ answers: { 'GET /orders/second': { status: 'ready', eta: null } } });
   await waitFor(() => expect(server.callsTo('GET /orders/first')).not.toEqual([]));
 
   await connected();
@@ -84,6 +85,8 @@ test('the notification that starts the app opens its order, as does one tapped l
       trigger: { channelId: 'orders' },
     }),
   );
+
+  expect(log).toHaveBeenCalledWith('push', 'second', 'ready');
 
   jest.mocked(Notifications.addNotificationResponseReceivedListener).mock.lastCall[0](tapOn('third'));
   await waitFor(() => expect(server.callsTo('GET /orders/third')).not.toEqual([]));
