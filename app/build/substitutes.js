@@ -23,6 +23,8 @@ const substitutes = [
     ],
     file: './unused.js',
   },
+  { importer: 'i18n-js/dist/import/Pluralization.js', requests: ['make-plural'], file: './plurals.js' },
+  { importer: 'app/src/locales/translator.ts', requests: ['make-plural'], file: './plurals.js' },
   // axios always chooses XMLHttpRequest in a page.
   { importer: 'axios/lib/adapters/adapters.js', requests: ['./fetch.js'], file: './unused.js' },
   // As CommonJS, the code boxes would bring in every component of react-native-web.

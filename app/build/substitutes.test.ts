@@ -3,10 +3,10 @@ import path from 'node:path';
 import { preprocess } from './mirroredStyles';
 import { substituteFor, substitutes } from './substitutes';
 
-const modules = path.join(__dirname, '..', '..', 'node_modules');
+const root = path.join(__dirname, '..', '..');
 
 test.each(substitutes)('$importer still makes the import that is replaced', ({ importer, requests }) => {
-  const file = path.join(modules, importer);
+  const file = path.join(root, importer.startsWith('app/') ? '' : 'node_modules', importer);
   const source = readFileSync(file, 'utf8').replaceAll('"', "'");
   for (const request of requests) {
     expect(source).toContain(`'${request}'`);

@@ -6,8 +6,9 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
-import { generateSW } from 'workbox-build';
+import { arrangeFirstLoad } from './firstLoad.mjs';
 import { writeIconSubset } from './icons.js';
+import { writeServiceWorker } from './serviceWorker.mjs';
 
 const appDir = fileURLToPath(new URL('..', import.meta.url));
 const outDir = path.join(appDir, '..', 'dist', 'web');
@@ -30,52 +31,17 @@ function exportApp() {
   });
 }
 
-async function writeServiceWorker() {
-  await generateSW({
-    swDest: path.join(outDir, 'sw.js'),
-    globDirectory: outDir,
-    globPatterns: ['**/*.{html,js,css,ttf,png,ico,wav,mp3}'],
-    // Metro files fonts under assets/node_modules, which Workbox skips by default.
-    globIgnores: [],
-    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}/,
-    maximumFileSizeToCacheInBytes: 8_000_000,
-    inlineWorkboxRuntime: true,
-    sourcemap: false,
-    skipWaiting: true,
-    clientsClaim: true,
-    cleanupOutdatedCaches: true,
-    navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(api|socket\.io|sandbox|docs|\.well-known)(\/|$)/],
-    runtimeCaching: [
-      {
-        urlPattern: /\/api\/media\//,
-        handler: 'CacheFirst',
-        options: {
-          cacheName: 'pictures',
-          expiration: { maxEntries: 900, purgeOnQuotaError: true },
-          plugins: [
-            {
-              // Chat photos are private, and must not outlive a sign-out.
-              cacheWillUpdate: async ({ response }) =>
-                response.ok && !response.headers.get('Cache-Control')?.includes('private') ? response : null,
-            },
-          ],
-        },
-      },
-    ],
-  });
-}
-
 async function compress(file) {
   const content = await readFile(file);
-  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 10 };
+  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 11 };
   await writeFile(`${file}.gz`, await promisify(zlib.gzip)(content, { level: 9 }));
   await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(content, { params }));
 }
 
 await writeIconSubset();
 exportApp();
-await writeServiceWorker();
+await arrangeFirstLoad(outDir);
+await writeServiceWorker(outDir);
 const files = await readdir(outDir, { recursive: true });
 await Promise.all(
   files.filter((file) => /\.(html|js|css|ttf)$/.test(file)).map((file) => compress(path.join(outDir, file))),

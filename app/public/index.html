@@ -20,10 +20,17 @@
       #root {
         display: flex;
       }
+      #opening {
+        margin: auto;
+        color: GrayText;
+        font: 1rem system-ui;
+      }
     </style>
   </head>
   <body>
     <noscript>Turn on JavaScript to order. فعّل JavaScript لإتمام الطلب.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <p id="opening">Loading… · <span lang="ar" dir="rtl">جارٍ التحميل…</span></p>
+    </div>
   </body>
 </html>

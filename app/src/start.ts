@@ -21,8 +21,9 @@ async function signInFromLink(): Promise<void> {
 
 /** Everything that comes before the first screen. Answers with a function that stops what it started. */
 export async function start(): Promise<() => void> {
-  const fonts = loadFonts().catch(console.warn);
   await restoreStore();
+  const fonts = loadFonts(store.getState().settings.locale === 'ar' ? 'arabic' : 'latin').catch(console.warn);
+
   await restoreQueries();
   const stops = [
     persistStore(),

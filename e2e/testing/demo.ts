@@ -12,9 +12,9 @@ async function bodyOf(call: Promise<{ status: number; body: ReturnType<typeof JS
 }
 
 /** What `npm start` runs, on a free port and with a data folder of its own. */
-export async function startDemo() {
+export async function startDemo(settings: Record<string, string> = {}) {
   const folder = await mkdtemp(path.join(tmpdir(), 'burger-demo-'));
-  const program = runProgram(['demo'], { DATA_DIR: folder, LOG_LEVEL: 'debug' });
+  const program = runProgram(['demo'], { DATA_DIR: folder, LOG_LEVEL: 'debug', ...settings });
   const url = await program.listening();
   const anonymous = createClient(url);
 

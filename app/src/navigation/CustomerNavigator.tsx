@@ -9,7 +9,7 @@ import { MenuScreen } from '../screens/customer/menu/MenuScreen';
 import { deferred } from './deferred';
 import { Stack, stackOptions, useTabOptions } from './options';
 import type { CustomerTabs } from './routes';
-import { useAfterFirstScreen } from './useAfterFirstScreen';
+import { useAfterFirstScreen } from '../queries/firstScreen';
 
 const Tab = createBottomTabNavigator<CustomerTabs>();
 

@@ -5,12 +5,14 @@ import { useTheme } from '../components/theme';
 import { forgetLink, onLinkFollowed } from '../device/links';
 import { keepOfflineCopy } from '../device/offlineCopy';
 import { useI18n } from '../locales';
+import { useAfterFirstScreen } from '../queries/firstScreen';
 import { useAccountSync } from '../queries/me';
+import { useKeptPictures } from '../queries/menu';
+
 import { useLiveUpdates } from '../queries/socket';
 import { CustomerNavigator } from './CustomerNavigator';
 import { deferred } from './deferred';
 import { linksFor } from './links';
-import { useAfterFirstScreen } from './useAfterFirstScreen';
 
 const navigators: Record<Role, ComponentType> = {
   customer: CustomerNavigator,
@@ -25,6 +27,7 @@ function Background({ role }: { role: Role }): ReactNode {
   const started = useAfterFirstScreen();
   useAccountSync();
   useLiveUpdates(started || role !== 'customer');
+  useKeptPictures(started && role === 'customer');
   useEffect(() => {
     if (started) keepOfflineCopy();
   }, [started]);

@@ -1,6 +1,6 @@
 import type { PaymentMethod, User } from '@burger/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { getLocales } from 'expo-localization';
+import { deviceLanguage } from '../device/language';
 import { signedOut } from './session';
 
 export type SettingsState = Pick<User, 'locale' | 'theme'> & {
@@ -11,7 +11,7 @@ export type SettingsState = Pick<User, 'locale' | 'theme'> & {
 export const settingsSlice = createSlice({
   name: 'settings',
   initialState: (): SettingsState => ({
-    locale: getLocales()[0].languageCode === 'ar' ? 'ar' : 'en',
+    locale: deviceLanguage() === 'ar' ? 'ar' : 'en',
     theme: 'system',
     notifications: true,
     lastPaymentMethod: null,

@@ -16,6 +16,8 @@ export function FavouriteItem({ item }: { item: MenuItem }): ReactNode {
     <Row>
       <Column fill>
         <ListRow
+          testID="favourite"
+
           leading={<Photo photoKey={item.photoKey} size={size.thumbnail} />}
           label={name(item)}
           description={money(item.priceHalalas)}

@@ -57,9 +57,9 @@ function ItemForm({ item, lineKey }: { item: MenuItem; lineKey: string | undefin
 
   const reveal = (groupId: string): void => {
     if (!content.current) return;
-    groupViews.current
-      .get(groupId)
-      ?.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y }));
+    const group = groupViews.current.get(groupId);
+    group?.focus();
+    group?.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y }));
     AccessibilityInfo.announceForAccessibility(errorText('choice_missing'));
   };
   const submit = (): void => {
@@ -99,12 +99,12 @@ function ItemForm({ item, lineKey }: { item: MenuItem; lineKey: string | undefin
       <View ref={content} style={styles.content}>
         <ItemSummary item={item} />
         {item.optionGroups.map((group) => (
-          <View key={group.id} ref={(view) => void groupViews.current.set(group.id, view)}>
+          <View key={group.id} tabIndex={-1} ref={(view) => void groupViews.current.set(group.id, view)}>
             <OptionGroupCard
               group={group}
               optionIds={draft.line.optionIds}
               problem={draft.shownProblems.find(({ optionGroupId }) => optionGroupId === group.id)}
-              onToggle={(optionId) => draft.toggle(group, optionId)}
+              onToggle={draft.toggle}
             />
           </View>
         ))}

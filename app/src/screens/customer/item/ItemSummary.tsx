@@ -1,6 +1,6 @@
 import type { MenuItem } from '@burger/domain';
 import { radius, size } from '@burger/theme';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Photo } from '../../../components/Photo';
 import { Column, Row } from '../../../components/Stack';
@@ -8,12 +8,12 @@ import { Tag } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
 import { useI18n } from '../../../locales';
 
-export function ItemSummary({ item }: { item: MenuItem }): ReactNode {
+export const ItemSummary = memo(function ItemSummary({ item }: { item: MenuItem }): ReactNode {
   const { t, localised, money } = useI18n();
   const description = localised(item, 'desc');
   return (
     <Column gap="md">
-      <Photo photoKey={item.photoKey} variant="detail" style={styles.photo} />
+      {item.photoKey && <Photo photoKey={item.photoKey} variant="detail" style={styles.photo} />}
       <Row wrap spread>
         <Text variant="title">{money(item.priceHalalas)}</Text>
         {item.countsForStamp && <Tag icon="star-circle-outline" tone="fresh" label={t('item.earnsStamp')} />}
@@ -22,7 +22,7 @@ export function ItemSummary({ item }: { item: MenuItem }): ReactNode {
       <Nutrition item={item} />
     </Column>
   );
-}
+});
 
 /** What a Saudi menu must carry, as far as staff have entered it. */
 function Nutrition({ item }: { item: MenuItem }): ReactNode {

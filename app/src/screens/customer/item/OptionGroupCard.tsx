@@ -1,22 +1,21 @@
-import type { Option, OptionGroup, Problem } from '@burger/domain';
+import type { OptionGroup, Problem } from '@burger/domain';
 import { space } from '@burger/theme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
-import { CheckRow, RadioRow } from '../../../components/ChoiceRows';
-import { choiceText } from '../../../components/LineChoices';
 import { Column, Row } from '../../../components/Stack';
 import { Tag } from '../../../components/StatusPill';
 import { Heading, Text } from '../../../components/Text';
 import { makeStyles } from '../../../components/theme';
 import { useI18n, type TextKey, type Translator } from '../../../locales';
+import { OptionRow, takesExactlyOne } from './OptionRow';
 
 type Props = {
   group: OptionGroup;
   optionIds: string[];
   problem: Problem | undefined;
-  onToggle: (optionId: string) => void;
+  onToggle: (group: OptionGroup, optionId: string) => void;
 };
 
 function ruleKey({ min, max }: OptionGroup): TextKey {
@@ -32,28 +31,10 @@ function problemText({ code }: Problem, { min, max }: OptionGroup, { t }: Transl
 export function OptionGroupCard({ group, optionIds, problem, onToggle }: Props): ReactNode {
   const styles = useStyles();
   const i18n = useI18n();
-  const { t, name, money } = i18n;
-  const { kind, min, max, options } = group;
+  const { t, name } = i18n;
+  const { min, max, options } = group;
   const count = options.filter(({ id }) => optionIds.includes(id)).length;
-  const single = min === 1 && max === 1;
   const full = max !== 1 && count >= max;
-
-  const row = (option: Option): ReactNode => {
-    const checked = optionIds.includes(option.id);
-    const price = option.priceHalalas > 0 ? `+ ${money(option.priceHalalas)}` : undefined;
-    const shared = {
-      checked,
-      label: kind === 'remove' ? choiceText({ ...option, kind }, i18n) : name(option),
-      value: option.available ? price : t('common.soldOut'),
-      disabled: !checked && (full || !option.available),
-    };
-    const toggle = (): void => onToggle(option.id);
-    return single ? (
-      <RadioRow key={option.id} {...shared} onPress={toggle} />
-    ) : (
-      <CheckRow key={option.id} {...shared} onChange={toggle} />
-    );
-  };
 
   return (
     <Card style={[styles.card, problem && styles.flagged]}>
@@ -69,8 +50,17 @@ export function OptionGroupCard({ group, optionIds, problem, onToggle }: Props):
         {min > 0 && count >= min && <Tag tone="success" icon="check" label={t('item.chosen')} />}
       </Row>
       {problem && <Banner tone="danger" message={problemText(problem, group, i18n)} />}
-      <View role={single ? 'radiogroup' : 'group'} aria-label={name(group)}>
-        {options.map(row)}
+      <View role={takesExactlyOne(group) ? 'radiogroup' : 'group'} aria-label={name(group)}>
+        {options.map((option) => (
+          <OptionRow
+            key={option.id}
+            group={group}
+            option={option}
+            checked={optionIds.includes(option.id)}
+            full={full}
+            onToggle={onToggle}
+          />
+        ))}
       </View>
     </Card>
   );

@@ -10,9 +10,10 @@ import {
   type PricedLine,
   type Problem,
 } from '@burger/domain';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../store';
 import { lineEdited, linesAdded } from '../../../store/cart';
+import { takesExactlyOne } from './OptionRow';
 
 type LineDraft = {
   line: PricedLine;
@@ -29,9 +30,9 @@ type LineDraft = {
 };
 
 /** In a group that takes one choice, a new choice replaces the old. */
-function toggled(ids: string[], { min, max, options }: OptionGroup, optionId: string): string[] {
-  if (ids.includes(optionId)) return min === 1 && max === 1 ? ids : ids.filter((id) => id !== optionId);
-  const kept = max === 1 ? ids.filter((id) => !options.some((option) => option.id === id)) : ids;
+function toggled(ids: string[], group: OptionGroup, optionId: string): string[] {
+  if (ids.includes(optionId)) return takesExactlyOne(group) ? ids : ids.filter((id) => id !== optionId);
+  const kept = group.max === 1 ? ids.filter((id) => !group.options.some((option) => option.id === id)) : ids;
   return [...kept, optionId];
 }
 
@@ -43,6 +44,11 @@ export function useLineDraft(item: MenuItem, lineKey: string | undefined): LineD
   const [qty, setQty] = useState(original?.qty ?? 1);
   const [note, setNote] = useState(original?.note ?? '');
   const [attempted, setAttempted] = useState(false);
+
+  const toggle = useCallback<LineDraft['toggle']>(
+    (group, optionId) => setPicked((ids) => toggled(ids, group, optionId)),
+    [],
+  );
 
   // An option that has left the menu cannot be unticked, so it is dropped here.
   const optionIds = chosenOptions(item, picked).map(({ id }) => id);
@@ -58,7 +64,7 @@ export function useLineDraft(item: MenuItem, lineKey: string | undefined): LineD
     shownProblems: problems.filter(({ code }) => attempted || code !== 'choice_missing'),
     setQty,
     setNote,
-    toggle: (group, optionId) => setPicked((ids) => toggled(ids, group, optionId)),
+    toggle,
     save() {
       setAttempted(true);
       const groupId = problems[0]?.optionGroupId;

@@ -6,10 +6,14 @@ import { FilterPill } from '../../../components/FilterPills';
 import { makeStyles } from '../../../components/theme';
 import { useI18n } from '../../../locales';
 
-type Props = { categories: Category[]; value: string | undefined; onChange: (categoryId: string) => void };
+export type CategoryPillsProps = {
+  categories: Category[];
+  value: string | undefined;
+  onChange: (categoryId: string) => void;
+};
 
 /** Slides sideways to keep the chosen category in the middle. */
-export function CategoryPills({ categories, value, onChange }: Props): ReactNode {
+export function CategoryPills({ categories, value, onChange }: CategoryPillsProps): ReactNode {
   const styles = useStyles();
   const { t, name, isRTL } = useI18n();
   const scroller = useRef<ScrollView>(null);

@@ -1,5 +1,5 @@
 import { isOrderable, limits, priceLine, sum, type MenuItem } from '@burger/domain';
-import { opacity, radius, size, space } from '@burger/theme';
+import { largestText, opacity, radius, size, space } from '@burger/theme';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,7 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { Photo } from '../../../components/Photo';
 import { Column, Row } from '../../../components/Stack';
 import { Tag } from '../../../components/StatusPill';
-import { Text } from '../../../components/Text';
+import { Text, TextLimit } from '../../../components/Text';
 import { makeStyles } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { useI18n } from '../../../locales';
@@ -47,9 +47,11 @@ export const ItemRow = memo(function ItemRow({ item }: { item: MenuItem }): Reac
             <Text bold color={orderable ? 'green' : 'muted'}>
               {money(item.priceHalalas)}
             </Text>
-            <Text variant="caption" color="muted" numberOfLines={1} style={styles.calories}>
-              {orderable && item.calories !== null && t('menu.calories', { count: item.calories })}
-            </Text>
+            <TextLimit value={largestText.bar}>
+              <Text variant="caption" color="muted" numberOfLines={1} style={styles.calories}>
+                {orderable && item.calories !== null && t('menu.calories', { count: item.calories })}
+              </Text>
+            </TextLimit>
             {!orderable && <Tag label={t('common.soldOut')} />}
           </Row>
         </Column>

@@ -27,7 +27,7 @@ export function MenuScreen(): ReactNode {
       <ClosedBanner style={styles.inset} />
       <SearchField label={t('menu.search')} value={typed} onChangeText={setTyped} style={styles.inset} />
       <QueryState query={menu} skeleton={<MenuSkeleton />}>
-        {(data) => <MenuList menu={data} query={query} onClearSearch={() => setTyped('')} />}
+        {(data) => <MenuList menu={data} query={query} onQueryChange={setTyped} />}
       </QueryState>
     </Screen>
   );

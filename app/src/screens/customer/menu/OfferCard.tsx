@@ -2,7 +2,7 @@ import type { Offer } from '@burger/domain';
 import { radius, space } from '@burger/theme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { offerTerms } from '../../../components/offerTerms';
+import { offerSaving, offerTerms } from '../../../components/offerTerms';
 import { Photo } from '../../../components/Photo';
 import { PillButton } from '../../../components/PillButton';
 import { Column, Row } from '../../../components/Stack';
@@ -21,7 +21,16 @@ export function OfferCard({ offer, width }: { offer: Offer; width: number }): Re
   const label = i18n.t(chosen ? 'menu.offerChosen' : 'menu.useOffer');
   return (
     <View style={[styles.card, { width }]}>
-      <Photo photoKey={offer.photoKey} variant="detail" style={styles.photo} />
+      {offer.photoKey ? (
+        <Photo photoKey={offer.photoKey} variant="detail" style={styles.photo} />
+      ) : (
+        <View aria-hidden style={styles.tile}>
+          <Text variant="display" color="onPrimary" align="center" numberOfLines={2}>
+            {offerSaving(offer, i18n)}
+          </Text>
+        </View>
+      )}
+
       <Row style={styles.caption}>
         <Column fill>
           <Text bold numberOfLines={1}>
@@ -55,5 +64,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   // A mouse would otherwise drag the picture out of the page instead of moving the carousel.
   photo: { flex: 1, borderRadius: 0, pointerEvents: 'none' },
+  tile: { flex: 1, justifyContent: 'center', paddingHorizontal: space.lg, backgroundColor: colors.primary },
   caption: { paddingStart: space.md, paddingEnd: space.sm, paddingVertical: space.sm },
 }));

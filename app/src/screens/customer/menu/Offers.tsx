@@ -1,6 +1,9 @@
 import type { Offer } from '@burger/domain';
+import { largestText } from '@burger/theme';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { TextLimit } from '../../../components/Text';
+import { useAfterFirstScreen } from '../../../queries/firstScreen';
 import { OfferCard } from './OfferCard';
 import type { CarouselProps } from './OffersCarousel';
 import { useOfferWidth } from './useMenuRows';
@@ -25,8 +28,17 @@ const OffersCarousel = lazy(() =>
 
 export function Offers({ offers }: { offers: Offer[] }): ReactNode {
   const width = useOfferWidth();
-  const props = { offers, width, renderOffer: (offer: Offer) => <OfferCard offer={offer} width={width} /> };
-  if (offers.length === 1) return <PlainOffers {...props} />;
+  const started = useAfterFirstScreen();
+  const props = {
+    offers,
+    width,
+    renderOffer: (offer: Offer) => (
+      <TextLimit value={largestText.bar}>
+        <OfferCard offer={offer} width={width} />
+      </TextLimit>
+    ),
+  };
+  if (offers.length === 1 || !started) return <PlainOffers {...props} />;
   return (
     <Suspense fallback={<PlainOffers {...props} />}>
       <OffersCarousel {...props} />

@@ -1,7 +1,7 @@
-import type { Category, MenuItem } from '@burger/domain';
+import type { Category, MenuItem, Offer } from '@burger/domain';
 
 type Content =
-  | { kind: 'offers' }
+  | { kind: 'offers'; offers: Offer[] }
   | { kind: 'pills' }
   | { kind: 'heading'; category: Category }
   | { kind: 'item'; item: MenuItem };
@@ -12,7 +12,7 @@ export type HeadingRow = Extract<MenuRow, { kind: 'heading' }>;
 export type RowHeights = Record<Content['kind'], number>;
 
 export function layOutRows(
-  top: readonly ('offers' | 'pills')[],
+  top: readonly Content[],
   categories: readonly Category[],
   items: readonly MenuItem[],
   heights: RowHeights,
@@ -27,7 +27,7 @@ export function layOutRows(
       length: heights[content.kind],
     });
   };
-  for (const kind of top) add(kind, { kind });
+  for (const content of top) add(content.kind, content);
   for (const category of categories) {
     const own = items.filter(({ categoryId }) => categoryId === category.id);
     if (own.length > 0) add(category.id, { kind: 'heading', category });
