@@ -1,8 +1,8 @@
 import { createTheme } from '@burger/theme';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
-
+import { applyColorScheme } from '../device/colorScheme';
 import { directionProps } from '../device/direction';
 import { textScale } from '../device/textScale';
 import { TranslatorContext, translators } from '../locales';
@@ -20,6 +20,7 @@ export function Appearance({ children }: PropsWithChildren): ReactNode {
     () => createTheme(scheme, locale === 'ar' ? 'arabic' : 'latin', { workplace: atWork, textScale }),
     [scheme, locale, atWork],
   );
+  useEffect(() => applyColorScheme(scheme), [scheme]);
   const direction = directionProps(translators[locale].direction);
   return (
     <TranslatorContext value={translators[locale]}>

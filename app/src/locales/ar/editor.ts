@@ -22,6 +22,7 @@ export const editor: Translation<typeof english> = {
     sending: 'جارٍ الرفع %{percent}%',
   },
   stock: {
+    onSale: 'متوفر',
     available: '%{name} متوفر',
     question: 'إيقاف %{name} لنفاد الكمية',
     untilOpening: 'حتى موعد الافتتاح القادم',

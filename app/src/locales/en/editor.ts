@@ -19,6 +19,7 @@ export const editor = {
     sending: 'Uploading, %{percent}%',
   },
   stock: {
+    onSale: 'Available',
     available: '%{name} is available',
     question: 'Mark %{name} sold out',
     untilOpening: 'Until the next opening',

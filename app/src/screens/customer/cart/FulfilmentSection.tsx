@@ -1,8 +1,10 @@
 import { fulfilments, isCardMethod } from '@burger/domain';
+import { space } from '@burger/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AddressSelector } from '../../../components/AddressSelector';
 import { Banner } from '../../../components/Banner';
+import { Card } from '../../../components/Card';
 import { FilterPill } from '../../../components/FilterPills';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -49,13 +51,18 @@ export function FulfilmentSection(): ReactNode {
         <Banner tone={delivered ? 'warning' : 'neutral'} message={t('cart.noCards')} />
       )}
       {delivered && (
-        <AddressSelector
-          addressId={addressId}
-          onChange={(chosen) => dispatch(cartChanged({ addressId: chosen }))}
-        />
+        <Card style={styles.addresses}>
+          <AddressSelector
+            addressId={addressId}
+            onChange={(chosen) => dispatch(cartChanged({ addressId: chosen }))}
+          />
+        </Card>
       )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({
+  addresses: { paddingVertical: space.xs },
+  half: { flexGrow: 1, minWidth: '45%' },
+});

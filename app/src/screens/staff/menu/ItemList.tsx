@@ -11,6 +11,7 @@ import { RecordList } from '../editing/RecordList';
 import { RecordRow } from '../editing/RecordRow';
 import { MoveButtons } from './MoveButtons';
 import { SoldOutTag, StockSwitch } from './StockSwitch';
+import { useIsWide } from './useIsWide';
 import { useNameSearch } from './useNameSearch';
 import { useReordering } from './useReordering';
 
@@ -27,6 +28,7 @@ export function ItemList({ menu, categoryId, onCategory, onEdit }: Props): React
   const { ordered, move } = useReordering('items', menu.items);
   const { query, setQuery, matches } = useNameSearch(ordered);
   const [arranging, setArranging] = useState(false);
+  const wide = useIsWide();
   const shown = matches.filter((item) => query || !categoryId || item.categoryId === categoryId);
   const categories = menu.categories.map((category) => ({ value: category.id, label: name(category) }));
   return (
@@ -37,6 +39,8 @@ export function ItemList({ menu, categoryId, onCategory, onEdit }: Props): React
           <SearchField label={t('editor.search')} value={query} onChangeText={setQuery} />
           {!query && (
             <FilterPills
+              // A mouse cannot drag a row sideways.
+              wrap={wide}
               label={t('editor.items.category')}
               options={[{ value: '', label: t('common.all') }, ...categories]}
               value={categoryId}

@@ -7,9 +7,11 @@ import { SwitchRow } from '../../../components/ChoiceRows';
 import { PillButton } from '../../../components/PillButton';
 import { Row } from '../../../components/Stack';
 import { Tag } from '../../../components/StatusPill';
+import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/toast';
 import { useI18n } from '../../../locales';
 import { useSetAvailability } from '../../../queries/editor';
+import { useIsWide } from './useIsWide';
 
 type Stock = Pick<Option, 'id' | 'nameAr' | 'nameEn' | 'available' | 'soldOutUntil'>;
 
@@ -37,6 +39,7 @@ export function StockSwitch({
   const { t, name, errorText } = useI18n();
   const change = useSetAvailability();
   const [asking, setAsking] = useState(false);
+  const wide = useIsWide();
   const target = { collection, id: record.id };
 
   const close = (): void => {
@@ -55,6 +58,11 @@ export function StockSwitch({
 
   return (
     <>
+      {wide && record.available && (
+        <Text aria-hidden variant="label" color="muted">
+          {t('editor.stock.onSale')}
+        </Text>
+      )}
       <SwitchRow
         label=""
         aria-label={t('editor.stock.available', { name: name(record) })}
