@@ -17,7 +17,7 @@ export function readerOf(page: Page, locale: Locale) {
     money,
     button,
     press: (key: TextKey, values?: Values) => button(key, values).last().click(),
-    radio: (key: TextKey) => page.getByRole('radio', { name: t(key) }),
+    radio: (key: TextKey) => page.getByRole('radio').filter({ has: page.getByText(t(key), { exact: true }) }),
     field: (key: TextKey) => page.getByRole('textbox', { name: t(key) }),
     sees: (key: TextKey, values?: Values) =>
       expect(page.getByText(t(key, values)).filter({ visible: true }).first()).toBeVisible(),
