@@ -36,6 +36,7 @@ export function createClient(url: string, token?: string) {
 }
 
 export type Client = ReturnType<typeof createClient>;
+export type Answer = Awaited<ReturnType<Client['get']>>;
 
 let numbersGiven = 0;
 

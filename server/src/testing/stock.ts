@@ -1,10 +1,10 @@
-import type { Client } from './client';
+import type { Answer, Client } from './client';
 
 export const BRANCH_PIN = { lat: 24.69, lng: 46.69 };
 export const BURGER_PRICE = 2500;
 
 /** A body that the API must have accepted for the caller to go on. */
-export async function accepted(answer: ReturnType<Client['get']>) {
+export async function accepted(answer: Answer | Promise<Answer>) {
   const { status, body } = await answer;
   if (status !== 200) throw new Error(`Refused with ${status}: ${JSON.stringify(body)}`);
   return body;

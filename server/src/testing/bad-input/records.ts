@@ -91,6 +91,7 @@ export async function makeRecords({ customer, staff, driver }: Cast, sandbox: Sa
     now: [new Date(now + DAY).toISOString()],
     startsAt: [dates.startsAt],
     endsAt: [dates.endsAt],
-    ...Object.fromEntries(Object.entries(BRANCH_PIN).map(([name, degrees]) => [name, [degrees]])),
+    lat: [BRANCH_PIN.lat],
+    lng: [BRANCH_PIN.lng],
   };
 }

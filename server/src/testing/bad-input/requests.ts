@@ -40,7 +40,7 @@ const sometimes = <T>(usual: fc.Arbitrary<T>, rare: fc.Arbitrary<T>) =>
   fc.oneof({ weight: 6, arbitrary: usual }, rare);
 
 function addressOf({ path, parameters = [] }: Route, known: Known): fc.Arbitrary<string> {
-  // The ids for /orders/{id} are known as "orders".
+  // The ids for /orders/{id} are known as "/orders".
   const segments = path.split('/').map((segment, place, all) => {
     if (!segment.startsWith('{')) return fc.constant(segment);
     return sometimes(fc.constantFrom(...(known[`/${all[place - 1]}`] ?? known.id!)), junk).map(inAddress);

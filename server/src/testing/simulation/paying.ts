@@ -18,9 +18,11 @@ function paymentBy({ shop }: World, method: string) {
   return applePay(method === 'declined' ? 'declined' : 'approved');
 }
 
+/** Keeps each final answer, which must never change. */
 function note({ told }: World, checkout) {
-  if (checkout.status !== 'pending') expect(checkout).toEqual(told.get(checkout.id) ?? checkout);
-  if (checkout.status !== 'pending') told.set(checkout.id, checkout);
+  if (checkout.status === 'pending') return checkout;
+  expect(checkout, 'a final answer').toEqual(told.get(checkout.id) ?? checkout);
+  told.set(checkout.id, checkout);
   return checkout;
 }
 

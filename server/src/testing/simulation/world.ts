@@ -67,7 +67,7 @@ export async function createWorld(shop) {
     dashboard,
     staff: server.as(shop.staff),
     customers: await Promise.all(STARTING_STAMPS.map(newCustomer)),
-    /** What customers were last told of each checkout. */
+    /** The final answer that a customer had for each checkout. */
     told: new Map<string, { status: string; orderId?: string }>(),
     later: (minutes: number, step) => void postponed.push({ minute: minute + minutes, step }),
     playRound,
