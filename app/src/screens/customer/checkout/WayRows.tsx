@@ -5,6 +5,7 @@ import { Banner } from '../../../components/Banner';
 import { cardName } from '../../../components/cardNames';
 import { RadioRow } from '../../../components/ChoiceRows';
 import type { IconName } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
 import { Loading } from '../../../components/QueryState';
 import { useI18n } from '../../../locales';
 import { CardForm } from './CardForm';
@@ -49,18 +50,20 @@ export function WayRows({ ways, payer }: Props): ReactNode {
   if (ways.loading) return <Loading />;
   return (
     <View role="radiogroup" aria-label={t('checkout.payWith')}>
-      {all.map((way) => (
-        <View key={way.id}>
-          <RadioRow
-            {...wordsFor(way)}
-            icon={isNewCard(way) ? 'credit-card-plus-outline' : icons[way.method]}
-            checked={way === chosen}
-            disabled={way.problem !== null}
-            onPress={() => choose(way)}
-          />
-          {way === chosen && isNewCard(way) && <CardForm payer={payer} />}
-        </View>
-      ))}
+      {all.map((way) => {
+        const row = {
+          ...wordsFor(way),
+          icon: isNewCard(way) ? 'credit-card-plus-outline' : icons[way.method],
+        } as const;
+        // A plain row, since a dimmed one would make its reason hard to read.
+        if (way.problem) return <ListRow key={way.id} {...row} />;
+        return (
+          <View key={way.id}>
+            <RadioRow {...row} checked={way === chosen} onPress={() => choose(way)} />
+            {way === chosen && isNewCard(way) && <CardForm payer={payer} />}
+          </View>
+        );
+      })}
       {ways.retry && (
         <Banner
           tone="warning"
