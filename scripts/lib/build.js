@@ -47,7 +47,8 @@ async function bundleServer(outdir) {
   const { dependencies } = JSON.parse(readFileSync(path.join(root, 'package.json'), 'utf8'));
   await build({
     absWorkingDir: root,
-    entryPoints: ['server/src/cli.ts'],
+    entryPoints: ['server/src/cli.ts', 'server/src/media/render-process.js'],
+    entryNames: '[name]',
     outdir,
     bundle: true,
     splitting: true,

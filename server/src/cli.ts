@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import './platform/memory';
 import { program } from 'commander';
 import { version } from '../../package.json';
 import { SetupError } from './platform/errors';

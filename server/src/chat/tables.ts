@@ -24,8 +24,8 @@ export const chatMessages = pgTable(
   (table) => [
     index().on(table.orderId, table.seq),
     index().on(table.seq),
-    index('chat_unread')
+    index('chat_unread_by_staff')
       .on(table.orderId)
-      .where(sql`${table.readAt} is null`),
+      .where(sql`${table.readAt} is null and not ${table.fromStaff}`),
   ],
 );

@@ -1,36 +1,51 @@
-import { limits, longestSide, type PhotoSize } from '@burger/domain';
-import sharp from 'sharp';
+import { type ChildProcess, fork } from 'node:child_process';
+import { limits, longestSide, type PhotoSize, SECOND } from '@burger/domain';
 import { Refusal } from '../platform/errors';
 
 export type Renditions = Record<PhotoSize, Buffer>;
+type Outcome = Renditions | 'photo_invalid' | 'photo_too_large';
 
 /** The first bytes of JPEG, PNG and WebP, in hex. No other decoder ever sees an upload. */
 const acceptedStart = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
-const fit = (size: PhotoSize) =>
-  ({ width: longestSide[size], height: longestSide[size], fit: 'inside', withoutEnlargement: true }) as const;
+const LINGER = 2 * SECOND;
 
-/** Upright WebP in each size. Going through raw pixels decodes once and leaves all metadata behind. */
-export async function renderSizes(source: Buffer): Promise<Renditions> {
-  const { data, info } = await sharp(source, { autoOrient: true, failOn: 'error' })
-    .resize(fit('detail'))
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const raw = { width: info.width, height: info.height, channels: info.channels };
-  const render = (size: PhotoSize): Promise<Buffer> =>
-    sharp(data, { raw }).resize(fit(size)).webp({ quality: 80, effort: 2 }).toBuffer();
-  const [list, detail] = await Promise.all([render('list'), render('detail')]);
-  return { list, detail };
+let renderer: ChildProcess | undefined;
+let dismissal: NodeJS.Timeout | undefined;
+let lastInLine: Promise<unknown> = Promise.resolve();
+
+/** Decoders keep the memory that they once needed, so they get a process that ends soon after the last upload. */
+async function renderAside(file: Buffer): Promise<Outcome> {
+  clearTimeout(dismissal);
+  const child = renderer?.connected
+    ? renderer
+    : fork(new URL('render-process.js', import.meta.url), { execArgv: [], serialization: 'advanced' });
+  renderer = child;
+  try {
+    return await new Promise<Outcome>((resolve, reject) => {
+      child.once('message', resolve).once('error', reject);
+      // A signal means that this photo crashed its decoder, or took all the memory.
+      child.once('exit', (code, signal) =>
+        signal ? resolve('photo_invalid') : reject(new Error(`The photo renderer ended with ${code}`)),
+      );
+      child.send({ file, longestSide, mostPixels: limits.photoPixels });
+    });
+  } finally {
+    for (const event of ['message', 'error', 'exit']) child.removeAllListeners(event);
+    dismissal = setTimeout(() => child.connected && child.disconnect(), LINGER);
+  }
 }
 
 export function refuseUnreadable(): never {
   throw new Refusal('photo_invalid');
 }
 
+/** One at a time, which bounds the memory that uploads can take. */
 export async function renderUpload(file: Buffer): Promise<Renditions> {
   if (!acceptedStart.test(file.toString('hex', 0, 12))) refuseUnreadable();
-  const { width, height } = await sharp(file, { limitInputPixels: false }).metadata().catch(refuseUnreadable);
-  if (width * height > limits.photoPixels) throw new Refusal('photo_too_large');
-  return renderSizes(file).catch(refuseUnreadable);
+  const turn = lastInLine.then(() => renderAside(file));
+  lastInLine = turn.catch(() => {});
+  const outcome = await turn;
+  if (typeof outcome === 'string') throw new Refusal(outcome);
+  return outcome;
 }

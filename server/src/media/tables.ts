@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { bytes, instant } from '../platform/columns';
 
@@ -13,5 +14,13 @@ export const photos = pgTable(
     detail: bytes().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.ownerId, table.createdAt)],
+  (table) => [
+    index().on(table.ownerId, table.createdAt),
+    index()
+      .on(table.orderId)
+      .where(sql`${table.orderId} is not null`),
+    index('photos_unused')
+      .on(table.createdAt)
+      .where(sql`${table.audience} = 'owner'`),
+  ],
 );

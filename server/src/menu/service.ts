@@ -3,6 +3,7 @@ import { unfinishedOffers } from '../offers/service';
 import { cachedUntil } from '../platform/cache';
 import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
+import { groupBy } from '../platform/group-by';
 import type { Sweep } from '../platform/sweeps';
 import { type Availability, availabilityAt } from './availability';
 import { categories, items, optionGroups, options } from './tables';
@@ -12,16 +13,6 @@ export type CurrentMenu = Menu & {
   /** When an offer next starts or ends, or a sold-out mark lapses, in epoch milliseconds. */
   changesAt: number;
 };
-
-function groupBy<Row>(rows: Row[], keyOf: (row: Row) => string): (key: string) => Row[] {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(keyOf(row)) ?? [];
-    group.push(row);
-    groups.set(keyOf(row), group);
-  }
-  return (key) => groups.get(key) ?? [];
-}
 
 async function loadMenu(ctx: Context): Promise<CurrentMenu> {
   const now = isoTime(ctx.clock);

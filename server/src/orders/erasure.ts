@@ -1,4 +1,4 @@
-import { eq, inArray, or } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { orderLines, orders, ratings } from './tables';
 
@@ -18,9 +18,9 @@ export async function eraseOrderDetails(ctx: Context, userId: string): Promise<v
       stampEffect: 'none',
     })
     .where(own);
-  await ctx.db
-    .update(orderLines)
-    .set({ note: '' })
-    .where(or(inArray(orderLines.orderId, ids), eq(orderLines.personId, userId)));
+  // Asked for together, the two would have every line read.
+  for (const lines of [inArray(orderLines.orderId, ids), eq(orderLines.personId, userId)])
+    await ctx.db.update(orderLines).set({ note: '' }).where(lines);
+
   await ctx.db.update(ratings).set({ comment: '' }).where(inArray(ratings.orderId, ids));
 }

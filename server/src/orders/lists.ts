@@ -6,7 +6,7 @@ import {
   type PageQuery,
   parsePhone,
 } from '@burger/domain';
-import { and, arrayContains, desc, eq, inArray, isNotNull, lt, or, type SQL, sql } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, isNotNull, lt, or, type SQL, sql } from 'drizzle-orm';
 import { findAccountByPhone } from '../accounts/service';
 import type { Context } from '../platform/context';
 import { pageWindow, toPage } from '../platform/paging';
@@ -14,42 +14,34 @@ import { isUnderWay, type OrderRow, type Reader } from './records';
 import { orders } from './tables';
 import { showOrders } from './views';
 
+/** A page of the orders that meet any of the conditions. Each is read alone, so that each can use its own index. */
 async function pageOf(
   ctx: Context,
   reader: Reader,
   page: PageQuery,
-  condition: SQL | undefined,
+  conditions: (SQL | undefined)[],
 ): Promise<OrderPage> {
   const { below, take } = pageWindow(page);
-  const fetched = await ctx.db
-    .select()
-    .from(orders)
-    .where(and(condition, lt(orders.seq, below)))
-    .orderBy(desc(orders.seq))
-    .limit(take);
-  const { rows, nextCursor } = toPage(fetched, page);
+  const fetched = await Promise.all(
+    conditions.map((condition) =>
+      ctx.db
+        .select()
+        .from(orders)
+        .where(and(condition, lt(orders.seq, below)))
+        .orderBy(desc(orders.seq))
+        .limit(take),
+    ),
+  );
+  const newestFirst = fetched.flat().sort((one, other) => other.seq - one.seq);
+  const { rows, nextCursor } = toPage(newestFirst, page);
   return { orders: await showOrders(ctx, reader, rows), nextCursor };
 }
 
 const hasGuest = (userId: string): SQL | undefined =>
   and(isNotNull(orders.groupId), arrayContains(orders.guestIds, [userId]));
 
-/** The few orders joined as a guest are found first, which lets the rest be read in the order of their index. */
-export async function ownOrders(ctx: Context, reader: Reader, page: PageQuery): Promise<OrderPage> {
-  const joined = await ctx.db.select({ id: orders.id }).from(orders).where(hasGuest(reader.id));
-  return pageOf(
-    ctx,
-    reader,
-    page,
-    or(
-      eq(orders.userId, reader.id),
-      inArray(
-        orders.id,
-        joined.map(({ id }) => id),
-      ),
-    ),
-  );
-}
+export const ownOrders = (ctx: Context, reader: Reader, page: PageQuery): Promise<OrderPage> =>
+  pageOf(ctx, reader, page, [eq(orders.userId, reader.id), hasGuest(reader.id)]);
 
 async function matching(ctx: Context, typed: string): Promise<SQL> {
   const phone = parsePhone(typed);
@@ -60,7 +52,7 @@ async function matching(ctx: Context, typed: string): Promise<SQL> {
 }
 
 export const searchOrders = async (ctx: Context, reader: Reader, search: OrderSearch): Promise<OrderPage> =>
-  pageOf(ctx, reader, search, search.q ? await matching(ctx, search.q) : undefined);
+  pageOf(ctx, reader, search, [search.q ? await matching(ctx, search.q) : undefined]);
 
 /** Oldest first. */
 export const ordersUnderWay = (ctx: Context, condition?: SQL): Promise<OrderRow[]> =>

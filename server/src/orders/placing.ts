@@ -4,7 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import { branchSettings } from '../branch/service';
 import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { param, prepared, preparedInsert } from '../platform/prepared';
+import { param, prepared, preparedInsert, preparedInsertAll } from '../platform/prepared';
 import { announceOrder, type OrderRow } from './records';
 import { orderLines, orders, shifts } from './tables';
 
@@ -18,7 +18,7 @@ export type OrderDraft = Totals &
   };
 
 const insertOrder = preparedInsert(orders);
-const insertLine = preparedInsert(orderLines);
+const insertLines = preparedInsertAll(orderLines);
 
 const giveNumber = prepared((db) => {
   const counter = db.$with('counter').as(
@@ -55,8 +55,11 @@ export async function placeOrder(
     createdAt: now,
     updatedAt: now,
   });
-  for (const [position, line] of lines.entries())
-    await insertLine(ctx, { ...line, orderId: order.id, position });
+  await insertLines(
+    ctx,
+    lines.map((line, position) => ({ ...line, orderId: order.id, position })),
+  );
+
   // Every order wants the shift's counter, so it is held for the commit alone.
   ctx.beforeCommit(async () => void (await giveNumber(ctx, { shiftDate, id: order.id })));
   announceOrder(ctx, order);

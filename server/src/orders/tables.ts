@@ -103,6 +103,10 @@ export const orderLines = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.orderId, table.position] }),
+    index()
+      .on(table.personId)
+      .where(sql`${table.personId} is not null`),
+
     check(
       'order_lines_amounts',
       sql`${table.qty} between 1 and 20 and ${table.lineTotal} >= ${table.unitPrice} * ${table.qty}`,

@@ -5,6 +5,7 @@ import { refundsOfPayments } from '../payments/refunds';
 import { paymentsOfOrders } from '../payments/service';
 import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
+import { groupBy } from '../platform/group-by';
 import { param, prepared } from '../platform/prepared';
 import { type OrderRow, partIn, reachOrder, type Reader } from './records';
 import { orderLines, orderMoves, orders, ratings } from './tables';
@@ -37,6 +38,9 @@ const selectRatings = prepared((db) =>
     .from(ratings)
     .where(sql`${ratings.orderId} = ${anyId}`),
 );
+
+const byOrder = <Row extends { orderId: string | null }>(rows: Row[]): ((orderId: string) => Row[]) =>
+  groupBy(rows, ({ orderId }) => orderId);
 
 /** Each person sees their own payments. Customer and driver see each other's details only while the order is under way. */
 function hideFrom(reader: Reader, row: OrderRow, payerIds: Map<string, string>, order: Order): Order {
@@ -88,15 +92,20 @@ export async function showOrders(ctx: Context, reader: Reader, all: OrderRow[]):
 
   const payerIds = new Map(payments.map(({ id, userId }) => [id, userId]));
 
+  const linesOf = byOrder(lines);
+  const movesOf = byOrder(moves);
+  const ratingsOf = byOrder(rated);
+  const paymentsOf = byOrder(payments);
+
   return rows.map((row) => {
-    const isOwn = ({ orderId }: { orderId: string | null }): boolean => orderId === row.id;
-    const paid = payments.filter(isOwn);
+    const paid = paymentsOf(row.id);
+
     return hideFrom(reader, row, payerIds, {
       ...row,
       customer: person(row.userId),
       driver: person(row.driverId),
       eta: currentEta(row.promisedAt, row.status, ctx.clock.now()),
-      lines: lines.filter(isOwn).map((line) => ({
+      lines: linesOf(row.id).map((line) => ({
         ...line,
         id: `${row.id}:${line.position}`,
         optionIds: line.options.map(({ id }) => id),
@@ -105,8 +114,8 @@ export async function showOrders(ctx: Context, reader: Reader, all: OrderRow[]):
       })),
       payments: paid,
       refunds: refunds.filter(({ paymentId }) => paid.some(({ id }) => id === paymentId)),
-      timeline: [{ status: 'placed', at: row.createdAt, byId: row.userId }, ...moves.filter(isOwn)],
-      rating: rated.find(isOwn) ?? null,
+      timeline: [{ status: 'placed', at: row.createdAt, byId: row.userId }, ...movesOf(row.id)],
+      rating: ratingsOf(row.id)[0] ?? null,
     });
   });
 }

@@ -60,6 +60,9 @@ export const refunds = pgTable(
   (table) => [
     index().on(table.paymentId),
     index().on(table.createdAt),
+    index('refunds_failed')
+      .on(table.paymentId)
+      .where(sql`${table.status} = 'failed'`),
     uniqueIndex('refunds_one_pending')
       .on(table.paymentId)
       .where(sql`${table.status} = 'pending'`),

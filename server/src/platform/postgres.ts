@@ -30,6 +30,8 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     // The listening connection sends nothing, so only this would notice that the database's machine has gone.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND,
+    // The default is a spinning disk's cost, under which small tables are read whole despite their indexes.
+    options: '-c random_page_cost=1.1',
   });
   // Without listeners, a database restart would end the process. The pool replaces broken connections.
   pool.on('error', () => {});

@@ -34,3 +34,15 @@ export function preparedInsert<Table extends PgTable>(
   const insert = prepared((db) => db.insert(table).values(values));
   return (database, row) => insert(database, { ...blank, ...row });
 }
+
+/** Inserts any number of rows in one statement. It ignores defaults: a column that is left out is null. */
+export function preparedInsertAll<Table extends PgTable>(
+  table: Table,
+): (database: Pick<Database, 'db'>, rows: Table['$inferInsert'][]) => Promise<unknown> {
+  const fields = Object.entries(getTableColumns(table)).map(
+    ([field, column]) => `"${field}" ${column.getSQLType()}`,
+  );
+  const given = sql`select * from json_to_recordset(${param('rows')}::text::json) given (${sql.raw(fields.join())})`;
+  const insert = prepared((db) => db.insert(table).select(given));
+  return (database, rows) => insert(database, { rows: JSON.stringify(rows) });
+}

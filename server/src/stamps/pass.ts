@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { type Locale, STAMPS_PER_REWARD } from '@burger/domain';
 import { brand } from '@burger/theme/tokens';
 import { eq, sql } from 'drizzle-orm';
-import sharp from 'sharp';
+
 import { branchSettings } from '../branch/service';
 import type { Config } from '../platform/config';
 import type { Context } from '../platform/context';
@@ -35,6 +35,7 @@ const scales = { '': 1, '@2x': 2, '@3x': 3 };
 const rgb = (hex: string): string => `rgb(${Buffer.from(hex.slice(1), 'hex').join(', ')})`;
 
 async function drawPictures(): Promise<Record<string, Buffer>> {
+  const { default: sharp } = await import('sharp');
   const icon = await readFile(iconFile);
   const files: Record<string, Buffer> = {};
   for (const [name, side] of Object.entries(pictureSides))
