@@ -6,6 +6,8 @@ import { expoSettings, quit, root, succeeds } from './lib/run.js';
 await ensureInstalled().catch(quit);
 
 const { PORT = '3000', APP_PORT = '8081', EXPO_PUBLIC_SERVER_URL = `http://127.0.0.1:${PORT}` } = process.env;
+// Headless, Expo downloads no debugger. It also has no QR code or keys, which someone at a terminal wants.
+const { EXPO_UNSTABLE_HEADLESS = process.stdout.isTTY ? '0' : '1' } = process.env;
 const stop = new AbortController();
 process.on('SIGTERM', () => stop.abort());
 
@@ -29,7 +31,7 @@ await Promise.race([
     [process.execPath, '../node_modules/expo/bin/cli', 'start', '--port', APP_PORT, ...process.argv.slice(2)],
     {
       cwd: path.join(root, 'app'),
-      env: { ...expoSettings, EXPO_PUBLIC_SERVER_URL },
+      env: { ...expoSettings, EXPO_PUBLIC_SERVER_URL, EXPO_UNSTABLE_HEADLESS },
       signal: stop.signal,
     },
   ),

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
 import { PillButton } from '../../../components/PillButton';
 import { PinMap } from '../../../components/PinMap';
+import { PlaceSearch } from '../../../components/PlaceSearch';
 import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { currentPoint } from '../../../device/location';
 import { useI18n } from '../../../locales';
-import { PlaceSearch } from './PlaceSearch';
 
 /** The branch and a district's centre are only where the pin starts from. */
 export type Spot = Point & { kind: 'branch' | 'district' | 'door' };

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Card } from '../../../components/Card';
 import { PinMap } from '../../../components/PinMap';
+import { PlaceSearch } from '../../../components/PlaceSearch';
 import { useI18n } from '../../../locales';
 import { AmountField, BilingualFields, NumberField, Section, SideBySide } from '../editing/fields';
 import { TimeField } from '../editing/timeFields';
@@ -50,10 +51,13 @@ function BranchPin(): ReactNode {
     setValue('lng', point.lng, { shouldDirty: true });
   };
   return (
-    <PinMap
-      point={{ lat, lng }}
-      zone={{ lat, lng, deliveryRadiusKm: parseKilometres(radius) ?? 0 }}
-      onChange={move}
-    />
+    <>
+      <PlaceSearch onChoose={move} />
+      <PinMap
+        point={{ lat, lng }}
+        zone={{ lat, lng, deliveryRadiusKm: parseKilometres(radius) ?? 0 }}
+        onChange={move}
+      />
+    </>
   );
 }

@@ -13,7 +13,7 @@ import { useI18n } from '../../../locales';
 import { useBranch } from '../../../queries/branch';
 import { useEditBranch } from '../../../queries/editor';
 import { BranchFields } from './BranchFields';
-import { branchFormSchema, branchValues } from './branchForm';
+import { branchFormSchema, branchValues, withoutUnmovedPin } from './branchForm';
 
 export function BranchScreen(): ReactNode {
   const { t } = useI18n();
@@ -37,7 +37,7 @@ function BranchEditor({ branch }: { branch: Branch }): ReactNode {
   });
   const { isDirty, errors } = useFormState({ control: form.control });
   const submit = form.handleSubmit((settings) =>
-    save.mutate(settings, {
+    save.mutate(withoutUnmovedPin(settings, branch), {
       onSuccess: () => {
         form.reset(branchValues({ ...branch, ...settings }), { keepDirtyValues: false });
         showToast({ message: t('common.saved') });

@@ -1,4 +1,4 @@
-import { formatAmount, parseAmount, type Branch } from '@burger/domain';
+import { formatAmount, parseAmount, type Branch, type BranchPatch, type Point } from '@burger/domain';
 import { branchSettingsSchema } from '@burger/domain/schemas';
 import { z } from 'zod';
 import { accept, typedAmount, typedTime } from '../editing/typedValues';
@@ -46,3 +46,7 @@ export const branchValues = ({
   deliveryFeeHalalas: formatAmount(delivery.deliveryFeeHalalas),
   minOrderHalalas: formatAmount(delivery.minOrderHalalas),
 });
+
+/** A new branch's pin starts in the middle of Riyadh, and saving it there must not count as setting it. */
+export const withoutUnmovedPin = ({ lat, lng, ...rest }: BranchPatch, saved: Point): BranchPatch =>
+  lat === saved.lat && lng === saved.lng ? rest : { ...rest, lat, lng };

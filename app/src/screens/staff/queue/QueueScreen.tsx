@@ -1,5 +1,6 @@
 import { activeStatuses, type Order } from '@burger/domain';
 import { size, space } from '@burger/theme';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner, ErrorBanner } from '../../../components/Banner';
@@ -80,6 +81,20 @@ function FilteredQueue({ orders }: { orders: Order[] }): ReactNode {
   );
 }
 
+function PausedBanner({ isSetUp }: { isSetUp: boolean }): ReactNode {
+  const { t, errorText } = useI18n();
+  const navigation = useNavigation();
+  if (isSetUp) return <Banner tone="warning" icon="pause" message={t('staff.queue.paused')} />;
+  const onPress = (): void => navigation.navigate('Board', { screen: 'Branch' });
+  return (
+    <Banner
+      tone="warning"
+      message={errorText('branch_not_set_up')}
+      action={{ label: t('common.screens.Branch'), onPress }}
+    />
+  );
+}
+
 export function QueueScreen(): ReactNode {
   const { t, time } = useI18n();
   const queue = useQueue();
@@ -106,7 +121,7 @@ export function QueueScreen(): ReactNode {
       contentStyle={styles.content}
     >
       <ErrorBanner error={pause.error} />
-      {paused && <Banner tone="warning" icon="pause" message={t('staff.queue.paused')} />}
+      {branch?.isPaused && <PausedBanner isSetUp={branch.isSetUp} />}
       {branch && !branch.isOpen && !paused && (
         <Banner message={t('staff.queue.closed', { time: time(branch.nextOpensAt) })} />
       )}
