@@ -14,7 +14,7 @@ export async function picturesShown(): Promise<void> {
 /** Stores a picture for offline use: the service worker keeps each one that passes through it. */
 export async function keepPicture(url: string): Promise<void> {
   const workers = navigator.serviceWorker;
-  if (!workers) return;
+  if (!workers || (await caches.match(url, { ignoreVary: true }))) return;
   if (!workers.controller)
     await new Promise((resolve) => workers.addEventListener('controllerchange', resolve));
   await (await fetch(url, { priority: 'low' })).blob();

@@ -25,5 +25,6 @@ export const MenuList = memo(function MenuList({ menu, query, onQueryChange }: P
       />
     );
   }
-  return <RowList rows={rows} query={query} />;
+  // A new list draws one screen of rows first, where the old one would replace all that it holds at once.
+  return <RowList key={query ? 'results' : 'menu'} rows={rows} query={query} />;
 });

@@ -50,11 +50,7 @@ export function RowList({ rows, query }: { rows: MenuRow[]; query: string }): Re
   const covered = rows[pillsIndex]?.length ?? 0;
 
   // Each search starts from its first result.
-  const [searched, setSearched] = useState(query);
-  if (searched !== query) {
-    setSearched(query);
-    setChosen(undefined);
-  }
+
   const scrolled = useRef(false);
   useLayoutEffect(() => {
     if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -87,7 +83,7 @@ export function RowList({ rows, query }: { rows: MenuRow[]; query: string }): Re
         initialNumToRender={rows.filter(({ offset }) => offset < listHeight).length}
         maxToRenderPerBatch={3}
         updateCellsBatchingPeriod={16}
-        windowSize={5}
+        windowSize={7}
         removeClippedSubviews={false}
         onScroll={({ nativeEvent }) => follow(nativeEvent)}
         scrollEventThrottle={50}
