@@ -76,7 +76,7 @@ test('staff refund by each way and count the shift', async ({ demo, openAs }) =>
   await test.step('the takings of this shift and the one before', async () => {
     await demo.clock.advance(24 * HOUR);
     await page.goto('/staff/takings');
-    const group = (key: Parameters<typeof t>[0]) => page.getByRole('group', { name: t(key) });
+    const group = (key: Parameters<typeof t>[0]) => page.getByRole('group', { name: t(key), exact: true });
     await sees('staff.takings.noRefunds');
     await expect(button('staff.takings.next')).toBeDisabled();
     await press('staff.takings.previous');
