@@ -20,7 +20,7 @@ export function succeeds([program = '', ...args], options = {}) {
   return new Promise((resolve) => {
     spawn(program, args, { cwd: root, stdio: 'inherit', shell, ...options, env })
       .on('error', (error) => {
-        console.error(error.message);
+        if (!options.signal?.aborted) console.error(error.message);
         resolve(false);
       })
       .on('exit', (code) => resolve(code === 0));
