@@ -3,7 +3,6 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
-  persistQueryClientSubscribe,
   type PersistedQueryClientSaveOptions,
 } from '@tanstack/react-query-persist-client';
 import { storage } from '../device/storage';
@@ -36,6 +35,13 @@ export async function restoreQueries(): Promise<void> {
   }).catch(console.warn);
 }
 
+/** A save writes out the whole menu, so it waits for a kept answer to arrive or leave. */
+const saveOnChange = (owner: string): (() => void) =>
+  queryClient.getQueryCache().subscribe((event) => {
+    const changed = event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
+    if (changed && event.query.meta?.persist) void persistQueryClientSave(optionsFor(owner));
+  });
+
 /** Saves the cache under its owner's name, and empties it of private data whenever the owner changes. */
 export function persistQueries(): () => void {
   let stopSaving: (() => void) | undefined;
@@ -46,7 +52,7 @@ export function persistQueries(): () => void {
       queryClient.getMutationCache().clear();
       void persistQueryClientSave(optionsFor(owner));
     }
-    stopSaving = persistQueryClientSubscribe(optionsFor(owner));
+    stopSaving = saveOnChange(owner);
   });
   return () => {
     stopWatching();
