@@ -79,3 +79,15 @@ test('a long chat comes in pages, from the latest messages back to the first', a
   }
   expect(pages).toEqual(['de', 'bc', 'a']);
 });
+
+test('the inbox lists each chat once, those that wait for the staff before newer ones', async () => {
+  const [waiting, older, newer] = [await openChat(), await openChat(), await openChat()];
+  await waiting.customer.post(waiting.path, { body: 'Hello?' });
+  for (const { path } of [newer, older, newer]) await staff.post(path, { body: 'On its way' });
+
+  const ids = [waiting, newer, older].map(({ orderId }) => orderId);
+  const { chats } = (await staff.get('/staff/chats')).body;
+  expect(chats.filter(({ last }) => ids.includes(last.orderId))).toMatchObject(
+    ids.map((orderId, place) => ({ last: { orderId }, unread: place === 0 ? 1 : 0 })),
+  );
+});

@@ -98,3 +98,19 @@ test("a share refunded in the processor's dashboard has to be paid again", async
   expect(await balanceOf(host)).toBe(1500);
   expect((await host.post(`${path}/submit`)).body.status).toBe('submitted');
 });
+
+test("a history's pages weave a person's own orders with those they joined", async () => {
+  const [host, guest] = [await shop.signIn(), await shop.signIn()];
+  const newestFirst: string[] = [];
+  for (let night = 0; night < 2; night++) {
+    newestFirst.unshift(await shop.order(guest, applePay()));
+    const { path, pay } = await gather([host, guest]);
+    for (const person of [host, guest]) await pay(person, applePay());
+    newestFirst.unshift((await host.post(`${path}/submit`)).body.orderId);
+  }
+
+  const first = (await guest.get('/orders?limit=3')).body;
+  const second = (await guest.get(`/orders?limit=3&cursor=${first.nextCursor}`)).body;
+  expect([...first.orders, ...second.orders].map(({ id }) => id)).toEqual(newestFirst);
+  expect(second.nextCursor).toBeNull();
+});
