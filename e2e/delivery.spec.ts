@@ -40,6 +40,7 @@ test('with location denied, a district is found and the pin dragged from it to t
   await page.getByLabel('Address name').fill('Home');
   await button(page, 'Save address').click();
   await expect(page.getByRole('alert').filter({ hasText: 'Put the pin on your door first' })).toBeVisible();
+  await expect(page.getByRole('searchbox', { name: /coordinates/ })).toBeInViewport({ ratio: 1 });
 
   await page.getByTestId('map-pin').hover({ force: true });
   const pin = await page.getByTestId('map-pin').boundingBox();
