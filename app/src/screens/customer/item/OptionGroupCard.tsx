@@ -38,8 +38,8 @@ export function OptionGroupCard({ group, optionIds, problem, onToggle }: Props):
 
   return (
     <Card style={[styles.card, problem && styles.flagged]}>
-      <Row>
-        <Column fill>
+      <Row wrap>
+        <Column fill style={styles.words}>
           <Heading>{name(group)}</Heading>
           <Text variant="label" color="muted">
             {t(ruleKey(group), { min, max })}
@@ -68,5 +68,6 @@ export function OptionGroupCard({ group, optionIds, problem, onToggle }: Props):
 
 const useStyles = makeStyles(({ colors }) => ({
   card: { paddingBottom: space.sm },
+  words: { minWidth: '60%' },
   flagged: { borderColor: colors.error },
 }));

@@ -1,6 +1,13 @@
 import { size, space } from '@burger/theme';
 import { createContext, memo, use, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View, type NativeScrollEvent } from 'react-native';
+import {
+  FlatList,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type NativeScrollEvent,
+} from 'react-native';
 import { Heading } from '../../../components/Text';
 import { useI18n } from '../../../locales';
 import { CategoryPills, type CategoryPillsProps } from './CategoryPills';
@@ -41,6 +48,11 @@ function placeOf(rows: ArrayLike<MenuRow> | null | undefined, index: number) {
   return { index, offset: rows?.[index]?.offset ?? 0, length: rows?.[index]?.length ?? 0 };
 }
 
+/** A browser reports a hidden list as being at its top, so one hidden in mid-scroll would come back blank. */
+function reportPosition(list: FlatList<MenuRow> | null): void {
+  if (Platform.OS === 'web') list?.getScrollableNode()?.dispatchEvent(new Event('scroll'));
+}
+
 export function RowList({ rows, query }: { rows: MenuRow[]; query: string }): ReactNode {
   const list = useRef<FlatList<MenuRow>>(null);
   const [chosen, setChosen] = useState<string>();
@@ -68,6 +80,7 @@ export function RowList({ rows, query }: { rows: MenuRow[]; query: string }): Re
 
   const flatList = useMemo(() => {
     const follow = ({ contentOffset: { y }, contentSize, layoutMeasurement }: NativeScrollEvent): void => {
+      if (layoutMeasurement.height === 0) return;
       const atEnd = y > 0 && y + layoutMeasurement.height >= contentSize.height - space.xs;
       scrolled.current = y > 0;
       setChosen((current) => categoryInView(headings, { top: y + covered, atEnd }, current));
@@ -86,6 +99,9 @@ export function RowList({ rows, query }: { rows: MenuRow[]; query: string }): Re
         windowSize={7}
         removeClippedSubviews={false}
         onScroll={({ nativeEvent }) => follow(nativeEvent)}
+        onLayout={({ nativeEvent }) =>
+          nativeEvent.layout.height > 0 && scrolled.current && reportPosition(list.current)
+        }
         scrollEventThrottle={50}
         keyboardShouldPersistTaps="handled"
       />
