@@ -92,7 +92,7 @@ export const errorMessages = {
   photo_invalid: 'That file is not a picture we can read. Use JPEG, PNG or WebP.',
   photo_too_large: 'A photo can be at most 15 MB and 100 megapixels.',
   too_many_photos: 'Too many photos were sent. Please try again later.',
-  price_out_of_range: 'A price can be from 0 to 1,000 SAR.',
+  price_out_of_range: 'A price can be from 0 to 2,000 SAR.',
   min_above_max: 'The minimum is above the maximum.',
   not_enough_options: 'This group needs more options than it has.',
   too_many_options: 'An item can have at most 12 groups of 40 options.',

@@ -14,7 +14,7 @@ export const limits = {
   pastedPlace: 1000,
   optionGroups: 12,
   groupOptions: 40,
-  price: 100_000,
+  price: 200_000,
   orderTotal: 10_000_000,
   smallestCardAmount: 100,
   smallestTopUp: 1000,
@@ -26,6 +26,7 @@ export const limits = {
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 100_000_000,
   requestBytes: 256 * 1024,
+  page: 100,
 } as const;
 
 export const SECOND = 1000;

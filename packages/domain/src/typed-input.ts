@@ -11,9 +11,12 @@ export const digitsOnly = (typed: string): string => latinDigits(typed).replace(
 
 export const countCharacters = (text: string): number => countGraphemes(text);
 
-/** Drops control characters and broken surrogates, which nobody means and the database cannot hold. */
+/** Drops control characters and broken surrogates, which nobody means and the database cannot hold. Invisible marks alone are no text. */
 export const cleanText = (typed: string): string =>
-  typed.replace(/[\p{Cc}\p{Cs}]/gu, (character) => ('\n\t'.includes(character) ? character : '')).trim();
+  typed
+    .replace(/[\p{Cc}\p{Cs}]/gu, (character) => ('\n\t'.includes(character) ? character : ''))
+    .replace(/^[\s\p{Cf}]+$/u, '')
+    .trim();
 
 /** Contacts and Arabic keyboards wrap numbers in invisible direction marks. */
 const visibleNumber = (typed: string): string =>

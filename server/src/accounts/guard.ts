@@ -32,13 +32,10 @@ export function guardRoutes(api: Api, ctx: Context): void {
   });
 }
 
-/** A socket without a token hears only the public news. */
 export function guardSockets(ctx: Context): void {
   const { io } = ctx.realtime;
   io.use((socket, next) => {
     const token: unknown = socket.handshake.auth.token;
-    socket.data.rooms = [];
-    if (!token) return next();
 
     authenticate(ctx, typeof token === 'string' ? token : undefined).then(
       (caller) => {

@@ -5,12 +5,14 @@ import { type Account, asPerson } from './service';
 import { startSession } from './sessions';
 
 export async function profileOf(ctx: Context, account: Account): Promise<User> {
-  const { locale, theme, role, createdAt } = account;
+  const { locale, theme, role, pushToken, createdAt } = account;
   return {
     ...asPerson(account),
+    authId: account.id,
     locale,
     theme,
     role,
+    pushToken,
     createdAt,
     balanceHalalas: await balanceOf(ctx, account.id),
   };

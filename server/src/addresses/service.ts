@@ -8,7 +8,7 @@ import { found, Refusal } from '../platform/errors';
 import { addresses } from './tables';
 
 const { id, label, lat, lng, line, building, floor, notes } = addresses;
-const shown = { id, label, lat, lng, line, building, floor, notes };
+const shown = { id, userId: addresses.userId, label, lat, lng, line, building, floor, notes };
 const noDetails = { line: '', building: '', floor: '', notes: '' };
 
 const ofUser = (userId: string): SQL => eq(addresses.userId, userId);

@@ -17,6 +17,7 @@ export async function showGroup(ctx: Context, userId: string, id: string): Promi
     const { lines, amount, paid, problems } = await shareOf(ctx, group, member);
     return {
       id: member.id,
+      groupId: group.id,
       userId: member.userId,
       name: accounts.get(member.userId)?.name ?? '',
       lines,

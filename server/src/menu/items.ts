@@ -10,12 +10,22 @@ import { lockCategory } from './categories';
 import { lastPlace, putInOrder } from './ordering';
 import { items, optionGroups, options } from './tables';
 
-/** Hands out each of these rows once. An id from elsewhere, as in a copied group, finds none. */
-function claimFrom<Row extends { id: string }>(rows: Row[]): (id?: string) => Row | undefined {
+type Named = { id?: string; nameAr: string; nameEn: string };
+
+/** Hands out each row once: to the edit with its id, or else, if no edit has that id, to one with its names. */
+function claimFrom<Row extends Required<Named>>(
+  rows: Row[],
+  edits: Named[],
+): (edit: Named) => Row | undefined {
   const unclaimed = new Map<string | undefined, Row>(rows.map((row) => [row.id, row]));
-  return (id) => {
-    const row = unclaimed.get(id);
-    unclaimed.delete(id);
+  const sentIds = new Set(edits.map(({ id }) => id));
+  const namesake = ({ nameAr, nameEn }: Named): Row | undefined =>
+    [...unclaimed.values()].find(
+      (row) => !sentIds.has(row.id) && row.nameAr === nameAr && row.nameEn === nameEn,
+    );
+  return (edit) => {
+    const row = unclaimed.get(edit.id) ?? namesake(edit);
+    unclaimed.delete(row?.id);
     return row;
   };
 }
@@ -26,15 +36,16 @@ async function replaceOptionGroups(ctx: Context, itemId: string, groups: OptionG
   const groupIds = ctx.db.select({ id: optionGroups.id }).from(optionGroups).where(ofItem);
   const claimOption = claimFrom(
     await ctx.db.delete(options).where(inArray(options.groupId, groupIds)).returning(),
+    groups.flatMap((group) => group.options),
   );
-  const claimGroup = claimFrom(await ctx.db.delete(optionGroups).where(ofItem).returning());
+  const claimGroup = claimFrom(await ctx.db.delete(optionGroups).where(ofItem).returning(), groups);
 
   for (const [position, { options: choices, ...group }] of groups.entries()) {
-    const groupId = claimGroup(group.id)?.id ?? randomUUID();
+    const groupId = claimGroup(group)?.id ?? randomUUID();
     await ctx.db.insert(optionGroups).values({ ...group, id: groupId, itemId, sort: position });
     await ctx.db.insert(options).values(
       choices.map((choice, sort) => {
-        const before = claimOption(choice.id);
+        const before = claimOption(choice);
         const mark = before ?? markElsewhere({ ...choice, kind: group.kind });
         const availability = afterEdit(mark, choice.available, isoTime(ctx.clock));
         return { ...choice, ...availability, id: before?.id ?? randomUUID(), groupId, sort };

@@ -96,6 +96,9 @@ describe('charging', () => {
     const charge = (token: unknown) => processor.charge(requestFor({ kind: 'applepay', token }));
     expect(await charge(JSON.stringify(applePay().token))).toMatchObject({ state: 'paid', brand: 'mada' });
     expect(await charge(applePay('declined').token)).toMatchObject({ declineCode: 'card_declined' });
+    const paymentData = () => ({ version: 'EC_v1', data: 'sealed', header: { transactionId: randomUUID() } });
+    for (const apples of [paymentData(), JSON.stringify({ paymentData: paymentData() })])
+      expect(await charge(apples)).toMatchObject({ state: 'paid' });
     await expect(charge('not a token')).rejects.toThrow(ProcessorRefusal);
   });
 });

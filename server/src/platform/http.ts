@@ -10,9 +10,10 @@ import Fastify, {
   type RawRequestDefaultExpression,
   type RawServerDefault,
 } from 'fastify';
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from './context';
 import { Refusal } from './errors';
+import { compileValidator } from './validation';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -37,6 +38,8 @@ export const originOf = ({ config }: Context, request: FastifyRequest): string =
 
 function asRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
+  // Ids are opaque to clients, so a malformed one is just another that does not exist.
+  if (error.validationContext === 'params') return new Refusal('not_found');
   const [issue] = error.validation ?? [];
   if (issue) {
     const field = issue.instancePath.slice(1).replaceAll('/', '.');
@@ -66,7 +69,7 @@ export function createHttpServer({ config, log }: Context): Api {
     // A request that has already reached a closing server is served, since a proxy won't send a POST twice.
     return503OnClosing: false,
   });
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
 

@@ -12,7 +12,7 @@ export type SocketServer = Server<
   ClientEvents,
   ServerEvents,
   { announce: (topic: Topic) => void },
-  { token?: string; rooms: string[] }
+  { token: string; rooms: string[] }
 >;
 
 export const rooms = {

@@ -14,7 +14,9 @@ const selectCard = prepared((db) =>
 );
 
 export async function stampCardOf(ctx: Context, userId: string): Promise<StampCard> {
-  return (await selectCard(ctx, { userId }))[0] ?? { stamps: 0, rewardsAvailable: 0, passSerial: null };
+  return (
+    (await selectCard(ctx, { userId }))[0] ?? { userId, stamps: 0, rewardsAvailable: 0, passSerial: null }
+  );
 }
 
 /** The caller holds the account's lock. */

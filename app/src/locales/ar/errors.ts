@@ -105,7 +105,7 @@ export const errors: Translation<typeof english> = {
   photo_invalid: 'ما قدرنا نفتح الملف كصورة. استخدم JPEG أو PNG أو WebP.',
   photo_too_large: 'الحد الأقصى للصورة 15 ميجابايت و100 ميجابكسل.',
   too_many_photos: 'أرسلت صورًا كثيرة. حاول لاحقًا.',
-  price_out_of_range: 'السعر من 0 إلى 1,000 ر.س.',
+  price_out_of_range: 'السعر من 0 إلى 2,000 ر.س.',
   min_above_max: 'الحد الأدنى أكبر من الحد الأقصى.',
   not_enough_options: 'خيارات هذه المجموعة أقل من المطلوب.',
   too_many_options: 'الحد الأقصى للصنف 12 مجموعة، في كل منها 40 خيارًا.',

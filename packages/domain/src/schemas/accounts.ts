@@ -8,9 +8,11 @@ export type Person = z.infer<typeof personSchema>;
 
 /** `name` is empty until a new user has entered one. */
 export const userSchema = personSchema.extend({
+  authId: z.string().describe('The same as `id`, since this server does its own sign-in'),
   locale: z.enum(locales),
   theme: z.enum(themePreferences),
   role: z.enum(roles),
+  pushToken: z.string().nullable(),
   balanceHalalas: halalasSchema,
   createdAt: instantSchema,
 });

@@ -26,5 +26,5 @@ export const destinationSchema = z.object({
 });
 export type Destination = z.infer<typeof destinationSchema>;
 
-export const addressSchema = destinationSchema.extend({ id: z.string() });
+export const addressSchema = destinationSchema.extend({ id: z.string(), userId: z.string() });
 export type Address = z.infer<typeof addressSchema>;

@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { limits } from '../limits';
-import { code, idSchema, instantSchema, nextCursorShape, pageQuerySchema, text } from './common';
+import {
+  code,
+  idSchema,
+  instantSchema,
+  nextCursorShape,
+  pageQuerySchema,
+  photoKeySchema,
+  text,
+} from './common';
 
 export const chatMessageSchema = z.object({
   id: z.string(),
@@ -15,13 +23,16 @@ export const chatMessageSchema = z.object({
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
 
 export const messageInputSchema = z
-  .object({ body: text(limits.chatMessage, 'message_too_long').default(''), photoKey: text(100).nullish() })
+  .object({
+    body: text(limits.chatMessage, 'message_too_long').default(''),
+    photoKey: photoKeySchema.optional(),
+  })
   .refine(({ body, photoKey }) => Boolean(body || photoKey), { ...code('message_empty'), path: ['body'] });
 export type MessageInput = z.infer<typeof messageInputSchema>;
 
 /** A chat is read whole far more often than a history is, so its pages are as large as pages can be. */
 export const threadQuerySchema = pageQuerySchema.extend({
-  limit: pageQuerySchema.shape.limit.unwrap().default(100),
+  limit: pageQuerySchema.shape.limit.unwrap().default(limits.page),
 });
 
 export const threadSchema = z.object({ messages: z.array(chatMessageSchema), ...nextCursorShape });

@@ -39,6 +39,9 @@ export const opaqueSchema = z.unknown().refine((value) => isWithinDepth(value, 1
 
 export const nameSchema = text(limits.name, 'name_too_long').min(1, code('required'));
 export const reasonSchema = text(limits.reason, 'reason_too_long');
+export const photoKeySchema = text(100)
+  .nullable()
+  .overwrite((key) => key || null);
 export const namesShape = { nameAr: nameSchema, nameEn: nameSchema };
 
 export const phoneSchema = z
@@ -51,10 +54,16 @@ export const pointSchema = z.object(pointShape);
 export type Point = z.infer<typeof pointSchema>;
 
 export const pageQuerySchema = z.object({
-  limit: z.coerce.number().int().min(1).max(100).default(20),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .overwrite((asked) => Math.min(asked, limits.page))
+    .default(20)
+    .describe(`A page holds at most ${limits.page}, however many are asked for`),
   cursor: z
     .string()
-    .regex(/^\d{1,15}$/)
+    .regex(/^\d{0,15}$/)
     .optional(),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;

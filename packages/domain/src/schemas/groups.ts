@@ -19,6 +19,7 @@ export const participantParamsSchema = idParamsSchema.extend({ participantId: id
 
 export const participantSchema = z.object({
   id: z.string(),
+  groupId: z.string(),
   userId: z.string(),
   name: z.string(),
   lines: z.array(pricedLineSchema),

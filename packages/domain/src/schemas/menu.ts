@@ -8,6 +8,7 @@ import {
   instantSchema,
   nameSchema,
   namesShape,
+  photoKeySchema,
   text,
   wholeNumber,
 } from './common';
@@ -34,7 +35,7 @@ export const nutritionSchema = z.object({
 });
 export type Nutrition = z.infer<typeof nutritionSchema>;
 
-/** An option or group sent with its `id` keeps it, so carts and usuals that name it still work. */
+/** An option or group keeps its `id`, so carts and usuals that name it still work. Sent without one, it is known by its names. */
 const optionInputSchema = z.object({
   id: idSchema.optional(),
   ...namesShape,
@@ -70,7 +71,7 @@ export const itemInputSchema = z.object({
     .object({
       descAr: description,
       descEn: description,
-      photoKey: text(100).nullable(),
+      photoKey: photoKeySchema,
       available: z.boolean(),
       countsForStamp: z.boolean(),
       ...nutritionSchema.shape,
@@ -123,7 +124,7 @@ export type MenuItem = z.infer<typeof menuItemSchema>;
 export const offerFieldsSchema = z.object({
   titleAr: nameSchema,
   titleEn: nameSchema,
-  photoKey: text(100).nullish(),
+  photoKey: photoKeySchema.optional(),
   type: z.enum(offerTypes),
   value: wholeNumber(1, limits.price),
   minSubtotalHalalas: wholeNumber(0, limits.orderTotal).optional(),

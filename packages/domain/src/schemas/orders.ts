@@ -9,6 +9,7 @@ import { paymentSchema, refundSchema } from './payments';
 
 export const orderLineSchema = pricedLineSchema.extend({
   id: z.string(),
+  orderId: z.string(),
   nameSnapshot: z.string().describe("The item's name in the reader's language"),
   participantId: z.string().nullable(),
   person: z

@@ -4,6 +4,7 @@ import { halalasSchema, instantSchema, nextCursorShape } from './common';
 
 export const balanceEntrySchema = z.object({
   id: z.string(),
+  userId: z.string(),
   type: z.enum(balanceEntryTypes),
   amount: halalasSchema.describe('Negative when it leaves the balance'),
   orderId: z.string().nullable(),
@@ -12,6 +13,7 @@ export const balanceEntrySchema = z.object({
 export type BalanceEntry = z.infer<typeof balanceEntrySchema>;
 
 export const stampCardSchema = z.object({
+  userId: z.string(),
   stamps: z.int(),
   rewardsAvailable: z.int(),
   passSerial: z.string().nullable(),

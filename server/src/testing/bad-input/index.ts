@@ -34,8 +34,9 @@ export async function sendBadInput(
 ) {
   const cast = { staff, customer: await signIn(), driver: await signIn() };
   const known = await makeRecords(cast, sandbox);
-  const tokens = [cast.customer.token, cast.staff.token, cast.driver.token, undefined];
-  const events = await sendBadEvents(url, tokens, known, { seed, numRuns: perRole });
+  const signedIn = [cast.customer.token, cast.staff.token, cast.driver.token];
+  const tokens = [...signedIn, undefined];
+  const events = await sendBadEvents(url, signedIn, known, { seed, numRuns: perRole });
   const answers: { route: string; status: number; request: Request }[] = [];
 
   for (const [place, route] of routesOf((await createClient(url).get('/docs/json')).body).entries()) {

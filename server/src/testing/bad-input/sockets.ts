@@ -17,7 +17,7 @@ function connect(url: string, token: unknown): Promise<Socket> {
 /** Signs in with junk, and sends junk as each person. A socket that stops answering is an error. */
 export async function sendBadEvents(
   url: string,
-  tokens: (string | undefined)[],
+  tokens: string[],
   known: Known,
   sample: { seed: number; numRuns: number },
 ) {
