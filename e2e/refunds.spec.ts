@@ -55,7 +55,8 @@ test('staff refund by each way and count the shift', async ({ demo, openAs }) =>
   await test.step('a full card refund fails, and goes to the balance', async () => {
     await page.goto(`/staff/orders/${failing}`);
     await press('staff.refund.action');
-    await processor.refusingRefund(() => refund(2500, 'card'));
+    await processor.failNext('refund', 'refuse');
+    await refund(2500, 'card');
     await sees('staff.refund.outcome.failed', { amount: money(2500) });
     await press('staff.refund.sendToBalance');
     await sees('staff.refund.replaced');

@@ -1,4 +1,5 @@
 import { saveCard } from '../payments/cards';
+import { askProcessor, type ChargeAnswer } from '../payments/charges';
 import {
   type ChargeRequest,
   type ChargeSource,
@@ -8,11 +9,11 @@ import {
 import { processorOf, updatePayment } from '../payments/service';
 import type { Context } from '../platform/context';
 import { type CheckoutRow, failCheckout, withCheckout } from './records';
-import { askProcessor, settleWith } from './settlement';
+import { settleWith } from './settlement';
 
 export type ChargePlan = { source: ChargeSource; saveCard: boolean; returnUrl: string };
 
-async function sendOnce(ctx: Context, request: ChargeRequest): ReturnType<typeof askProcessor> {
+async function sendOnce(ctx: Context, request: ChargeRequest): Promise<ChargeAnswer> {
   try {
     return await processorOf(ctx).charge(request);
   } catch (error) {

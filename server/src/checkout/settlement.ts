@@ -1,6 +1,12 @@
-import { HOUR, isCardMethod, lifetimes, MINUTE } from '@burger/domain';
+import { isCardMethod, lifetimes, MINUTE } from '@burger/domain';
 import { applyRefundAnswer, sendRefundsOf } from '../orders/service';
-import { type Charge, ProcessorRefusal, ProcessorUnreachable } from '../payments/processor';
+import { askProcessor, type ChargeAnswer } from '../payments/charges';
+import {
+  type Charge,
+  NEVER_ARRIVES_AFTER,
+  ProcessorRefusal,
+  ProcessorUnreachable,
+} from '../payments/processor';
 import { addRefund } from '../payments/refunds';
 import {
   findPayment,
@@ -10,7 +16,7 @@ import {
   processorOf,
   updatePayment,
 } from '../payments/service';
-import { isoTime } from '../platform/clock';
+import { isOlderThan, isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { sweepEach } from '../platform/sweeps';
 import { handOver, obstacleTo } from './goods';
@@ -18,14 +24,6 @@ import { type CheckoutRow, failCheckout, findCheckout, updateCheckout, withCheck
 
 /** A charge that the processor has not heard of by now, or only holds, is given up. */
 const LOST_AFTER = MINUTE;
-/** Until then it is still looked for, in case it arrives after all. */
-const NEVER_ARRIVES_AFTER = 2 * HOUR;
-
-/** `missing` is the processor's word that it has no such charge; `unknown` is no word at all. */
-type Answer = Charge | 'missing' | 'unknown';
-
-const isOlderThan = (ctx: Context, { createdAt }: { createdAt: string }, age: number): boolean =>
-  createdAt <= isoTime(ctx.clock, -age);
 
 /** Money either buys its goods or goes back, in the transaction that records it. */
 async function acceptMoney(
@@ -70,16 +68,18 @@ async function acceptMoney(
   );
 }
 
-async function applyAnswer(ctx: Context, checkout: CheckoutRow, answer: Answer): Promise<void> {
+async function applyAnswer(ctx: Context, checkout: CheckoutRow, answer: ChargeAnswer): Promise<void> {
   const payment = await lockPayment(ctx, checkout.id);
   if (payment.capturedAt || answer === 'unknown') return;
 
   if (answer === 'missing') {
-    if (isOlderThan(ctx, checkout, LOST_AFTER)) await failCheckout(ctx, checkout, 'processor_unavailable');
-    if (isOlderThan(ctx, checkout, NEVER_ARRIVES_AFTER))
+    if (isOlderThan(ctx.clock, checkout.createdAt, LOST_AFTER))
+      await failCheckout(ctx, checkout, 'processor_unavailable');
+    if (isOlderThan(ctx.clock, checkout.createdAt, NEVER_ARRIVES_AFTER))
       await updatePayment(ctx, payment.id, { status: 'failed' });
   } else if (answer.state === 'held') {
-    if (isOlderThan(ctx, checkout, LOST_AFTER)) await failCheckout(ctx, checkout, 'processor_unavailable');
+    if (isOlderThan(ctx.clock, checkout.createdAt, LOST_AFTER))
+      await failCheckout(ctx, checkout, 'processor_unavailable');
   } else if (answer.state === 'paid') {
     await acceptMoney(ctx, checkout, payment, answer);
   } else if (answer.state === 'failed') {
@@ -88,16 +88,6 @@ async function applyAnswer(ctx: Context, checkout: CheckoutRow, answer: Answer):
     await updatePayment(ctx, payment.id, { status: 'failed', declineCode, providerRef: answer.id });
   } else if (checkout.status === 'pending' && checkout.actionUrl !== answer.actionUrl) {
     await updateCheckout(ctx, checkout.id, { actionUrl: answer.actionUrl });
-  }
-}
-
-export async function askProcessor(ctx: Context, id: string): Promise<Answer> {
-  try {
-    return ctx.processor ? ((await ctx.processor.fetchCharge(id)) ?? 'missing') : 'unknown';
-  } catch (err) {
-    if (!(err instanceof ProcessorUnreachable)) throw err;
-    ctx.log.warn({ err, paymentId: id }, 'processor did not answer');
-    return 'unknown';
   }
 }
 
@@ -121,8 +111,8 @@ async function followRefunds(ctx: Context, charge: Charge): Promise<void> {
   await sendRefundsOf(ctx, [charge.id]);
 }
 
-export async function settleWith(ctx: Context, owner: Owner, answer: Answer): Promise<void> {
-  if (isOlderThan(ctx, owner, lifetimes.pendingCheckout)) {
+export async function settleWith(ctx: Context, owner: Owner, answer: ChargeAnswer): Promise<void> {
+  if (isOlderThan(ctx.clock, owner.createdAt, lifetimes.pendingCheckout)) {
     await withCheckout(ctx, owner, (checkout) => failCheckout(ctx, checkout, 'checkout_expired'));
   }
   await withCheckout(ctx, owner, (checkout) => applyAnswer(ctx, checkout, answer));

@@ -103,7 +103,7 @@ describe('refunds', () => {
     shop.sandbox.failNext('refund', fault);
     const { status, paymentId } = (await refund(orderId, 1000, 'original')).body;
     expect(status).toBe('pending');
-    await shop.sweep();
+    await shop.advance(MINUTE);
     expect((await read(orderId)).refunds).toMatchObject([{ status: 'succeeded' }]);
     expect(shop.held(paymentId)).toBe(1500);
   });

@@ -1,5 +1,6 @@
 import type { RefundRequest } from '@burger/domain';
 import { lockAccount } from '../accounts/service';
+import { askProcessor } from '../payments/charges';
 import { recordCardRefunds, type RefundAnswer, sendCardRefund } from '../payments/card-refunds';
 import { ProcessorUnreachable } from '../payments/processor';
 import {
@@ -91,14 +92,21 @@ export async function refundOrder(
   return findRefund(ctx, id);
 }
 
-export function sendFailedRefundToBalance(
+/** The charge is read once more, since someone may have made up for the refund in the processor's dashboard. */
+export async function sendFailedRefundToBalance(
   ctx: Context,
   staffId: string,
   refundId: string,
 ): Promise<RefundRow> {
+  const { paymentId, status, replacedById } = await findRefund(ctx, refundId);
+  const { userId, orderId } = found(await findPayment(ctx, paymentId));
+  if (userId === staffId) throw new Refusal('own_order');
+  if (status === 'failed' && !replacedById) {
+    const charge = await askProcessor(ctx, paymentId);
+    if (charge === 'unknown' && ctx.processor) throw new Refusal('processor_unavailable');
+    if (typeof charge !== 'string') await applyRefundAnswer(ctx, { charge });
+  }
   return ctx.transaction(async () => {
-    const { userId, orderId } = found(await findPayment(ctx, (await findRefund(ctx, refundId)).paymentId));
-    if (userId === staffId) throw new Refusal('own_order');
     await lockOwner(ctx, userId, orderId);
     const replacement = await replaceFailedRefund(ctx, refundId, staffId);
     await followRefund(ctx, orderId);

@@ -55,6 +55,19 @@ test.each(['error', 'drop'] as const)('a reversal gets past a void that ends in 
   expect(held()).toBe(0);
 });
 
+test('a reversal is refused only if its void was answered too', async () => {
+  const { sandbox, processor, paid } = await startRig();
+  const { id } = await paid();
+  for (const [fault, outcome] of [
+    ['error', ProcessorUnreachable],
+    ['refuse', ProcessorRefusal],
+  ] as const) {
+    sandbox.failNext('void', fault);
+    sandbox.failNext('refund', 'refuse');
+    await expect(processor.reverse(id)).rejects.toThrow(outcome);
+  }
+});
+
 describe('odd answers', () => {
   test.each([401, 403, 405])('%i refuses a charge but says nothing of a payment', async (status) => {
     const processor = await answering(status, { type: 'api_error' });

@@ -73,11 +73,14 @@ export function createMoyasar(settings: MoyasarSettings): Processor {
     throw new ProcessorRefusal(summaryOf(answer));
   }
 
-  async function refund(id: string, amount: number): Promise<Charge> {
-    const answer = await send('POST', `${paymentPath(id)}/refund`, { amount });
+  async function act(path: string, body?: object): Promise<Charge> {
+    const answer = await send('POST', path, body);
     if (isRejected(answer)) throw new ProcessorRefusal(summaryOf(answer));
     return read(answer, paymentAnswer);
   }
+
+  const refund = (id: string, amount: number): Promise<Charge> =>
+    act(`${paymentPath(id)}/refund`, { amount });
 
   async function refundRest(id: string): Promise<Charge> {
     const current = await fetchCharge(id);
@@ -93,12 +96,17 @@ export function createMoyasar(settings: MoyasarSettings): Processor {
     }
   }
 
+  /** A refund is safe even when the void's outcome is unknown: a payment takes one or the other, never both. */
   async function reverse(id: string): Promise<Charge> {
     try {
-      return read(await send('POST', `${paymentPath(id)}/void`), paymentAnswer);
-    } catch {
-      // Safe even when the void's outcome is unknown: a payment takes a void or a refund, never both.
-      return refundRest(id);
+      return await act(`${paymentPath(id)}/void`);
+    } catch (voidError) {
+      // While the void may yet arrive, a refused refund is not a definite no.
+      return refundRest(id).catch((error: unknown) => {
+        throw error instanceof ProcessorRefusal && voidError instanceof ProcessorUnreachable
+          ? voidError
+          : error;
+      });
     }
   }
 

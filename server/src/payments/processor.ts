@@ -1,3 +1,8 @@
+import { HOUR } from '@burger/domain';
+
+/** Until then, a call that got no answer may still take effect. */
+export const NEVER_ARRIVES_AFTER = 2 * HOUR;
+
 export type DeclineCode =
   | 'card_declined'
   | 'insufficient_funds'

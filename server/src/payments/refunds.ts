@@ -43,8 +43,8 @@ async function tallyRefunds(ctx: Context, { id, amount }: PaymentRow): Promise<v
   });
 }
 
-async function markReplaced(ctx: Context, id: string, replacedById: string): Promise<void> {
-  await ctx.db.update(refunds).set({ replacedById }).where(eq(refunds.id, id));
+export async function updateRefund(ctx: Context, id: string, change: Partial<RefundRow>): Promise<void> {
+  await ctx.db.update(refunds).set(change).where(eq(refunds.id, id));
 }
 
 export async function addRefund(
@@ -63,7 +63,7 @@ export async function addRefund(
       ? earlier.id === replaces
       : earlier.status === 'failed' && !earlier.replacedById && earlier.amount === refund.amount,
   );
-  if (retried) await markReplaced(ctx, retried.id, id);
+  if (retried) await updateRefund(ctx, retried.id, { replacedById: id });
   await tallyRefunds(ctx, payment);
   return found(added);
 }
@@ -74,7 +74,7 @@ export async function closeRefund(
   id: string,
   status: 'succeeded' | 'failed',
 ): Promise<void> {
-  await ctx.db.update(refunds).set({ status }).where(eq(refunds.id, id));
+  await updateRefund(ctx, id, { status });
   await tallyRefunds(ctx, payment);
 }
 

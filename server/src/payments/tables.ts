@@ -55,6 +55,8 @@ export const refunds = pgTable(
     reason: text().notNull(),
     byId: uuid().references(() => users.id),
     replacedById: uuid(),
+    /** When the processor was last asked for it, leaving out tries that it refused. */
+    sentAt: instant(),
     createdAt: instant().notNull(),
   },
   (table) => [

@@ -5,3 +5,6 @@ export const systemClock: Clock = { now: () => new Date() };
 
 /** The clock's time, or this many milliseconds from it, as the tables hold moments. */
 export const isoTime = (clock: Clock, fromNow = 0): string => new Date(+clock.now() + fromNow).toISOString();
+
+export const isOlderThan = (clock: Clock, moment: string, age: number): boolean =>
+  moment <= isoTime(clock, -age);
