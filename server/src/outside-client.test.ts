@@ -91,6 +91,13 @@ test('a large limit and a blank cursor give the first page, and a malformed id i
   });
 });
 
+test('an order past the largest total is refused by the name of that limit', async () => {
+  const customer = await shop.signIn();
+  const line = { itemId: (await addItem({ priceHalalas: 200_000 })).id, qty: 20, optionIds: [] };
+  const request = shop.request({ method: 'cash' }, 1, { lines: [line, line, line] }, 12_000_000);
+  expect((await customer.post('/checkouts', request)).body.error.code).toBe('order_too_large');
+});
+
 test('a name of invisible marks is no name', async () => {
   const customer = await shop.signIn();
   expect((await customer.patch('/me', { name: '\u200f \u200b' })).body.error.code).toBe('required');

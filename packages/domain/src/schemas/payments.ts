@@ -36,7 +36,7 @@ export const paySchema = z.object({
 export type Pay = z.infer<typeof paySchema>;
 
 export const shareRequestSchema = z.object({
-  expectedTotal: wholeNumber(0, limits.orderTotal, 'invalid_input'),
+  expectedTotal: halalasSchema.min(0),
   payment: paySchema,
 });
 export type ShareRequest = z.infer<typeof shareRequestSchema>;

@@ -2,13 +2,12 @@ import type { BalanceEntry, BalanceEntryType } from '@burger/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { AddToWalletButton } from '../../../components/AddToWalletButton';
-import { ErrorBanner } from '../../../components/Banner';
 import type { IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { PillButton } from '../../../components/PillButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SettingsButton } from '../../../components/SettingsButton';
+import { ShowMore } from '../../../components/ShowMore';
 import { Column } from '../../../components/Stack';
 import { StampCard } from '../../../components/StampCard';
 import { Heading, Text } from '../../../components/Text';
@@ -60,15 +59,7 @@ export function WalletScreen(): ReactNode {
                 <EntryRow key={entry.id} entry={entry} />
               ))}
             </Column>
-            <ErrorBanner error={wallet.isFetchNextPageError && wallet.error} />
-            {wallet.hasNextPage && (
-              <PillButton
-                variant="secondary"
-                label={t('common.showMore')}
-                loading={wallet.isFetchingNextPage}
-                onPress={() => wallet.fetchNextPage()}
-              />
-            )}
+            <ShowMore query={wallet} label={t('common.showMore')} />
           </>
         )}
       </QueryState>

@@ -1,12 +1,20 @@
-import { refundableAmount, type Order } from '@burger/domain';
+import { refundableAmount, type Order, type Payment } from '@burger/domain';
 import { useState, type ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { PillButton } from '../../../components/PillButton';
-import { Row } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
 import { Heading, Text } from '../../../components/Text';
 import { useI18n } from '../../../locales';
 import { RefundDialog } from '../refunds/RefundDialog';
 import { RefundRow } from '../refunds/RefundRow';
+
+/** In a group's order, whose payment this is. */
+function Payer({ order, payment: { participantId } }: { order: Order; payment: Payment }): ReactNode {
+  if (!participantId) return null;
+  // A host who paid only the delivery fee has no line.
+  const line = order.lines.find((candidate) => candidate.participantId === participantId);
+  return <Text bold>{(line ? line.person : order.customer)?.name}</Text>;
+}
 
 export function OrderRefunds({ order }: { order: Order }): ReactNode {
   const { t, money } = useI18n();
@@ -21,10 +29,13 @@ export function OrderRefunds({ order }: { order: Order }): ReactNode {
         <RefundRow key={refund.id} refund={refund} method={paymentById(refund.paymentId)?.method} />
       ))}
       {refundable.map((payment) => (
-        <Row key={payment.id} spread wrap>
-          <Text color="muted">
-            {`${t(`common.method.${payment.method}`)} · ${t('staff.refund.left', { amount: money(refundableAmount(payment)) })}`}
-          </Text>
+        <Row key={payment.id}>
+          <Column fill>
+            <Payer order={order} payment={payment} />
+            <Text color="muted">
+              {`${t(`common.method.${payment.method}`)} · ${t('staff.refund.left', { amount: money(refundableAmount(payment)) })}`}
+            </Text>
+          </Column>
           <PillButton
             small
             variant="secondary"
