@@ -117,25 +117,25 @@ test('a sold-out line is named, and withdrawing, leaving, removal and cancelling
       'Classic Burger, ordered by Omar, is no longer available',
     );
     await expect(host.getByRole('button', { name: 'Lock and send the order' })).toBeDisabled();
-    await press(omar, 'Take my payment back', 'Continue', 'Remove Classic Burger');
+    await press(omar, 'Take my payment back', 'Yes, take it back', 'Remove Classic Burger');
     await expect(host.getByRole('alert')).toContainText('ordered by Noura');
   } finally {
     await counter.setAvailable('Classic Burger', true);
   }
-  await press(omar, 'Leave the group', 'Continue');
+  await press(omar, 'Leave the group', 'Yes, leave');
   await expect(omar.getByRole('tab', { name: 'Menu' })).toBeVisible();
 
   const noura = await openAs(guests[1]!, { path });
   await expect(partOf(noura, 'Fahad')).toContainText('Paid');
   await partOf(host, 'Noura').getByRole('button', { name: 'Remove from the group' }).click();
-  await press(host, 'Continue');
+  await press(host, 'Yes, remove');
   await expect(noura.getByText('You are not in this group')).toBeVisible();
 
   await counter.staff.patch('/staff/branch', { isPaused: true });
   await press(host, 'Lock and send the order');
   await expect(host.getByRole('alert')).toContainText(/paused|not taking/i);
 
-  await press(host, 'Cancel the group order', 'Continue');
+  await press(host, 'Cancel the group order', 'Yes, cancel it');
   await expect(host.getByText(/cancelled.*went back to each balance/)).toBeVisible();
   expect(await Promise.all(guests.map(balanceOf))).toEqual([2500, 2500, 2500]);
 });

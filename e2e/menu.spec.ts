@@ -107,7 +107,7 @@ test('a keyboard alone fills the cart, in double-size text at 320 px', async ({ 
   await tabTo(button(page, /^Add to cart/), 'Enter');
   await expect(button(page, 'Add Classic Burger')).toBeFocused();
 
-  await tabTo(button(page, /^View cart/), 'Space');
+  await tabTo(button(page, 'Skip to the cart'), 'Space');
   const gift = button(page, /^Order for someone else/);
   await tabTo(gift, 'Enter');
   const close = page.getByRole('dialog').getByRole('button', { name: 'Close' });

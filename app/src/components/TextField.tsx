@@ -79,6 +79,7 @@ export function TextField({
           style={[
             styles.input,
             isRTL && styles.right,
+            isRTL && !input.value && styles.rtl,
             ltr && styles.ltr,
             input.multiline && styles.lines,
             grows && styles.growing,
@@ -135,6 +136,8 @@ const useStyles = makeStyles(({ colors, type }) => ({
   },
   // Unlike text, an input's alignment is not mirrored for it.
   right: { textAlign: 'right' },
+  // A browser takes an empty field to be left to right, and would cut a long placeholder at its start.
+  rtl: { writingDirection: 'rtl' },
   ltr: { writingDirection: 'ltr' },
   lines: { minHeight: size.emblem, paddingVertical: space.md, textAlignVertical: 'top' },
   growing: {

@@ -1,6 +1,9 @@
 import * as Notifications from 'expo-notifications';
 
-export type OrderNotification = { key: string; title: string; body: string; orderId: string };
+/** What a tap opens: the order, or its chat. */
+export type TapTarget = { orderId: string; chat?: boolean };
+
+export type OrderNotification = TapTarget & { key: string; title: string; body: string };
 
 const channelId = 'orders';
 
@@ -31,13 +34,13 @@ export async function areNotificationsBlocked(): Promise<boolean> {
 
 /** Replaces any notification with the same key. Does nothing without permission. */
 export async function notify(
-  { key, title, body, orderId }: OrderNotification,
+  { key, title, body, ...target }: OrderNotification,
   inSeconds?: number,
 ): Promise<void> {
   if (!(await Notifications.getPermissionsAsync()).granted) return;
   await Notifications.scheduleNotificationAsync({
     identifier: key,
-    content: { title, body, data: { orderId } },
+    content: { title, body, data: target },
     trigger: inSeconds
       ? { type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL, seconds: inSeconds, channelId }
       : { channelId },
@@ -51,12 +54,12 @@ export const cancelAllNotifications = (): Promise<void> =>
   Notifications.cancelAllScheduledNotificationsAsync();
 
 /** Also reports the tap that started the app. */
-export function onNotificationTap(listener: (orderId: string) => void): () => void {
+export function onNotificationTap(listener: (target: TapTarget) => void): () => void {
   function report(response: Notifications.NotificationResponse | null): void {
-    const orderId = response?.notification.request.content.data?.orderId;
+    const { orderId, chat } = response?.notification.request.content.data ?? {};
     if (typeof orderId !== 'string') return;
     Notifications.clearLastNotificationResponse();
-    listener(orderId);
+    listener({ orderId, chat: chat === true });
   }
   report(Notifications.getLastNotificationResponse());
   const subscription = Notifications.addNotificationResponseReceivedListener(report);

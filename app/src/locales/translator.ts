@@ -6,6 +6,7 @@ import { directionOf, type Direction } from './direction';
 import { en } from './en';
 import type { en as deferredEnglish } from './en/deferred';
 import type { Paths } from './types';
+import { unbroken } from './unbroken';
 
 export type TextKey = Paths<typeof en & typeof deferredEnglish>;
 
@@ -60,7 +61,8 @@ function createTranslator(locale: Locale): Translator {
     name: (record) => record[`name${suffix}`],
     localised: (record, field) => record[`${field}${suffix}`],
     // The marks keep the line right to left and the minus sign before its digits.
-    money: (halalas) => formatMoney(halalas, locale).replace(/^-/, locale === 'ar' ? '\u200F\u200E-' : '-'),
+    money: (halalas) =>
+      unbroken(formatMoney(halalas, locale)).replace(/^-/, locale === 'ar' ? '\u200F\u200E-' : '-'),
     time,
     date,
     dateTime: (instant) => t('common.dateTime', { date: date(instant), time: time(instant) }),

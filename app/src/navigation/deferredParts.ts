@@ -7,6 +7,7 @@ export { AddressesScreen } from '../screens/customer/addresses/AddressesScreen';
 export { AddressPickerScreen } from '../screens/customer/addresses/AddressPickerScreen';
 export { SavedCardsScreen } from '../screens/customer/cards/SavedCardsScreen';
 export { CartScreen } from '../screens/customer/cart/CartScreen';
+export { CartShortcut } from '../screens/customer/cart/CartShortcut';
 export { CheckoutScreen } from '../screens/customer/checkout/CheckoutScreen';
 export { CustomerWatchers } from '../screens/customer/CustomerWatchers';
 export { FavouritesScreen } from '../screens/customer/favourites/FavouritesScreen';

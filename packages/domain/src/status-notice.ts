@@ -15,7 +15,7 @@ const bodies: Record<Locale, Record<OrderStatus | 'ready_for_driver', string>> =
     cancelled: 'Your order was cancelled. Anything you paid is refunded.',
   },
   ar: {
-    placed: 'وصلنا طلبك، وبنأكده لك خلال لحظات.',
+    placed: 'استلمنا طلبك، وبنأكده لك خلال لحظات.',
     accepted: 'تم قبول طلبك.',
     preparing: 'طلبك على الشواية.',
     ready: 'طلبك جاهز للاستلام.',

@@ -9,6 +9,7 @@ export const cart: Translation<typeof english> = {
   freeMeal: 'الوجبة المجانية',
   empty: 'سلتك فارغة',
   emptyHelp: 'اختر ما يعجبك من المنيو وستجده هنا.',
+  skipTo: 'انتقل إلى السلة',
   addMore: 'أضف المزيد',
   editNamed: 'تعديل %{name}',
   removed: 'تم حذف %{name}',

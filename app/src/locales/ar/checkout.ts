@@ -42,7 +42,7 @@ export const checkout: Translation<typeof english> = {
     verifying: 'لحفظ البطاقة يحجز البنك ريالًا واحدًا ثم يرجعه، وبعدها يتم الدفع.',
   },
   waiting: {
-    sending: { title: 'جاري تأكيد الدفع', help: 'ثواني ونخلّص.' },
+    sending: { title: 'جارٍ تأكيد الدفع', help: 'ثواني ونخلّص.' },
     slow: { title: 'العملية أخذت وقت أطول من المعتاد', help: 'ما زلنا ننتظر الرد. ما يحتاج تدفع مرة ثانية.' },
     lost: {
       title: 'انقطع الاتصال',

@@ -20,7 +20,7 @@ export const common: Translation<typeof english> = {
   showMore: 'عرض المزيد',
   signOut: 'تسجيل الخروج',
   browseMenu: 'تصفح المنيو',
-  loading: 'جاري التحميل',
+  loading: 'جارٍ التحميل',
   loadFailed: 'تعذر التحميل',
   offline: 'لا يوجد اتصال بالإنترنت. بنرجع نتصل تلقائيًا.',
   crashed: 'صار خطأ غير متوقع',

@@ -18,7 +18,7 @@ export const delivery: Translation<typeof english> = {
   editNamed: 'تعديل %{name}',
   deleteTitle: 'حذف %{name}؟',
   deleteHelp: 'طلباتك الحالية ستصل إلى هذا العنوان كما هي.',
-  search: 'ابحث عن الحي أو الصق الإحداثيات',
+  search: 'اسم الحي أو الإحداثيات',
   approximate: 'وسط الحي تقريبًا',
   exact: 'هذه الإحداثيات بالضبط',
   noPlaces: 'لم نجد حيًا بهذا الاسم. حرّك الدبوس بنفسك أو الصق إحداثيات موقعك.',

@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 
 export const demo: Translation<typeof english> = {
   title: 'نسخة تجريبية',
-  bar: 'نسخة تجريبية · %{time} بتوقيت الرياض',
+  bar: 'تجريبي · %{time} بالرياض',
   controls: 'التحكم',
   about: 'كل شيء هنا للتجربة: الطلبات والمبالغ غير حقيقية.',
   clock: 'تقديم الساعة',

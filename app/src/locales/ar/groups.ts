@@ -2,7 +2,7 @@ import type { groups as english } from '../en/groups';
 import type { Translation } from '../types';
 
 export const groups: Translation<typeof english> = {
-  start: 'ابدأ طلب جماعي',
+  start: 'ابدأ طلبًا جماعيًا',
   startHelp: 'كل واحد يضيف أكله ويدفع حصته. لا يشمل العروض والوجبات المجانية ورسائل الإهداء.',
   addCart: 'أضف للطلب الجماعي',
   orderAlone: 'أبي أطلب لحالي',
@@ -15,7 +15,7 @@ export const groups: Translation<typeof english> = {
   yours: 'طلبك الجماعي',
   hostedBy: 'طلب جماعي مع %{name}',
   open: 'افتح',
-  openUntil: 'مفتوحة حتى %{time}',
+  openUntil: 'مفتوح حتى %{time}',
   share: 'شارك الدعوة',
   invitation: 'أضف أكلك لطلبنا: %{link} (الرمز %{code})',
   copied: 'تم نسخ الدعوة.',
@@ -25,6 +25,7 @@ export const groups: Translation<typeof english> = {
   unpaid: 'لم يُدفع',
   nothingYet: 'ما فيه أصناف للحين',
   shareTotal: 'الحصة',
+  yourShare: 'حصتك',
   addFood: 'أضف من المنيو',
   chooseAddress: 'اختر العنوان عشان يتحول الطلب لتوصيل.',
   pay: 'ادفع حصتي',
@@ -39,6 +40,7 @@ export const groups: Translation<typeof english> = {
   remove: 'إزالة من المجموعة',
   leave: 'غادر المجموعة',
   cancel: 'ألغِ الطلب الجماعي',
+  confirm: { withdraw: 'نعم، استرجعها', cancel: 'نعم، ألغِ الطلب', leave: 'نعم، غادر', remove: 'نعم، أزِل' },
   refunds: {
     withdraw: 'ترجع حصتك لرصيدك في التطبيق، وبعدها تقدر تعدّل أكلك وتدفع من جديد.',
     cancel: 'تنتهي المجموعة للجميع، وترجع كل حصة مدفوعة لرصيد صاحبها في التطبيق.',

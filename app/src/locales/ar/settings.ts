@@ -9,7 +9,7 @@ export const settings: Translation<typeof english> = {
   account: 'الحساب',
   notifications: 'الإشعارات',
   notificationsHelp: 'تحديثات طلبك وردود المطعم',
-  blocked: 'الإشعارات موقوفة من إعدادات جوالك. طلباتك تتحدث داخل التطبيق كالعادة.',
+  blocked: 'الإشعارات موقوفة من إعدادات جوالك. تقدر تتابع طلباتك من داخل التطبيق.',
   unblock: 'فعّلها',
   delete: {
     action: 'حذف الحساب',

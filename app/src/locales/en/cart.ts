@@ -6,6 +6,7 @@ export const cart = {
   freeMeal: 'Free meal',
   empty: 'Your cart is empty',
   emptyHelp: 'Pick something from the menu and it will wait for you here.',
+  skipTo: 'Skip to the cart',
   addMore: 'Add more',
   editNamed: 'Edit %{name}',
   removed: '%{name} removed',

@@ -19,7 +19,7 @@ export const common = {
   browseMenu: 'Browse the menu',
   loading: 'Loading',
   loadFailed: 'We could not load this',
-  offline: 'You are offline. We will reconnect by ourselves.',
+  offline: 'You are offline. Reconnecting…',
   crashed: 'Something went wrong',
   crashedHelp: 'Your cart and orders are safe. Reopen the app to carry on.',
   reopen: 'Reopen',

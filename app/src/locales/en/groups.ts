@@ -23,6 +23,7 @@ export const groups = {
   unpaid: 'Not paid',
   nothingYet: 'Nothing added yet',
   shareTotal: 'Share',
+  yourShare: 'Your share',
   addFood: 'Add from the menu',
   chooseAddress: 'Choose an address to make this a delivery.',
   pay: 'Pay my share',
@@ -37,6 +38,12 @@ export const groups = {
   remove: 'Remove from the group',
   leave: 'Leave the group',
   cancel: 'Cancel the group order',
+  confirm: {
+    withdraw: 'Yes, take it back',
+    cancel: 'Yes, cancel it',
+    leave: 'Yes, leave',
+    remove: 'Yes, remove',
+  },
   refunds: {
     withdraw: 'Your share goes to your balance in the app. You can then change your food and pay again.',
     cancel: 'The group ends for everyone. Each paid share goes to its payer’s balance in the app.',

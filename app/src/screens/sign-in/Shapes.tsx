@@ -17,10 +17,7 @@ const seeds = [
   [-0.04, 0.23, 50],
 ] as const;
 
-const cheese: Oval[] = [
-  [0.02, 0.86, 1.2, 0.9, 38, brand.orange],
-  [0.8, 0.98, 1.3, 0.8, -8, brand.orange],
-];
+const cheese: Oval = [0.3, 0.93, 1.9, 1.1, 20, brand.orange];
 
 const lettuce = [0, 0.2, 0.4, 0.6, 0.8, 1].map((x, index): Oval => [
   x,
@@ -46,7 +43,7 @@ export function Shapes(): ReactNode {
       tilt,
       brand.cream,
     ]),
-    ...cheese,
+    cheese,
     ...lettuce,
   ];
   const place = ([x, y, across, down, tilt, color]: Oval): ViewStyle => ({

@@ -9,6 +9,7 @@ import { PillButton } from '../../../components/PillButton';
 import { Column, Row } from '../../../components/Stack';
 import { Tag } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
+import { useTextRoom } from '../../../components/useTextRoom';
 import { useI18n } from '../../../locales';
 import { serverNow, useBranch } from '../../../queries/branch';
 import {
@@ -20,6 +21,8 @@ import {
   type CardFields,
 } from './cardRules';
 import type { Payer } from './usePayer';
+
+const ROOM_FOR_PAIR = 280;
 
 const testResults = ['approved', 'declined', 'insufficient_funds'] as const;
 
@@ -61,6 +64,7 @@ export function CardForm({ payer }: { payer: Payer }): ReactNode {
   const { control, setValue, setFocus, getValues, formState } = payer.form;
   const brand = brandOf(useWatch({ control, name: 'number' }));
   const demo = useBranch().data?.demo;
+  const half = useTextRoom() >= ROOM_FOR_PAIR ? styles.half : styles.whole;
   const digits = (name: keyof CardFields, format: (typed: string) => string) =>
     ({
       control,
@@ -84,20 +88,20 @@ export function CardForm({ payer }: { payer: Payer }): ReactNode {
         autoComplete="cc-number"
         trailing={brand && <Tag label={t(`receipt.brands.${brand}`)} tone="info" />}
       />
-      <Row gap="md" style={styles.pair}>
+      <Row wrap gap="md" style={styles.pair}>
         <FormField
           {...digits('expiry', formatExpiry)}
           label={t('checkout.card.expiry')}
           placeholder="MM/YY"
           autoComplete="cc-exp"
-          style={styles.half}
+          style={half}
         />
         <FormField
           {...digits('cvc', formatSecurityCode)}
           label={t('checkout.card.code')}
           placeholder="CVV"
           autoComplete="cc-csc"
-          style={styles.half}
+          style={half}
         />
       </Row>
       <FormField
@@ -123,5 +127,6 @@ export function CardForm({ payer }: { payer: Payer }): ReactNode {
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },
   half: { flex: 1 },
+  whole: { width: '100%' },
   testCard: { flexGrow: 1, paddingHorizontal: space.sm },
 });

@@ -44,7 +44,7 @@ export function CartSummary({ cart, quote }: { cart: Cart; quote: Quote }): Reac
     <Card>
       <ListRow
         icon={delivery ? 'moped-outline' : 'storefront-outline'}
-        label={t(`common.fulfilment.${cart.fulfilment}`)}
+        label={[t(`common.fulfilment.${cart.fulfilment}`), address?.label].filter(Boolean).join(' · ')}
         description={details.filter(Boolean).join(' · ')}
       />
       <FreeMeal

@@ -26,7 +26,7 @@ export function ShareCheckout({ groupId, config }: { groupId: string; config: Pa
   return (
     <PayForm config={config} purchase={{ purpose: 'share', amount: mine.share, groupId }} obstacle={obstacle}>
       <Card tile>
-        <AmountRow variant="total" label={t('groups.shareTotal')} amount={mine.share} />
+        <AmountRow variant="total" label={t('groups.yourShare')} amount={mine.share} />
       </Card>
     </PayForm>
   );

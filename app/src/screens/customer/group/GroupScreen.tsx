@@ -26,16 +26,8 @@ function People({ group, mine, onBrowse }: Props): ReactNode {
 }
 
 function GroupStep({ group, step }: { group: GroupOrder; step: 'withdraw' | 'cancel' }): ReactNode {
-  const { t } = useI18n();
   const change = useGroupStep(group.id);
-  return (
-    <RefundingStep
-      label={t(`groups.${step}`)}
-      message={t(`groups.refunds.${step}`)}
-      step={change}
-      onConfirm={() => change.mutateAsync(step)}
-    />
-  );
+  return <RefundingStep kind={step} step={change} onConfirm={() => change.mutateAsync(step)} />;
 }
 
 function OpenGroup(props: Props): ReactNode {

@@ -91,13 +91,12 @@ function Lines({
 }
 
 function RemoveButton({ group, person, onLeft }: Props): ReactNode {
-  const { t } = useI18n();
   const isMe = useMe().id === person.userId;
   const remove = useRemoveParticipant(group.id);
   return (
     <RefundingStep
-      label={t(isMe ? 'groups.leave' : 'groups.remove')}
-      message={isMe ? t('groups.refunds.leave') : t('groups.refunds.remove', { name: person.name })}
+      kind={isMe ? 'leave' : 'remove'}
+      name={person.name}
       step={remove}
       onConfirm={() => remove.mutateAsync(person.id).then(() => isMe && onLeft())}
     />

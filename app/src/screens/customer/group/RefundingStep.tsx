@@ -4,17 +4,18 @@ import { PillButton } from '../../../components/PillButton';
 import { useI18n } from '../../../locales';
 
 type Props = {
-  label: string;
-  /** Says whose money goes where. */
-  message: string;
+  kind: 'withdraw' | 'leave' | 'remove' | 'cancel';
+  /** Whose food and money it concerns. */
+  name?: string;
   step: { isPending: boolean; error: unknown; reset: () => void };
   onConfirm: () => Promise<unknown>;
 };
 
 /** Withdrawing, leaving, removing and cancelling all send money to a balance, so each asks first. */
-export function RefundingStep({ label, message, step, onConfirm }: Props): ReactNode {
+export function RefundingStep({ kind, name = '', step, onConfirm }: Props): ReactNode {
   const { t } = useI18n();
   const [asking, setAsking] = useState(false);
+  const label = t(`groups.${kind}`);
   function close(): void {
     setAsking(false);
     step.reset();
@@ -26,8 +27,8 @@ export function RefundingStep({ label, message, step, onConfirm }: Props): React
         danger
         visible={asking}
         title={label}
-        message={message}
-        confirmLabel={t('common.continue')}
+        message={t(`groups.refunds.${kind}`, { name })}
+        confirmLabel={t(`groups.confirm.${kind}`)}
         cancelLabel={t('common.back')}
         loading={step.isPending}
         error={step.error}

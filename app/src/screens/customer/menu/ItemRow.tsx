@@ -10,11 +10,14 @@ import { Tag } from '../../../components/StatusPill';
 import { Text, TextLimit } from '../../../components/Text';
 import { makeStyles } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
+import { useTextRoom } from '../../../components/useTextRoom';
 import { useI18n } from '../../../locales';
 import { useAppDispatch, useAppSelector } from '../../../store';
 import { linesAdded } from '../../../store/cart';
 
 export const ROW_PHOTO = size.photo + space.md;
+const AROUND_FACTS = 2 * space.page + ROW_PHOTO + space.md + size.target;
+const ROOM_FOR_CALORIES = 112;
 
 export const ItemRow = memo(function ItemRow({ item }: { item: MenuItem }): ReactNode {
   const styles = useStyles();
@@ -25,6 +28,7 @@ export const ItemRow = memo(function ItemRow({ item }: { item: MenuItem }): Reac
     sum(cart.lines.filter(({ itemId }) => itemId === item.id).map(({ qty }) => qty)),
   );
   const orderable = isOrderable(item);
+  const calories = useTextRoom(AROUND_FACTS) >= ROOM_FOR_CALORIES && orderable ? item.calories : null;
   const open = (): void => navigation.navigate('Item', { itemId: item.id });
   const addsAtOnce = item.optionGroups.length === 0 && inCart < limits.quantity;
   const add = (): unknown =>
@@ -49,7 +53,7 @@ export const ItemRow = memo(function ItemRow({ item }: { item: MenuItem }): Reac
             </Text>
             <TextLimit value={largestText.bar}>
               <Text variant="caption" color="muted" numberOfLines={1} style={styles.calories}>
-                {orderable && item.calories !== null && t('menu.calories', { count: item.calories })}
+                {calories !== null && t('menu.calories', { count: calories })}
               </Text>
             </TextLimit>
             {!orderable && <Tag label={t('common.soldOut')} />}

@@ -1,5 +1,5 @@
 import { closedReason, shiftAt } from '@burger/domain';
-import { space } from '@burger/theme';
+import { largestText, space } from '@burger/theme';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ClosedBanner } from '../../../components/ClosedBanner';
@@ -8,6 +8,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SearchField } from '../../../components/SearchField';
 import { SettingsButton } from '../../../components/SettingsButton';
+import { TextLimit } from '../../../components/Text';
 import { useI18n } from '../../../locales';
 import { useBranch, useServerNow } from '../../../queries/branch';
 import { useMenu } from '../../../queries/menu';
@@ -24,7 +25,9 @@ export function MenuScreen(): ReactNode {
   const hasLines = useAppSelector((state) => state.cart.lines.length > 0);
   return (
     <Screen scroll={false} header={<BranchHeader />} foot={hasLines && <CartBar />}>
-      <ClosedBanner style={styles.inset} />
+      <TextLimit value={largestText.bar}>
+        <ClosedBanner style={styles.inset} />
+      </TextLimit>
       <SearchField label={t('menu.search')} value={typed} onChangeText={setTyped} style={styles.inset} />
       <QueryState query={menu} skeleton={<MenuSkeleton />}>
         {(data) => <MenuList menu={data} query={query} onQueryChange={setTyped} />}

@@ -34,7 +34,7 @@ export function ChatNotices(): ReactNode {
     const body = preview(message) || t('chat.photo');
     const open = (): void => navigation.navigate('Chat', { orderId }, { pop: true });
     showToast({ kind: 'info', title, message: body, onPress: open });
-    notify({ key: `chat:${orderId}`, title, body, orderId }).catch(console.warn);
+    notify({ key: `chat:${orderId}`, title, body, orderId, chat: true }).catch(console.warn);
   });
   return null;
 }

@@ -2,7 +2,12 @@ import type { PushMessage } from '@burger/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { showToast } from '../../../components/toast';
-import { cancelAllNotifications, notify, onNotificationTap } from '../../../device/notifications';
+import {
+  cancelAllNotifications,
+  notify,
+  onNotificationTap,
+  type TapTarget,
+} from '../../../device/notifications';
 import { useI18n } from '../../../locales';
 import { pushService, updateEtaReminder } from '../../../queries/push';
 import { store, useAppSelector } from '../../../store';
@@ -18,17 +23,18 @@ export function OrderNotices(): ReactNode {
   const i18n = useI18n();
   const navigation = useNavigation();
   const wanted = useAppSelector((state) => state.settings.notifications);
-  const open = (orderId: string): void => navigation.navigate('Tracking', { orderId }, { pop: true });
+  const open = ({ orderId, chat }: TapTarget): void =>
+    navigation.navigate(chat ? 'Chat' : 'Tracking', { orderId }, { pop: true });
 
   const onTap = useEffectEvent(open);
   const onMessage = useEffectEvent((message: PushMessage) => {
     const { title, body, orderId } = message;
-    showToast({ kind: 'info', title, message: body, onPress: () => open(orderId) });
+    showToast({ kind: 'info', title, message: body, onPress: () => open({ orderId }) });
     notify({ key: `status:${orderId}`, title, body, orderId }).catch(console.warn);
     updateEtaReminder(message, i18n).catch(console.warn);
   });
 
-  useEffect(() => onNotificationTap((orderId) => onTap(orderId)), []);
+  useEffect(() => onNotificationTap((target) => onTap(target)), []);
   useEffect(() => {
     if (!wanted) return;
     const stop = pushService.onMessage((message) => onMessage(message));

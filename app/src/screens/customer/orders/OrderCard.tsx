@@ -4,7 +4,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
-
 import { PillButton } from '../../../components/PillButton';
 import { Column, Row } from '../../../components/Stack';
 import { StatusPill } from '../../../components/StatusPill';
@@ -23,7 +22,7 @@ function FirstLines({ order: { lines } }: { order: Order }): ReactNode {
   return (
     <Column>
       {lines.slice(0, SHOWN_LINES).map((line) => (
-        <Text key={line.id} numberOfLines={1}>
+        <Text key={line.id} numberOfLines={2}>
           {t('orders.line', { qty: line.qty, name: name(line) })}
         </Text>
       ))}

@@ -1,5 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { scheduleNotificationAsync } from 'expo-notifications';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addNotificationResponseReceivedListener, scheduleNotificationAsync } from 'expo-notifications';
 import { openApp, restartApp } from '../../../testing/app';
 import { serverEmits } from '../../../testing/socket';
 
@@ -34,6 +34,15 @@ test('a reply is announced for any chat but the open one, whose unsent text surv
   fireEvent.press(await screen.findByRole('button', { name: 'Send' }));
   await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
   expect(callsTo('POST /orders/o1/messages')).toMatchObject([{ body: { body: 'The orange\none' } }]);
+});
+
+test("a tap on a reply's system notification opens the chat", async () => {
+  await openApp({ answers });
+  await serverEmits('chat:message', reply);
+  const [request] = jest.mocked(scheduleNotificationAsync).mock.lastCall;
+  const [tap] = jest.mocked(addNotificationResponseReceivedListener).mock.lastCall;
+  await act(async () => tap({ notification: { request } }));
+  expect(await screen.findByLabelText('Message')).toBeVisible();
 });
 
 test('with notifications off, a reply raises no notice', async () => {
