@@ -5,9 +5,13 @@ import { addNetworkStateListener } from 'expo-network';
 import * as Notifications from 'expo-notifications';
 import { joinOrderRoom } from './api/socket';
 import { storage } from './device/storage';
+import { translators } from './locales';
 import { persisted, queryClient } from './queries/client';
+import { signOut } from './queries/me';
+import { store } from './store';
 import { openApp, restartApp } from './testing/app';
 import { keychain } from './testing/device';
+import { customer } from './testing/fixtures';
 import { refuse, unreachable } from './testing/server';
 import { currentSocket, serverEmits } from './testing/socket';
 
@@ -27,7 +31,36 @@ test('a 401 signs out, and leaves nothing of the account on the device', async (
   expect(queryClient.getQueryData(['private'])).toBeUndefined();
   expect(queryClient.getQueryData(['menu'])).toBeDefined();
   expect(keychain.size).toBe(0);
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
   expect(currentSocket().connected).toBe(false);
+});
+
+test('an answer that arrives after a sign-out changes nothing', async () => {
+  await openApp();
+  const onSuccess = jest.fn();
+  const save = queryClient
+    .getMutationCache()
+    .build(queryClient, { mutationFn: async () => signOut(), onSuccess });
+  await expect(save.execute(undefined)).rejects.toMatchObject({ code: 'unauthorised' });
+  expect(onSuccess).not.toHaveBeenCalled();
+});
+
+test('drafts that have lost their sign-in are not left for the next one', async () => {
+  await openApp({ user: null, saved: { drafts: { order: 'Ring twice' } } });
+  await waitFor(async () => expect(await storage.getItem('drafts')).toBe('{}'));
+});
+
+test('a payment saved without its quantities is followed to its end, and empties the cart', async () => {
+  const attempt = { key: 'key', userId: customer.id, target: { purpose: 'cart' }, status: 'pending' };
+  const line = { key: 'line', itemId: 'burger', qty: 1, optionIds: [], options: [], lineTotal: 2500 };
+  await openApp({
+    saved: { payment: { attempt }, cart: { ownerId: customer.id, lines: [line] } },
+    answers: {
+      'POST /checkouts/resolve': { checkout: { id: 'checkout', status: 'succeeded', orderId: 'order' } },
+    },
+  });
+  await screen.findByText(translators.en.t('checkout.placed'));
+  expect(store.getState().cart.lines).toEqual([]);
 });
 
 test('Arabic reloads the app once, even where the direction does not take', async () => {

@@ -9,7 +9,7 @@ import { menuQuery } from './queries/menu';
 import { persistQueries, restoreQueries } from './queries/persistence';
 import { store } from './store';
 import { persistStore, restoreStore, storeSaved } from './store/persistence';
-import { signedIn } from './store/session';
+import { signedIn, signedOut } from './store/session';
 import { watch } from './store/watch';
 
 /** Only the demo's server has this route. Anywhere else the link just opens the app. */
@@ -34,6 +34,8 @@ export async function start(): Promise<() => void> {
       (locale) => void applyLanguage(locale, storeSaved),
     ),
   ];
+  // A phone restored from a backup has the last account's drafts, but not its token.
+  if (!store.getState().session.token) store.dispatch(signedOut());
   void queryClient.prefetchQuery({ ...menuQuery, staleTime: 0 });
   void queryClient.prefetchQuery({ ...branchQuery, staleTime: 0 });
   await Promise.all([fonts, signInFromLink()]);

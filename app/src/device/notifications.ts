@@ -50,8 +50,11 @@ export async function notify(
 export const cancelNotification = (key: string): Promise<void> =>
   Notifications.cancelScheduledNotificationAsync(key);
 
-export const cancelAllNotifications = (): Promise<void> =>
-  Notifications.cancelAllScheduledNotificationsAsync();
+/** Also clears those already in the phone's list, which quote an account's orders and chats. */
+export async function cancelAllNotifications(): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+}
 
 /** Also reports the tap that started the app. */
 export function onNotificationTap(listener: (target: TapTarget) => void): () => void {

@@ -5,6 +5,8 @@ import type { PropsWithChildren } from 'react';
 import { Provider } from 'react-redux';
 import { restored, store } from '../store';
 import { linesAdded } from '../store/cart';
+import { signedIn, signedOut } from '../store/session';
+import { customer } from '../testing/fixtures';
 import { refuse, serve, timesOut } from '../testing/server';
 import { pay, succeedsWithin, useFollowAttempt } from './checkout';
 import { queryClient } from './client';
@@ -15,7 +17,7 @@ const attempt = () => store.getState().payment.attempt;
 const cart = () => store.getState().cart.lines.map(({ itemId }) => itemId);
 
 const payForCart = () =>
-  pay('user', {
+  pay(customer.id, {
     cart: { lines: [line('burger')], fulfilment: 'pickup' },
     expectedTotal: 2500,
     payment: { method: 'balance' },
@@ -30,6 +32,7 @@ const wrapper = ({ children }: PropsWithChildren) => (
 beforeEach(() => {
   onlineManager.setOnline(true);
   store.dispatch(restored({}));
+  store.dispatch(signedIn({ token: 'token', user: customer }));
   store.dispatch(linesAdded([line('burger')]));
 });
 
@@ -71,4 +74,23 @@ test('a late success leaves in the cart what was added meanwhile', async () => {
   renderHook(useFollowAttempt, { wrapper });
   await waitFor(() => expect(attempt()?.status).toBe('succeeded'));
   expect(cart()).toEqual(['fries']);
+});
+
+test('a late success leaves one more of the same burger in the cart', async () => {
+  serve({ 'POST /checkouts': timesOut, 'POST /checkouts/resolve': { checkout: succeeded } });
+  await payForCart();
+  store.dispatch(linesAdded([line('burger')]));
+
+  renderHook(useFollowAttempt, { wrapper });
+  await waitFor(() => expect(attempt()?.status).toBe('succeeded'));
+  expect(store.getState().cart.lines).toMatchObject([{ itemId: 'burger', qty: 1 }]);
+});
+
+test('a payment is not sent for someone who has since signed out', async () => {
+  const server = serve({ 'POST /checkouts': succeeded });
+  store.dispatch(signedOut());
+  store.dispatch(signedIn({ token: 'other', user: { ...customer, id: 'other' } }));
+  await payForCart();
+  expect(server.callsTo('POST /checkouts')).toEqual([]);
+  expect(attempt()).toBeNull();
 });

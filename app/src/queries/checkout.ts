@@ -4,7 +4,7 @@ import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-q
 import { ApiError } from '../api/errors';
 import { cancelCheckout, fetchCheckout, resolveKey, startCheckout, type PayRequest } from '../api/payments';
 import { store, useAppSelector } from '../store';
-import { cartCleared, linesAdded } from '../store/cart';
+import { cartCleared, cartPaid } from '../store/cart';
 import { attemptChanged, type Attempt, type PayTarget, type Progress } from '../store/payment';
 import { storeSaved } from '../store/persistence';
 import { queryClient } from './client';
@@ -27,18 +27,12 @@ const progressOf = ({ id, status, orderId, actionUrl, failureCode }: Checkout): 
   failure: failureCode,
 });
 
-/** Lines that were added while the payment was unanswered were not paid for, so they stay. */
-function clearPaidLines({ lineKeys }: Attempt): void {
-  const unpaid = store.getState().cart.lines.filter(({ key }) => lineKeys && !lineKeys.includes(key));
-  store.dispatch(cartCleared());
-  store.dispatch(linesAdded(unpaid));
-}
-
 /** The first final answer stands, however late the others come. */
 function record(key: string, progress: Progress): void {
   const attempt = currentAttempt();
   if (attempt?.key !== key || attempt.status !== 'pending') return;
-  if (progress.status === 'succeeded' && attempt.target.purpose === 'cart') clearPaidLines(attempt);
+  if (progress.status === 'succeeded' && attempt.target.purpose === 'cart')
+    store.dispatch(attempt.quantities ? cartPaid(attempt.quantities) : cartCleared());
   store.dispatch(attemptChanged({ ...attempt, ...progress }));
   if (progress.status !== 'pending') void queryClient.invalidateQueries();
 }
@@ -58,13 +52,14 @@ function targetOf(request: PayRequest): PayTarget {
   return 'cart' in request ? { purpose: 'cart' } : { purpose: 'topup', amount: request.amount };
 }
 
-/** Pays once, unless an earlier payment is still unanswered. */
+/** Pays once, unless an earlier payment is still unanswered or the payer has signed out since the tap. */
 export async function pay(userId: string, request: PayRequest): Promise<void> {
-  if (currentAttempt()?.status === 'pending') return;
+  const { session, cart } = store.getState();
+  if (session.user?.id !== userId || currentAttempt()?.status === 'pending') return;
   const key = nanoid();
-  const lineKeys = store.getState().cart.lines.map((line) => line.key);
+  const quantities = Object.fromEntries(cart.lines.map((line) => [line.key, line.qty]));
 
-  store.dispatch(attemptChanged({ key, userId, target: targetOf(request), lineKeys, status: 'pending' }));
+  store.dispatch(attemptChanged({ key, userId, target: targetOf(request), quantities, status: 'pending' }));
   sending = send(key, request);
   await sending;
 }

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { ApiError } from '../api/errors';
 
 declare module '@tanstack/react-query' {
@@ -14,8 +14,16 @@ export const persisted = { meta: { persist: true }, gcTime: Infinity };
 /** The same, for data that is nobody's own and so stays after a sign-out. */
 export const persistedForAll = { meta: { persist: true, shared: true }, gcTime: Infinity };
 
+// A change of account empties this cache. An answer that comes later must not reach the next account's data.
+const mutationCache: MutationCache = new MutationCache({
+  onSuccess(_answer, _input, _context, mutation) {
+    if (!mutationCache.getAll().some((kept) => kept === mutation)) throw new ApiError('unauthorised');
+  },
+});
+
 // With 'always', a call made offline fails at once and says so, instead of waiting unseen in a queue.
 export const queryClient = new QueryClient({
+  mutationCache,
   defaultOptions: {
     queries: {
       networkMode: 'always',

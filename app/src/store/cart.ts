@@ -15,6 +15,9 @@ export type CartChoices = {
 
 export type CartState = CartChoices & { ownerId?: string; lines: CartLine[] };
 
+/** By the key of each line. */
+export type Quantities = Record<string, number>;
+
 const initialState: CartState = { lines: [], fulfilment: 'pickup', useStampReward: false };
 
 const identity = ({ itemId, optionIds, note }: Line): string =>
@@ -38,16 +41,25 @@ const withKeys = (lines: readonly PricedLine[]): { payload: CartLine[] } => ({
   payload: lines.map((line) => ({ ...line, key: nanoid() })),
 });
 
+/** How and where the food goes is kept for the next order. */
+const emptied = ({ ownerId, fulfilment, addressId }: CartState): CartState => ({
+  ...initialState,
+  ownerId,
+  fulfilment,
+  addressId,
+});
+
 export const cartSlice = createSlice({
   name: 'cart',
   initialState,
   reducers: {
-    /** How and where the food goes is kept for the next order. */
-    cartCleared: ({ ownerId, fulfilment, addressId }) => ({
-      ...initialState,
-      ownerId,
-      fulfilment,
-      addressId,
+    cartCleared: emptied,
+    /** Whatever was added while the payment was unanswered was not paid for, so it stays. */
+    cartPaid: (state, { payload: paid }: PayloadAction<Quantities>) => ({
+      ...emptied(state),
+      lines: state.lines
+        .map((line) => withQuantity(line, line.qty - (paid[line.key] ?? 0)))
+        .filter(({ qty }) => qty > 0),
     }),
     cartChanged: (state, { payload }: PayloadAction<Partial<CartChoices>>) => ({ ...state, ...payload }),
     linesAdded: {
@@ -81,5 +93,13 @@ export const cartSlice = createSlice({
     ),
 });
 
-export const { cartCleared, cartChanged, linesAdded, linesReplaced, lineEdited, lineRemoved, lineRestored } =
-  cartSlice.actions;
+export const {
+  cartCleared,
+  cartPaid,
+  cartChanged,
+  linesAdded,
+  linesReplaced,
+  lineEdited,
+  lineRemoved,
+  lineRestored,
+} = cartSlice.actions;

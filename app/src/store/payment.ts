@@ -1,5 +1,6 @@
 import type { Checkout } from '@burger/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Quantities } from './cart';
 import { signedIn } from './session';
 
 export type PayTarget =
@@ -14,8 +15,8 @@ export type Attempt = Progress & {
   key: string;
   userId: string;
   target: PayTarget;
-  /** The cart's lines when it was sent. */
-  lineKeys?: string[];
+  /** What the cart held when it was sent. */
+  quantities?: Quantities;
 };
 
 type PaymentState = { attempt: Attempt | null; lastCardId: string | null };
