@@ -43,6 +43,8 @@ services:
       HOST: 127.0.0.1
     volumes:
       - ./keys:/keys:ro
+    # Keeps a heavy photo from taking the database's memory.
+    mem_limit: 1200m
     read_only: true
     cap_drop: [ALL]
     security_opt: ['no-new-privileges:true']

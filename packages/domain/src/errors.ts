@@ -91,6 +91,7 @@ export const errorMessages = {
 
   photo_invalid: 'That file is not a picture we can read. Use JPEG, PNG or WebP.',
   photo_too_large: 'A photo can be at most 15 MB and 100 megapixels.',
+  photo_too_heavy: 'That photo is too heavy for us to process. Send a smaller copy or a screenshot of it.',
   too_many_photos: 'Too many photos were sent. Please try again later.',
   price_out_of_range: 'A price can be from 0 to 2,000 SAR.',
   min_above_max: 'The minimum is above the maximum.',

@@ -1,8 +1,9 @@
 import { DAY, HOUR, limits } from '@burger/domain';
 import sharp from 'sharp';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { canvas, upload, uploadPhoto } from '../testing/photos';
 import { startTestServer, type TestServer, type TestUser } from '../testing/server';
+import { renderUpload } from './pictures';
 
 let server: TestServer;
 let staff: TestUser;
@@ -59,6 +60,28 @@ test.each([
   ['too many pixels', 'photo_too_large', claimingToBeHuge],
 ])('%s is refused with %s', async (_name, code, file) => {
   expect((await upload(staff, await file())).body.error.code).toBe(code);
+});
+
+test('with little memory free, only a photo that must be decoded whole is refused', async () => {
+  const free = vi.spyOn(process, 'availableMemory').mockReturnValue(0);
+  onTestFinished(() => free.mockRestore());
+  const [progressive, plain] = await Promise.all(
+    [true, false].map((progressive) => canvas(3000, 2000).jpeg({ progressive }).toBuffer()),
+  );
+  expect((await upload(staff, progressive)).body.error.code).toBe('photo_too_heavy');
+  expect((await upload(staff, plain)).status).toBe(200);
+  free.mockReturnValue(2 ** 30);
+  expect((await upload(staff, progressive)).status).toBe(200);
+});
+
+test('uploads that wait their turn hold at most 60 MB', async () => {
+  const file = Buffer.concat([await canvas(8, 8).jpeg().toBuffer()], limits.photoBytes);
+  const outcomes = await Promise.allSettled(Array.from({ length: 5 }, () => renderUpload(file)));
+  expect(outcomes.map(({ reason }) => reason?.code ?? 'done')).toEqual([
+    ...Array(4).fill('done'),
+    'too_many_photos',
+  ]);
+  expect(await renderUpload(file)).toHaveProperty('detail');
 });
 
 test('a request without a file is refused', async () => {

@@ -15,6 +15,7 @@ const statuses: Partial<Record<ErrorCode, number>> = {
   balance_remains: 409,
   request_too_large: 413,
   photo_too_large: 413,
+  photo_too_heavy: 413,
   code_too_soon: 429,
   code_limit: 429,
   sign_in_locked: 429,

@@ -104,6 +104,7 @@ export const errors: Translation<typeof english> = {
 
   photo_invalid: 'ما قدرنا نفتح الملف كصورة. استخدم JPEG أو PNG أو WebP.',
   photo_too_large: 'الحد الأقصى للصورة 15 ميجابايت و100 ميجابكسل.',
+  photo_too_heavy: 'الصورة ثقيلة وما قدرنا نعالجها. أرسل نسخة أصغر أو لقطة شاشة لها.',
   too_many_photos: 'أرسلت صورًا كثيرة. حاول لاحقًا.',
   price_out_of_range: 'السعر من 0 إلى 2,000 ر.س.',
   min_above_max: 'الحد الأدنى أكبر من الحد الأقصى.',
