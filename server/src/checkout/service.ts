@@ -59,7 +59,7 @@ async function open(
     processorOf(ctx);
     await checkDeclineLimit(ctx, userId);
     const source = await chargeSourceOf(ctx, userId, pay, purpose === 'topup');
-    await recordPayment(ctx, { id, userId, method, amount });
+    recordPayment(ctx, { id, userId, method, amount });
     const plan = { source, returnUrl, saveCard: pay.saveCard === true && !pay.savedCardId };
     return { checkout: { ...base, status: 'pending', goods, orderId: null }, plan };
   }
@@ -69,7 +69,7 @@ async function open(
   if (amount > 0) {
     if (method === 'cash') await checkCashLimit(ctx, userId);
     else await debit(ctx, { userId, type: 'spend', amount, sourceId: id, orderId });
-    await recordPayment(ctx, { id, userId, method, amount, ...paidFor });
+    recordPayment(ctx, { id, userId, method, amount, ...paidFor });
   }
   return { checkout: { ...base, status: 'succeeded', goods: null, orderId } };
 }
@@ -81,11 +81,13 @@ async function start(
   freeze: () => Promise<Goods>,
 ): Promise<Checkout> {
   const { id, opened } = await ctx.transaction(async (): Promise<{ id: string; opened?: Opened }> => {
-    const claim = await claimKey(ctx, attempt, request);
+    const [claim] = await Promise.all([
+      claimKey(ctx, attempt, request),
+      lockLiveAccount(ctx, attempt.userId),
+    ]);
     if (!claim.isNew) return claim;
-    await lockLiveAccount(ctx, attempt.userId);
     const fresh = await open(ctx, claim.id, attempt, await freeze(), request.payment);
-    await insertCheckout(ctx, fresh.checkout);
+    insertCheckout(ctx, fresh.checkout);
     return { id: claim.id, opened: fresh };
   });
 

@@ -46,7 +46,7 @@ export async function placeOrder(
   const order = { id: randomUUID(), userId, guestIds, driverId: null, status: 'placed' } as const;
   const stampEffect = draft.usedStampReward ? 'reward' : 'none';
 
-  await insertOrder(ctx, {
+  insertOrder(ctx, {
     ...draft,
     ...order,
     shiftDate,
@@ -55,13 +55,13 @@ export async function placeOrder(
     createdAt: now,
     updatedAt: now,
   });
-  await insertLines(
+  insertLines(
     ctx,
     lines.map((line, position) => ({ ...line, orderId: order.id, position })),
   );
 
   // Every order wants the shift's counter, so it is held for the commit alone.
-  ctx.beforeCommit(async () => void (await giveNumber(ctx, { shiftDate, id: order.id })));
+  ctx.sendWithCommit(() => giveNumber(ctx, { shiftDate, id: order.id }));
   announceOrder(ctx, order);
   return order.id;
 }

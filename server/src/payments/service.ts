@@ -29,13 +29,13 @@ export function processorOf({ processor }: Context): Processor {
 const insertPayment = preparedInsert(payments);
 
 /** The balance is taken on the spot; cash and cards are pending until the money is in hand. */
-export async function recordPayment(
+export function recordPayment(
   ctx: Context,
   payment: Pick<PaymentRow, 'id' | 'userId' | 'method' | 'amount'> & PaidFor,
-): Promise<void> {
+): void {
   const now = isoTime(ctx.clock);
   const taken = payment.method === 'balance';
-  await insertPayment(ctx, {
+  insertPayment(ctx, {
     ...payment,
     refunded: 0,
     status: taken ? 'captured' : 'pending',

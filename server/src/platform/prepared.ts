@@ -22,27 +22,27 @@ export function prepared<Result>(
   };
 }
 
-/** Inserts one row. Columns with a default take it, and others that are left out are null. */
+/** Inserts one row in a transaction, without waiting. Columns with a default take it, and others that are left out are null. */
 export function preparedInsert<Table extends PgTable>(
   table: Table,
-): (database: Pick<Database, 'db'>, row: Table['$inferInsert']) => Promise<unknown> {
+): (database: Database, row: Table['$inferInsert']) => void {
   const fields = Object.entries(getTableColumns(table)).flatMap(([field, column]) =>
     column.hasDefault ? [] : field,
   );
   const blank = Object.fromEntries(fields.map((field) => [field, null]));
   const values = Object.fromEntries(fields.map((field) => [field, param(field)])) as PgInsertValue<Table>;
   const insert = prepared((db) => db.insert(table).values(values));
-  return (database, row) => insert(database, { ...blank, ...row });
+  return (database, row) => database.sendAhead(() => insert(database, { ...blank, ...row }));
 }
 
-/** Inserts any number of rows in one statement. It ignores defaults: a column that is left out is null. */
+/** The same for any number of rows, in one statement. It ignores defaults: a column that is left out is null. */
 export function preparedInsertAll<Table extends PgTable>(
   table: Table,
-): (database: Pick<Database, 'db'>, rows: Table['$inferInsert'][]) => Promise<unknown> {
+): (database: Database, rows: Table['$inferInsert'][]) => void {
   const fields = Object.entries(getTableColumns(table)).map(
     ([field, column]) => `"${field}" ${column.getSQLType()}`,
   );
   const given = sql`select * from json_to_recordset(${param('rows')}::text::json) given (${sql.raw(fields.join())})`;
   const insert = prepared((db) => db.insert(table).select(given));
-  return (database, rows) => insert(database, { rows: JSON.stringify(rows) });
+  return (database, rows) => database.sendAhead(() => insert(database, { rows: JSON.stringify(rows) }));
 }

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
+import type { Logger } from 'pino';
+import { openEmbeddedDatabase } from '../demo/embedded-database';
+import { openPostgres } from '../platform/postgres';
 
 /** Creates an empty database on the server at TEST_DATABASE_URL, and gives its address. */
 export async function createTestDatabase(): Promise<string> {
@@ -11,3 +14,6 @@ export async function createTestDatabase(): Promise<string> {
   url.pathname = name;
   return url.href;
 }
+
+export const openTestDatabase = async (log: Logger) =>
+  process.env.TEST_DATABASE_URL ? openPostgres(await createTestDatabase(), log) : openEmbeddedDatabase();

@@ -2,12 +2,10 @@ import { fromRiyadhTime, type Role } from '@burger/domain';
 import { ensureAccount, setRole } from '../accounts/service';
 import { startSession } from '../accounts/sessions';
 import { assembleDemo } from '../demo/assemble';
-import { openEmbeddedDatabase } from '../demo/embedded-database';
 import { seedDemo } from '../demo/seed';
 import { createLog } from '../platform/log';
-import { openPostgres } from '../platform/postgres';
 import { createClient, newPhone } from './client';
-import { createTestDatabase } from './database';
+import { openTestDatabase } from './database';
 
 const EVENING = fromRiyadhTime('2027-03-01', '19:00');
 
@@ -16,9 +14,7 @@ export async function startTestServer({
   photos = false,
   log = createLog(process.env.LOG_LEVEL ?? 'silent'),
 } = {}) {
-  const database = process.env.TEST_DATABASE_URL
-    ? await openPostgres(await createTestDatabase(), log)
-    : await openEmbeddedDatabase();
+  const database = await openTestDatabase(log);
   const demo = await assembleDemo({ database, log, baseClock: { now: () => EVENING } });
   const { ctx, clock, sandbox, sweeper, close } = demo;
   await seedDemo(ctx, { photos });

@@ -60,18 +60,15 @@ export async function lockBalance(ctx: Context, userId: string): Promise<number>
   return balanceOf(ctx, userId);
 }
 
-async function enter(
-  ctx: Context,
-  { orderId = null, ...movement }: Movement<BalanceEntryType>,
-): Promise<void> {
-  await insertEntry(ctx, { id: randomUUID(), ...movement, orderId, createdAt: isoTime(ctx.clock) });
+function enter(ctx: Context, { orderId = null, ...movement }: Movement<BalanceEntryType>): void {
+  insertEntry(ctx, { id: randomUUID(), ...movement, orderId, createdAt: isoTime(ctx.clock) });
   ctx.realtime.emit([rooms.user(movement.userId)], 'wallet:changed');
 }
 
 export function credit(ctx: Context, movement: Movement<'topup' | 'refund'>): Promise<void> {
   return ctx.transaction(async () => {
     await addToBalance(ctx, movement);
-    await enter(ctx, movement);
+    enter(ctx, movement);
   });
 }
 
@@ -79,7 +76,7 @@ export function debit(ctx: Context, movement: Movement<'spend' | 'returned' | 'f
   return ctx.transaction(async () => {
     const [covered] = await takeFromBalance(ctx, movement);
     if (!covered) throw new Refusal('balance_too_low');
-    await enter(ctx, { ...movement, amount: -movement.amount });
+    enter(ctx, { ...movement, amount: -movement.amount });
   });
 }
 
