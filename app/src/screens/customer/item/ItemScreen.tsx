@@ -1,13 +1,14 @@
 import { isOrderable, limits, type MenuItem } from '@burger/domain';
 import { space } from '@burger/theme';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type ScrollView } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { FavouriteButton } from '../../../components/FavouriteButton';
 import { PillButton } from '../../../components/PillButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Row } from '../../../components/Stack';
 import { Stepper } from '../../../components/Stepper';
 import { TextField } from '../../../components/TextField';
@@ -46,6 +47,13 @@ export function ItemScreen({ route, navigation }: ScreenProps<'Item'>): ReactNod
   );
 }
 
+// Memoised, so that a tap on an option draws only its group and the total again.
+const Quantity = memo(Stepper);
+const Note = memo(TextField);
+const Header = memo(function Header({ item }: { item: MenuItem }): ReactNode {
+  return <ScreenHeader title={useI18n().name(item)} actions={<FavouriteButton itemId={item.id} />} />;
+});
+
 function ItemForm({ item, lineKey }: { item: MenuItem; lineKey: string | undefined }): ReactNode {
   const { t, name, money, errorText } = useI18n();
   const navigation = useNavigation();
@@ -72,7 +80,7 @@ function ItemForm({ item, lineKey }: { item: MenuItem; lineKey: string | undefin
 
   const foot = (
     <Row wrap>
-      <Stepper
+      <Quantity
         label={t('item.quantity')}
         value={draft.line.qty}
         onChange={draft.setQty}
@@ -90,25 +98,20 @@ function ItemForm({ item, lineKey }: { item: MenuItem; lineKey: string | undefin
     </Row>
   );
   return (
-    <Screen
-      title={name(item)}
-      actions={<FavouriteButton itemId={item.id} />}
-      foot={foot}
-      scrollRef={scroller}
-    >
+    <Screen header={<Header item={item} />} foot={foot} scrollRef={scroller}>
       <View ref={content} style={styles.content}>
         <ItemSummary item={item} />
         {item.optionGroups.map((group) => (
           <View key={group.id} tabIndex={-1} ref={(view) => void groupViews.current.set(group.id, view)}>
             <OptionGroupCard
               group={group}
-              optionIds={draft.line.optionIds}
+              optionIds={draft.picks[group.id]}
               problem={draft.shownProblems.find(({ optionGroupId }) => optionGroupId === group.id)}
               onToggle={draft.toggle}
             />
           </View>
         ))}
-        <TextField
+        <Note
           multiline
           label={t('item.note')}
           placeholder={t('item.noteExample')}

@@ -1,6 +1,6 @@
 import type { OptionGroup, Problem } from '@burger/domain';
 import { space } from '@burger/theme';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
@@ -13,7 +13,7 @@ import { OptionRow, takesExactlyOne } from './OptionRow';
 
 type Props = {
   group: OptionGroup;
-  optionIds: string[];
+  optionIds: string[] | undefined;
   problem: Problem | undefined;
   onToggle: (group: OptionGroup, optionId: string) => void;
 };
@@ -28,7 +28,12 @@ function problemText({ code }: Problem, { min, max }: OptionGroup, { t }: Transl
   return code === 'too_many_choices' ? t('item.tooMany', { count: max }) : t('item.choiceSoldOut');
 }
 
-export function OptionGroupCard({ group, optionIds, problem, onToggle }: Props): ReactNode {
+export const OptionGroupCard = memo(function OptionGroupCard({
+  group,
+  optionIds = [],
+  problem,
+  onToggle,
+}: Props): ReactNode {
   const styles = useStyles();
   const i18n = useI18n();
   const { t, name } = i18n;
@@ -64,7 +69,7 @@ export function OptionGroupCard({ group, optionIds, problem, onToggle }: Props):
       </View>
     </Card>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   card: { paddingBottom: space.sm },

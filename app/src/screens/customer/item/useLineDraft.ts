@@ -15,8 +15,12 @@ import { useAppDispatch, useAppSelector } from '../../../store';
 import { lineEdited, linesAdded } from '../../../store/cart';
 import { takesExactlyOne } from './OptionRow';
 
+/** Option ids by group, so that a tap leaves the other groups' lists as they were. */
+type Picks = Record<string, string[] | undefined>;
+
 type LineDraft = {
   line: PricedLine;
+  picks: Picks;
   editing: boolean;
   note: string;
   noteTooLong: boolean;
@@ -32,25 +36,36 @@ type LineDraft = {
 /** In a group that takes one choice, a new choice replaces the old. */
 function toggled(ids: string[], group: OptionGroup, optionId: string): string[] {
   if (ids.includes(optionId)) return takesExactlyOne(group) ? ids : ids.filter((id) => id !== optionId);
-  const kept = group.max === 1 ? ids.filter((id) => !group.options.some((option) => option.id === id)) : ids;
-  return [...kept, optionId];
+  return group.max === 1 ? [optionId] : [...ids, optionId];
+}
+
+function picksOf({ optionGroups }: MenuItem, optionIds: string[] = []): Picks {
+  return Object.fromEntries(
+    optionGroups.map(({ id, options }) => [
+      id,
+      options.map((option) => option.id).filter((optionId) => optionIds.includes(optionId)),
+    ]),
+  );
 }
 
 /** The choices being made for an item, starting from the cart's line when one is being edited. */
 export function useLineDraft(item: MenuItem, lineKey: string | undefined): LineDraft {
   const dispatch = useAppDispatch();
   const original = useAppSelector(({ cart }) => cart.lines.find(({ key }) => key === lineKey));
-  const [picked, setPicked] = useState(original?.optionIds ?? []);
+  const [picks, setPicks] = useState(() => picksOf(item, original?.optionIds));
   const [qty, setQty] = useState(original?.qty ?? 1);
   const [note, setNote] = useState(original?.note ?? '');
   const [attempted, setAttempted] = useState(false);
 
   const toggle = useCallback<LineDraft['toggle']>(
-    (group, optionId) => setPicked((ids) => toggled(ids, group, optionId)),
+    (group, optionId) =>
+      setPicks((old) => ({ ...old, [group.id]: toggled(old[group.id] ?? [], group, optionId) })),
     [],
   );
 
   // An option that has left the menu cannot be unticked, so it is dropped here.
+  const picked = item.optionGroups.flatMap(({ id }) => picks[id] ?? []);
+
   const optionIds = chosenOptions(item, picked).map(({ id }) => id);
   const line = priceLine({ itemId: item.id, qty, optionIds, note: cleanText(note) }, item);
   const problems = optionProblems(item, optionIds);
@@ -58,6 +73,7 @@ export function useLineDraft(item: MenuItem, lineKey: string | undefined): LineD
 
   return {
     line,
+    picks,
     editing: original !== undefined,
     note,
     noteTooLong,
