@@ -8,7 +8,6 @@ export const fetchQueue = async (): Promise<Order[]> =>
   (await api.get<{ orders: Order[] }>('/staff/queue')).orders;
 export const searchOrders = (q: string, cursor: string | null): Promise<OrderPage> =>
   api.get('/staff/orders', { params: { q: q || undefined, cursor } });
-export const setPaused = (isPaused: boolean): Promise<unknown> => api.patch('/staff/branch', { isPaused });
 
 export const refundOrder = ({ orderId, key, ...request }: RefundOrder): Promise<Refund> =>
   api.post(`/orders/${orderId}/refunds`, request, { headers: { 'Idempotency-Key': key } });

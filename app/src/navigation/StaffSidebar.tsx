@@ -1,12 +1,13 @@
 import { largestText, radius, size, space } from '@burger/theme';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text, TextLimit } from '../components/Text';
 import { makeStyles } from '../components/theme';
 import { Touchable } from '../components/Touchable';
 import { useI18n } from '../locales';
+import { useIsWide } from '../screens/staff/useIsWide';
 import { useSidebarBadges } from '../screens/staff/useSidebarBadges';
 import { tabIcons } from './options';
 import type { StaffTabs } from './routes';
@@ -51,7 +52,7 @@ function SidebarTab({ name, chosen, compact, count, onPress }: TabProps): ReactN
 
 export function StaffSidebar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
-  const compact = useWindowDimensions().width < size.tablet;
+  const compact = !useIsWide();
   const badges = useSidebarBadges();
   const names = state.routeNames as (keyof StaffTabs)[];
   return (
@@ -84,7 +85,7 @@ const useStyles = makeStyles(({ colors }) => ({
   tab: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: space.sm,
     padding: space.md,
     borderRadius: radius.photo,
   },

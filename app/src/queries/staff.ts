@@ -11,7 +11,7 @@ import {
 import type { ApiError } from '../api/errors';
 import { fetchOrder } from '../api/orders';
 import * as staff from '../api/staff';
-import { branchQuery } from './branch';
+
 import { queryClient } from './client';
 import { orderKey, ordersKey } from './orders';
 import { useRefreshOn } from './socket';
@@ -63,10 +63,6 @@ export function useTakings(date: string | undefined, enabled: boolean): UseQuery
     refetchInterval: MINUTE,
     enabled,
   });
-}
-
-export function usePauseOrdering(): Mutation<boolean> {
-  return useMutation({ mutationFn: staff.setPaused, onSuccess: refresh(branchQuery.queryKey) });
 }
 
 export function useRefundOrder(): Mutation<staff.RefundOrder, Refund> {

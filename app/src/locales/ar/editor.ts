@@ -25,7 +25,7 @@ export const editor: Translation<typeof english> = {
     onSale: 'متوفر',
     available: '%{name} متوفر',
     question: 'إيقاف %{name} لنفاد الكمية',
-    untilOpening: 'حتى موعد الافتتاح القادم',
+    untilOpening: 'حتى الوردية القادمة',
     untilSwitched: 'حتى أعيده بنفسي',
     backAt: 'نفد حتى %{time}',
   },

@@ -1,4 +1,4 @@
-import { formatPhone, sum, type Destination, type Order } from '@burger/domain';
+import { sum, type Destination, type Order } from '@burger/domain';
 import { statusTones } from '@burger/theme';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { DeliveryMap } from '../../components/DeliveryMap';
 import { describeAddress } from '../../components/describeAddress';
 import { IconButton } from '../../components/IconButton';
+import { inlinePhone } from '../../components/inlinePhone';
 import { ListRow } from '../../components/ListRow';
 import { PillButton } from '../../components/PillButton';
 import { Row } from '../../components/Stack';
@@ -47,7 +48,7 @@ function Contact({ name, phone, note }: { name: string; phone: string; note?: st
     <ListRow
       icon={note ? 'gift-outline' : 'account-outline'}
       label={name}
-      description={[`\u2066${formatPhone(phone)}\u2069`, note].filter(Boolean).join(' · ')}
+      description={[inlinePhone(phone), note].filter(Boolean).join(' · ')}
       trailing={
         <IconButton
           icon="phone-outline"

@@ -1,17 +1,20 @@
-import { formatPhone, type Person } from '@burger/domain';
+import type { Person } from '@burger/domain';
 import { useState, type ReactNode } from 'react';
-import { Card } from '../../../components/Card';
+
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { EmptyState } from '../../../components/EmptyState';
-import { Icon } from '../../../components/Icon';
+
 import { IconButton } from '../../../components/IconButton';
+import { inlinePhone } from '../../../components/inlinePhone';
 import { PillButton } from '../../../components/PillButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
-import { Column, Row } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { Column } from '../../../components/Stack';
+
 import { useI18n } from '../../../locales';
 import { useDrivers, useRemoveDriver } from '../../../queries/staff';
+import { RecordRow } from '../editing/RecordRow';
+import { useIsWide } from '../useIsWide';
 import { AddDriverDialog } from './AddDriverDialog';
 
 function DriverCard({ driver }: { driver: Person }): ReactNode {
@@ -20,22 +23,15 @@ function DriverCard({ driver }: { driver: Person }): ReactNode {
   const remove = useRemoveDriver();
   const name = driver.name || t('common.roles.driver');
   return (
-    <Card>
-      <Row gap="md">
-        <Icon name="moped-outline" color="green" />
-        <Row fill wrap gap="md">
-          <Text bold>{name}</Text>
-          <Text ltr selectable color="muted">
-            {formatPhone(driver.phone ?? '')}
-          </Text>
-        </Row>
+    <>
+      <RecordRow title={name} detail={inlinePhone(driver.phone ?? '')}>
         <IconButton
           icon="trash-can-outline"
           color="error"
           label={t('common.removeNamed', { name })}
           onPress={() => setAsking(true)}
         />
-      </Row>
+      </RecordRow>
       <ConfirmDialog
         danger
         visible={asking}
@@ -50,7 +46,7 @@ function DriverCard({ driver }: { driver: Person }): ReactNode {
           remove.reset();
         }}
       />
-    </Card>
+    </>
   );
 }
 
@@ -58,9 +54,10 @@ export function DriversScreen(): ReactNode {
   const { t } = useI18n();
   const drivers = useDrivers();
   const [adding, setAdding] = useState(false);
-  const add = <PillButton icon="plus" label={t('staff.drivers.add')} onPress={() => setAdding(true)} />;
+  const label = t(useIsWide() ? 'staff.drivers.add' : 'common.add');
+  const add = <PillButton small icon="plus" label={label} onPress={() => setAdding(true)} />;
   return (
-    <Screen title={t('common.screens.Drivers')} foot={add}>
+    <Screen title={t('common.screens.Drivers')} actions={add}>
       <QueryState query={drivers}>
         {(people) =>
           people.length === 0 ? (

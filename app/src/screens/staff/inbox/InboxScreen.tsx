@@ -1,11 +1,12 @@
 import type { InboxEntry } from '@burger/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
-import { Column, Row } from '../../../components/Stack';
+import { Row } from '../../../components/Stack';
 import { Tag } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
 import { useI18n } from '../../../locales';
@@ -26,15 +27,13 @@ function ChatCard({ orderNumber, customerName, last, unread }: InboxEntry): Reac
           {dateTime(last.createdAt)}
         </Text>
       </Row>
-      {customerName ? <Text>{customerName}</Text> : null}
-      <Row>
-        <Column fill>
-          <Text numberOfLines={1} color={unread > 0 ? 'text' : 'muted'}>
-            {last.fromStaff ? t('chat.ourReply', { text }) : text}
-          </Text>
-        </Column>
+      <Row wrap spread>
+        <Text style={styles.name}>{customerName || t('common.roles.customer')}</Text>
         {unread > 0 && <Tag tone="fresh" label={t('chat.unread', { count: unread })} />}
       </Row>
+      <Text numberOfLines={2} color={unread > 0 ? 'text' : 'muted'}>
+        {last.fromStaff ? t('chat.ourReply', { text }) : text}
+      </Text>
     </Card>
   );
 }
@@ -56,3 +55,5 @@ export function InboxScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

@@ -11,7 +11,7 @@ import { RecordList } from '../editing/RecordList';
 import { RecordRow } from '../editing/RecordRow';
 import { MoveButtons } from './MoveButtons';
 import { SoldOutTag, StockSwitch } from './StockSwitch';
-import { useIsWide } from './useIsWide';
+import { useIsWide } from '../useIsWide';
 import { useNameSearch } from './useNameSearch';
 import { useReordering } from './useReordering';
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Stack';
 import { useI18n } from '../../../locales';
 
 type Props = { name: string; first: boolean; last: boolean; onMove: (step: number) => void };
@@ -8,7 +9,7 @@ export function MoveButtons({ name, first, last, onMove }: Props): ReactNode {
   const { t } = useI18n();
   if (first && last) return null;
   return (
-    <>
+    <Row gap="xs">
       <IconButton
         icon="arrow-up"
         label={t('editor.moveUp', { name })}
@@ -21,6 +22,6 @@ export function MoveButtons({ name, first, last, onMove }: Props): ReactNode {
         disabled={last}
         onPress={() => onMove(1)}
       />
-    </>
+    </Row>
   );
 }

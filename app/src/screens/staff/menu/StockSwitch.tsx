@@ -11,7 +11,7 @@ import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/toast';
 import { useI18n } from '../../../locales';
 import { useSetAvailability } from '../../../queries/editor';
-import { useIsWide } from './useIsWide';
+import { useIsWide } from '../useIsWide';
 
 type Stock = Pick<Option, 'id' | 'nameAr' | 'nameEn' | 'available' | 'soldOutUntil'>;
 

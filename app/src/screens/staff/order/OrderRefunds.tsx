@@ -5,19 +5,36 @@ import { PillButton } from '../../../components/PillButton';
 import { Column, Row } from '../../../components/Stack';
 import { Heading, Text } from '../../../components/Text';
 import { useI18n } from '../../../locales';
+import { payerName } from '../refunds/payerName';
 import { RefundDialog } from '../refunds/RefundDialog';
 import { RefundRow } from '../refunds/RefundRow';
 
-/** In a group's order, whose payment this is. */
-function Payer({ order, payment: { participantId } }: { order: Order; payment: Payment }): ReactNode {
-  if (!participantId) return null;
-  // A host who paid only the delivery fee has no line.
-  const line = order.lines.find((candidate) => candidate.participantId === participantId);
-  return <Text bold>{(line ? line.person : order.customer)?.name}</Text>;
+type RefundableProps = { payment: Payment; payer?: string; onRefund: () => void };
+
+function Refundable({ payment, payer, onRefund }: RefundableProps): ReactNode {
+  const { t, money } = useI18n();
+  const left = t('staff.refund.left', { amount: money(refundableAmount(payment)) });
+  return (
+    <Row>
+      <Column fill>
+        {payer && <Text bold>{payer}</Text>}
+        <Text color="muted">{`${left} · ${t(`common.method.${payment.method}`)}`}</Text>
+      </Column>
+      <PillButton
+        small
+        variant="secondary"
+        icon="cash-refund"
+        label={t('staff.refund.action')}
+        aria-label={payer ? t('staff.refund.named', { name: payer }) : t('staff.refund.action')}
+        onPress={onRefund}
+      />
+    </Row>
+  );
 }
 
 export function OrderRefunds({ order }: { order: Order }): ReactNode {
-  const { t, money } = useI18n();
+  const i18n = useI18n();
+  const { t } = i18n;
   const [paymentId, setPaymentId] = useState<string>();
   const paymentById = (id?: string) => order.payments.find((payment) => payment.id === id);
   const refundable = order.payments.filter((payment) => refundableAmount(payment) > 0);
@@ -25,25 +42,18 @@ export function OrderRefunds({ order }: { order: Order }): ReactNode {
   return (
     <Card>
       <Heading>{t('staff.refund.heading')}</Heading>
-      {order.refunds.map((refund) => (
-        <RefundRow key={refund.id} refund={refund} method={paymentById(refund.paymentId)?.method} />
-      ))}
+      {order.refunds.map((refund) => {
+        const payment = paymentById(refund.paymentId);
+        const payer = payerName(order, payment, i18n);
+        return <RefundRow key={refund.id} refund={refund} method={payment?.method} payer={payer} />;
+      })}
       {refundable.map((payment) => (
-        <Row key={payment.id}>
-          <Column fill>
-            <Payer order={order} payment={payment} />
-            <Text color="muted">
-              {`${t(`common.method.${payment.method}`)} · ${t('staff.refund.left', { amount: money(refundableAmount(payment)) })}`}
-            </Text>
-          </Column>
-          <PillButton
-            small
-            variant="secondary"
-            icon="cash-refund"
-            label={t('staff.refund.action')}
-            onPress={() => setPaymentId(payment.id)}
-          />
-        </Row>
+        <Refundable
+          key={payment.id}
+          payment={payment}
+          payer={payerName(order, payment, i18n)}
+          onRefund={() => setPaymentId(payment.id)}
+        />
       ))}
       {refundable.length === 0 && <Text color="muted">{t('staff.refund.nothing')}</Text>}
       {chosen && <RefundDialog order={order} payment={chosen} onClose={() => setPaymentId(undefined)} />}

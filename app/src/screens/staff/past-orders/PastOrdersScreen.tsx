@@ -1,16 +1,17 @@
-import { formatPhone, type Order } from '@burger/domain';
+import { formatPhone, sum, type Order } from '@burger/domain';
 import { size, statusTones } from '@burger/theme';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import debounce from 'lodash.debounce';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ErrorBanner } from '../../../components/Banner';
+
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
-import { PillButton } from '../../../components/PillButton';
+
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
+import { ShowMore } from '../../../components/ShowMore';
 import { Column, Row } from '../../../components/Stack';
 import { StatusPill, Tag } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
@@ -23,7 +24,7 @@ const TYPING_PAUSE = 300;
 function OrderRow({ order }: { order: Order }): ReactNode {
   const { t, money, dateTime } = useI18n();
   const navigation = useNavigation();
-  const refunded = order.payments.reduce((sum, payment) => sum + payment.refunded, 0);
+  const refunded = sum(order.payments.map((payment) => payment.refunded));
   return (
     <Card
       stripe={statusTones[order.status]}
@@ -82,19 +83,11 @@ export function PastOrdersScreen(): ReactNode {
               {orders.map((order) => (
                 <OrderRow key={order.id} order={order} />
               ))}
-              <ErrorBanner error={search.error} />
             </Column>
           )
         }
       </QueryState>
-      {search.hasNextPage && (
-        <PillButton
-          variant="secondary"
-          label={t('common.showMore')}
-          loading={search.isFetchingNextPage}
-          onPress={() => void search.fetchNextPage()}
-        />
-      )}
+      <ShowMore query={search} label={t('common.showMore')} />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { activeStatuses, type Order } from '@burger/domain';
-import { size, space } from '@burger/theme';
+import { space } from '@burger/theme';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner, ErrorBanner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { FilterPills } from '../../../components/FilterPills';
@@ -14,7 +14,9 @@ import { SearchField } from '../../../components/SearchField';
 import { Row } from '../../../components/Stack';
 import { useI18n } from '../../../locales';
 import { useBranch } from '../../../queries/branch';
-import { usePauseOrdering, useQueue } from '../../../queries/staff';
+import { useEditBranch } from '../../../queries/editor';
+import { useQueue } from '../../../queries/staff';
+import { useIsWide } from '../useIsWide';
 import { findOrders } from './findOrders';
 import { TicketBoard } from './TicketBoard';
 
@@ -73,7 +75,8 @@ function FilteredQueue({ orders }: { orders: Order[] }): ReactNode {
       ) : (
         <EmptyState
           icon="chef-hat"
-          title={t('staff.queue.noneHere')}
+          title={t(search ? 'staff.past.noMatch' : 'staff.queue.noneHere')}
+          message={search ? t('staff.queue.noMatchHelp') : undefined}
           action={{ label: t('staff.queue.showAll'), onPress: showAll }}
         />
       )}
@@ -99,13 +102,13 @@ export function QueueScreen(): ReactNode {
   const { t, time } = useI18n();
   const queue = useQueue();
   const branch = useBranch().data;
-  const pause = usePauseOrdering();
-  const compact = useWindowDimensions().width < size.tablet;
+  const pause = useEditBranch();
+  const compact = !useIsWide();
   const paused = branch?.isPaused ?? false;
   const toggle = {
     icon: paused ? 'play' : 'pause',
     label: t(paused ? 'staff.queue.resume' : 'staff.queue.pause'),
-    onPress: () => pause.mutate(!paused),
+    onPress: () => pause.mutate({ isPaused: !paused }),
   } as const;
   const pauseButton = compact ? (
     <IconButton {...toggle} fill={paused ? 'primary' : 'surface'} disabled={pause.isPending} />

@@ -21,6 +21,7 @@ import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/toast';
 import { useI18n } from '../../../locales';
 import { useRefundOrder } from '../../../queries/staff';
+import { payerName } from './payerName';
 import { RefundTargets } from './RefundTargets';
 
 const formSchema = (left: number) =>
@@ -39,7 +40,8 @@ const formSchema = (left: number) =>
 type Props = { order: Order; payment: Payment; onClose: () => void };
 
 export function RefundDialog({ order, payment, onClose }: Props): ReactNode {
-  const { t, money } = useI18n();
+  const i18n = useI18n();
+  const { t, money } = i18n;
   const refund = useRefundOrder();
   const left = refundableAmount(payment);
   // One key for the dialog, so that a double tap or a retry refunds once.
@@ -67,6 +69,7 @@ export function RefundDialog({ order, payment, onClose }: Props): ReactNode {
     if (extent === 'part') setFocus('amount');
   }
 
+  const payer = payerName(order, payment, i18n);
   const title = t('staff.refund.title', { number: order.number });
   // With no answer the money may have moved, so the only thing on offer is the same request under the same key.
   const unanswered = refund.error && !refund.error.isRefusal ? refund.variables : undefined;
@@ -86,6 +89,7 @@ export function RefundDialog({ order, payment, onClose }: Props): ReactNode {
   return (
     <ConfirmDialog
       title={title}
+      message={payer && t('staff.refund.share', { name: payer })}
       confirmLabel={amount ? t('staff.refund.confirm', { amount: money(amount) }) : t('staff.refund.action')}
       loading={refund.isPending}
       error={refund.error}

@@ -10,9 +10,9 @@ import { useSendRefundToBalance } from '../../../queries/staff';
 
 const statusTones = { pending: 'warning', succeeded: 'success', failed: 'danger' } as const;
 
-type Props = { refund: Refund; method?: PaymentMethod; byName?: string | null };
+type Props = { refund: Refund; method?: PaymentMethod; payer?: string; byName?: string | null };
 
-export function RefundRow({ refund, method, byName }: Props): ReactNode {
+export function RefundRow({ refund, method, payer, byName }: Props): ReactNode {
   const { t, money, dateTime } = useI18n();
   const toBalance = useSendRefundToBalance();
   const { status, cause, reason, replacedById } = refund;
@@ -29,6 +29,7 @@ export function RefundRow({ refund, method, byName }: Props): ReactNode {
           label={t(replacedById ? 'staff.refund.replaced' : `staff.refund.status.${status}`)}
         />
       </Row>
+      {payer && <Text>{t('staff.refund.share', { name: payer })}</Text>}
       {reason ? <Text>{reason}</Text> : null}
       <Text variant="label" color="muted">
         {facts.join(' · ')}

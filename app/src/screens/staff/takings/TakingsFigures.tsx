@@ -1,4 +1,4 @@
-import type { Takings } from '@burger/domain';
+import { sum, type Takings } from '@burger/domain';
 import { size } from '@burger/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -23,10 +23,7 @@ function Figure({ label, amount }: { label: string; amount: number }): ReactNode
 export function TakingsFigures({ takings }: { takings: Takings }): ReactNode {
   const { t } = useI18n();
   const { methods, topUps } = takings;
-  const net = methods.reduce(
-    (sum, row) => sum + row.taken - row.refundedToOriginal - row.refundedToBalance,
-    0,
-  );
+  const net = sum(methods.map((row) => row.taken - row.refundedToOriginal - row.refundedToBalance));
   return (
     <>
       <Row wrap gap="md">

@@ -1,5 +1,5 @@
 import { riyadhWallClock, type Takings } from '@burger/domain';
-import { space } from '@burger/theme';
+import { size, space } from '@burger/theme';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -24,8 +24,8 @@ function Refunds({ title, refunds }: { title: string; refunds: Takings['refunds'
       <Heading>{title}</Heading>
       {refunds.length === 0 && <Text color="muted">{t('staff.takings.noRefunds')}</Text>}
       {refunds.map(({ orderId, orderNumber, method, byName, ...refund }) => (
-        <Row key={refund.id}>
-          <Column fill>
+        <Row key={refund.id} wrap>
+          <Column style={styles.refund}>
             <RefundRow refund={refund} method={method} byName={byName} />
           </Column>
           {orderId && orderNumber ? (
@@ -102,4 +102,7 @@ export function TakingsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ refunds: { gap: space.xl } });
+const styles = StyleSheet.create({
+  refunds: { gap: space.xl },
+  refund: { flexGrow: 1, flexShrink: 1, flexBasis: size.ticket },
+});

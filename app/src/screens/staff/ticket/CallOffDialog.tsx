@@ -49,7 +49,9 @@ export function CallOffDialog({ order, status, onClose }: Props): ReactNode {
       danger
       title={t(`staff.callOff.${status}.title`, { number: order.number })}
       message={
-        owed ? t(`staff.callOff.refunds.${refundTo}`, { amount: money(owed) }) : t('staff.callOff.unpaid')
+        owed
+          ? t(`staff.callOff.${order.groupId ? 'shares' : 'refunds'}.${refundTo}`, { amount: money(owed) })
+          : t('staff.callOff.unpaid')
       }
       confirmLabel={t(`staff.callOff.${status}.confirm`)}
       cancelLabel={t('staff.callOff.keep')}

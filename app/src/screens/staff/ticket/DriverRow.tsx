@@ -1,8 +1,9 @@
-import { formatPhone, isActive, type Order } from '@burger/domain';
+import { isActive, type Order } from '@burger/domain';
 import { useState, type ReactNode } from 'react';
 import { AppDialog } from '../../../components/AppDialog';
 import { Banner, ErrorBanner } from '../../../components/Banner';
 import { RadioRow } from '../../../components/ChoiceRows';
+import { inlinePhone } from '../../../components/inlinePhone';
 import { ListRow } from '../../../components/ListRow';
 import { QueryState } from '../../../components/QueryState';
 import { Column } from '../../../components/Stack';
@@ -31,7 +32,7 @@ function DriverDialog({ order, onClose }: { order: Order; onClose: () => void })
               {people.map(({ id, name, phone }) => (
                 <RadioRow
                   key={id}
-                  label={name || `\u2066${formatPhone(phone ?? '')}\u2069`}
+                  label={name || inlinePhone(phone ?? '')}
                   description={t('staff.assign.load', {
                     total: queue.filter((other) => other.driverId === id).length,
                   })}

@@ -6,6 +6,7 @@ import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { inlinePhone } from '../../../components/inlinePhone';
 import { LinesByPerson } from '../../../components/LinesByPerson';
 import { Column, Row } from '../../../components/Stack';
 import { StatusPill, Tag } from '../../../components/StatusPill';
@@ -39,14 +40,13 @@ function Contact({ name, phone }: { name: string; phone: string | null }): React
 function Gift({ order: { recipientName, recipientPhone, giftNote } }: { order: Order }): ReactNode {
   const { t } = useI18n();
   if (!recipientName && !giftNote) return null;
-  // The isolate keeps the groups of digits in order inside Arabic text.
-  const phone = recipientPhone && `\u2066${formatPhone(recipientPhone)}\u2069`;
+
   return (
     <Banner
       tone="ready"
       icon="gift-outline"
       title={recipientName ? t('staff.ticket.giftFor', { name: recipientName }) : undefined}
-      message={[phone, giftNote].filter(Boolean).join('\n')}
+      message={[recipientPhone && inlinePhone(recipientPhone), giftNote].filter(Boolean).join('\n')}
     />
   );
 }
