@@ -5,6 +5,7 @@ export const orders: Translation<typeof english> = {
   empty: 'ما عندك طلبات للحين',
   emptyHelp: 'طلباتك تظهر هنا، تتابعها أو تطلبها مرة ثانية.',
   track: 'تتبّع الطلب',
+  stillPlaced: 'طلبك مسجّل عند المطعم، وما يحتاج تطلب مرة ثانية.',
   progress: 'مراحل الطلب',
   line: '%{qty} × %{name}',
   moreLines: {

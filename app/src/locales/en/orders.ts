@@ -2,6 +2,7 @@ export const orders = {
   empty: 'No orders yet',
   emptyHelp: 'Your orders will be here, ready to track or order again.',
   track: 'Track order',
+  stillPlaced: 'Your order is with the restaurant. There is no need to order again.',
   progress: 'Order progress',
   line: '%{qty} × %{name}',
   moreLines: { one: 'and 1 more item', other: 'and %{count} more items' },

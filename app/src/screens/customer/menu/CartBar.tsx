@@ -9,8 +9,8 @@ import { useI18n } from '../../../locales';
 import { useCartQuote } from '../../../queries/cart';
 import { useAppSelector } from '../../../store';
 
-const ROOM_FOR_ICON = 360;
-const ROOM_FOR_WORDS = 300;
+const ROOM_FOR_ICON = 380;
+const ROOM_FOR_WORDS = 350;
 
 export function CartBar(): ReactNode {
   const { t, money } = useI18n();

@@ -1,14 +1,15 @@
 import { allowedMoves, isActive, isCalledOff, linesOf, type Order } from '@burger/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { Banner } from '../../../components/Banner';
 import { ChatButton } from '../../../components/ChatButton';
 import { DeliveryMap } from '../../../components/DeliveryMap';
-
 import { ListRow } from '../../../components/ListRow';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { useI18n } from '../../../locales';
 import type { ScreenProps } from '../../../navigation/routes';
+import { useOnline } from '../../../queries/connection';
 import { useMe } from '../../../queries/me';
 import { useOrder } from '../../../queries/orders';
 import { useNoticePermission } from '../../../queries/push';
@@ -60,12 +61,15 @@ export function TrackingScreen({ route }: ScreenProps<'Tracking'>): ReactNode {
   const me = useMe();
   const query = useOrder(route.params.orderId);
   const order = query.data;
+  const online = useOnline();
   return (
     <Screen
       title={order ? t('common.orderNumber', { number: order.number }) : t('common.screens.Tracking')}
       actions={order && <UsualButton order={order} />}
       foot={order && footFor(order, me.id)}
     >
+      {/* Straight after paying, a bare failure would read as an order that did not go through. */}
+      {!order && !online && <Banner message={t('orders.stillPlaced')} />}
       <QueryState query={query}>{(loaded) => <Tracking order={loaded} />}</QueryState>
     </Screen>
   );
