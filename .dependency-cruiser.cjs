@@ -5,7 +5,7 @@ const serverFloors = [
   ['accounts', 'branch', 'menu', 'offers', 'wallet', 'stamps'],
   ['addresses', 'payments', 'pricing'],
   ['orders'],
-  ['groups', 'delivery', 'chat', 'ratings', 'favourites'],
+  ['groups', 'delivery', 'chat', 'favourites'],
   ['checkout'],
   ['privacy', 'audit'],
 ];

@@ -13,7 +13,7 @@ const report = path.join(root, '.cache/report.json');
 const workers = `--maxWorkers=${Math.min(availableParallelism(), 4)}`;
 
 /** These tests never touch the database that is under test, so one run of them is enough. */
-const withoutPostgres = ['demo/{sample-menu,sandbox}/**', 'demo/start.test.ts', 'payments/moyasar*'];
+const withoutPostgres = ['demo/{sample-menu,sandbox}/**', 'demo/start.test.ts', 'payments/moyasar/**'];
 
 /** @type {(command: string[], options?: import('./run.js').Options) => Promise<Tally>} */
 async function check(command, options) {

@@ -1,16 +1,16 @@
 import { guardRoutes, guardSockets } from './accounts/guard';
 import { routes, sweeps } from './domains';
-import { serveAppLinks } from './platform/app-links';
+import { serveAppLinks } from './platform/http/app-links';
 import type { Context } from './platform/context';
 import type { Database } from './platform/database';
 import { SetupError } from './platform/errors';
 import { type Api, createHttpServer, type Routes } from './platform/http';
-import { serveOpenApi } from './platform/openapi';
-import { createLocalPush } from './platform/push';
+import { serveOpenApi } from './platform/http/openapi';
+import { createLocalPush } from './platform/realtime/push';
 import { createRealtime } from './platform/realtime';
-import { sendSecurityHeaders } from './platform/security-headers';
+import { sendSecurityHeaders } from './platform/http/security-headers';
 import { createSweeper, type Sweeper } from './platform/sweeps';
-import { serveWebApp } from './platform/web-app';
+import { serveWebApp } from './platform/http/web-app';
 
 export type Server = {
   ctx: Context;

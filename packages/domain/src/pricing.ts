@@ -112,7 +112,7 @@ export function fulfilmentProblems(
   ]);
 }
 
-export function offerProblem(offer: Offer | undefined, subtotal: number, now: Date): ErrorCode | null {
+function offerProblem(offer: Offer | undefined, subtotal: number, now: Date): ErrorCode | null {
   if (!offer || !isOfferRunning(offer, now)) return 'offer_unavailable';
   return subtotal < offer.minSubtotalHalalas ? 'offer_minimum' : null;
 }

@@ -2,7 +2,6 @@ export const locales = ['ar', 'en'] as const;
 export type Locale = (typeof locales)[number];
 
 export const themePreferences = ['system', 'light', 'dark'] as const;
-export type ThemePreference = (typeof themePreferences)[number];
 
 export const roles = ['customer', 'staff', 'driver'] as const;
 export type Role = (typeof roles)[number];
@@ -55,7 +54,6 @@ export type RefundTarget = (typeof refundTargets)[number];
 
 /** A `reversal` returns money that arrived for a failed checkout; `dashboard` was made at the processor. */
 export const refundCauses = ['staff', 'rejected', 'cancelled', 'group', 'reversal', 'dashboard'] as const;
-export type RefundCause = (typeof refundCauses)[number];
 
 /** `returned` is a top-up sent back to its card; `forfeit` is a balance given up with its account. */
 export const balanceEntryTypes = ['topup', 'spend', 'refund', 'returned', 'forfeit'] as const;

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { type CodeRequest, type CodeSent, DAY, lifetimes, type VerifyRequest } from '@burger/domain';
 import { and, eq, lt, sql } from 'drizzle-orm';
-import { isoTime } from '../platform/clock';
+import { isOlderThan, isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/errors';
 import { isSignatureOf, signatureOf } from '../platform/signing';
@@ -71,7 +71,7 @@ export async function verifyCode(ctx: Context, { phone, code, locale }: VerifyRe
   // A wrong try is returned rather than thrown, so that its count commits.
   const outcome = await ctx.transaction(async () => {
     const state = await lockNumber(ctx, phone);
-    if (!state?.codeHash || state.sentAt <= isoTime(ctx.clock, -lifetimes.code))
+    if (!state?.codeHash || isOlderThan(ctx.clock, state.sentAt, lifetimes.code))
       throw new Refusal('code_expired');
     if (!isSignatureOf(ctx.config, 'code', `${phone}:${code}`, state.codeHash)) {
       return countWrongTry(ctx, phone, state.wrongTries + 1);

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Locale, Person, Role, UserPatch } from '@burger/domain';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
-import { param, prepared } from '../platform/prepared';
+import { preparedFind, preparedFindAll } from '../platform/database/prepared';
 import { rooms } from '../platform/realtime';
 import { codeSends, sessions, signInCodes, users } from './tables';
 
@@ -12,24 +12,20 @@ export type Account = typeof users.$inferSelect;
 
 export const asPerson = ({ id, name, phone }: Account): Person => ({ id, name, phone: phone ?? '' });
 
-const selectByIds = prepared((db) =>
-  db
-    .select()
-    .from(users)
-    .where(sql`${users.id} = any(${param('ids')})`),
-);
+const selectByIds = preparedFindAll(users, users.id);
 
 export async function findAccounts(
   ctx: Context,
   ids: readonly (string | null)[],
 ): Promise<Map<string, Account>> {
-  const accounts = await selectByIds(ctx, { ids: [...new Set(ids)].filter(Boolean) });
+  const accounts = await selectByIds(
+    ctx,
+    [...new Set(ids)].filter((id) => id !== null),
+  );
   return new Map(accounts.map((account) => [account.id, account]));
 }
 
-export async function findAccountByPhone(ctx: Context, phone: string): Promise<Account | undefined> {
-  return (await ctx.db.select().from(users).where(eq(users.phone, phone)))[0];
-}
+export const findAccountByPhone = preparedFind(users, users.phone);
 
 export const listAccounts = (ctx: Context, role: Exclude<Role, 'customer'>): Promise<Account[]> =>
   ctx.db.select().from(users).where(eq(users.role, role)).orderBy(users.createdAt);
@@ -46,20 +42,14 @@ export async function ensureAccount(
   return found(await findAccountByPhone(ctx, phone));
 }
 
-const selectForUpdate = prepared((db) =>
-  db
-    .select()
-    .from(users)
-    .where(eq(users.id, param('id')))
-    .for('no key update'),
-);
+const selectLocked = preparedFind(users, users.id, { lock: true });
 
 /**
  * The first lock of every transaction that touches a person's checkouts, orders, stamps or account.
  * After it come, in this order: a group, payments, balances by user id, and the shift's counter.
  */
 export async function lockAccount(ctx: Context, id: string): Promise<Account> {
-  return found((await selectForUpdate(ctx, { id }))[0]);
+  return found(await selectLocked(ctx, id));
 }
 
 /** For the caller's own account, which may have been deleted while the request waited for the lock. */

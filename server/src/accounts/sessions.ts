@@ -3,7 +3,7 @@ import { lifetimes, MINUTE } from '@burger/domain';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { param, prepared } from '../platform/prepared';
+import { param, prepared } from '../platform/database/prepared';
 import { rooms } from '../platform/realtime';
 import { readToken, signToken } from '../platform/signing';
 import type { Account } from './service';

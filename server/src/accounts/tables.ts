@@ -1,7 +1,7 @@
 import { locales, roles, themePreferences } from '@burger/domain';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, oneOf } from '../platform/columns';
+import { instant, oneOf } from '../platform/database/columns';
 
 /** A deleted account keeps its row, emptied, so that money records still add up. */
 export const users = pgTable(

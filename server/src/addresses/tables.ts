@@ -1,6 +1,6 @@
 import { doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
-import { sequence } from '../platform/columns';
+import { sequence } from '../platform/database/columns';
 
 export const addresses = pgTable(
   'addresses',

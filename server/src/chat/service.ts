@@ -2,15 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { ChatMessage, MessageInput, PageQuery, Thread } from '@burger/domain';
 import { chatMessageSchema } from '@burger/domain/schemas';
 import { and, desc, eq, inArray, isNull, lt, lte } from 'drizzle-orm';
-import { lockAccount } from '../accounts/service';
+import { lockAccount, lockLiveAccount } from '../accounts/service';
 import { attachPhoto, eraseOrderPhotos } from '../media/service';
-import { orderIdsOf } from '../orders/owned';
-import type { OrderRow, Reader } from '../orders/service';
+import { orderIdsOf, type OrderRow, type Reader } from '../orders/service';
 import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
 import { claimKey } from '../platform/idempotency';
-import { pageWindow, toPage } from '../platform/paging';
+import { pageWindow, toPage } from '../platform/database/paging';
 import { rooms } from '../platform/realtime';
 import { reachChat } from './access';
 import { chatMessages as messages } from './tables';
@@ -54,7 +53,7 @@ export async function sendMessage(
   const { order, isStaff } = await reachChat(ctx, sender, orderId);
   return ctx.transaction(async () => {
     // One message at a time, so that they commit in the order in which they are numbered.
-    await lockAccount(ctx, order.userId);
+    await (isStaff ? lockAccount : lockLiveAccount)(ctx, order.userId);
     const { id, isNew } = key
       ? await claimKey(ctx, { userId: sender.id, key }, { orderId, input })
       : { id: randomUUID(), isNew: true };

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { orders } from '../orders/tables';
-import { instant, sequence } from '../platform/columns';
+import { instant, sequence } from '../platform/database/columns';
 
 export const chatMessages = pgTable(
   'chat_messages',

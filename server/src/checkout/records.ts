@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { lockAccount } from '../accounts/service';
 import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
-import { param, prepared, preparedInsert } from '../platform/prepared';
+import { param, prepared, preparedFind, preparedInsert } from '../platform/database/prepared';
 import { release } from './goods';
 import { checkouts } from './tables';
 
@@ -11,16 +11,7 @@ export type CheckoutRow = typeof checkouts.$inferSelect;
 
 export const insertCheckout = preparedInsert(checkouts);
 
-const selectById = prepared((db) =>
-  db
-    .select()
-    .from(checkouts)
-    .where(eq(checkouts.id, param('id'))),
-);
-
-export async function findCheckout(ctx: Context, id: string): Promise<CheckoutRow | undefined> {
-  return (await selectById(ctx, { id }))[0];
-}
+export const findCheckout = preparedFind(checkouts, checkouts.id);
 
 /** A checkout is guarded by its customer's lock, and read again once that is held. */
 export function withCheckout<T>(

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { check, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { orders } from '../orders/tables';
-import { instant, oneOf } from '../platform/columns';
+import { instant, oneOf } from '../platform/database/columns';
 import type { Goods } from './goods';
 
 /** A checkout and its payment share one id. A total of 0 has no payment. */

@@ -1,6 +1,6 @@
 import { doublePrecision, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { orders } from '../orders/tables';
-import { instant } from '../platform/columns';
+import { instant } from '../platform/database/columns';
 
 /** Only the latest position, and only while the delivery is under way. */
 export const driverLocations = pgTable('driver_locations', {

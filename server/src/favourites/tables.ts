@@ -3,7 +3,7 @@ import { check, pgTable, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { items } from '../menu/tables';
 import { orders } from '../orders/tables';
-import { instant, sequence } from '../platform/columns';
+import { instant, sequence } from '../platform/database/columns';
 
 export const favourites = pgTable(
   'favourites',

@@ -2,34 +2,27 @@ import { and, eq, sql } from 'drizzle-orm';
 import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
-import { param, prepared } from '../platform/prepared';
+import { preparedFind, preparedFindAll } from '../platform/database/prepared';
 import { rooms } from '../platform/realtime';
 import { groups, participants } from './tables';
 
 export type Member = typeof participants.$inferSelect;
-export type Group = typeof groups.$inferSelect & { members: Member[] };
+type GroupRow = typeof groups.$inferSelect;
+export type Group = GroupRow & { members: Member[] };
 
-const hasId = eq(groups.id, param('id'));
-const selectById = prepared((db) => db.select().from(groups).where(hasId));
-const selectForUpdate = prepared((db) => db.select().from(groups).where(hasId).for('no key update'));
-const selectMembers = prepared((db) =>
-  db
-    .select()
-    .from(participants)
-    .where(eq(participants.groupId, param('id')))
-    .orderBy(participants.seq),
-);
+const selectById = preparedFind(groups, groups.id);
+const selectLocked = preparedFind(groups, groups.id, { lock: true });
+const selectMembers = preparedFindAll(participants, participants.groupId, participants.seq);
 
-async function withMembers(ctx: Context, [row]: (typeof groups.$inferSelect)[]): Promise<Group> {
-  const group = found(row);
-  return { ...group, members: await selectMembers(ctx, { id: group.id }) };
+async function withMembers(ctx: Context, group: GroupRow): Promise<Group> {
+  return { ...group, members: await selectMembers(ctx, [group.id]) };
 }
 
 export const findGroup = async (ctx: Context, id: string): Promise<Group> =>
-  withMembers(ctx, await selectById(ctx, { id }));
+  withMembers(ctx, found(await selectById(ctx, id)));
 
 export const lockGroup = async (ctx: Context, id: string): Promise<Group> =>
-  withMembers(ctx, await selectForUpdate(ctx, { id }));
+  withMembers(ctx, found(await selectLocked(ctx, id)));
 
 export async function openGroupIdsOf(ctx: Context, userId: string): Promise<string[]> {
   const open = await ctx.db
@@ -75,11 +68,7 @@ export function requireHost(group: Group, userId: string): void {
   if (group.hostId !== userId) throw new Refusal('forbidden');
 }
 
-export async function updateGroup(
-  ctx: Context,
-  id: string,
-  change: Partial<typeof groups.$inferSelect>,
-): Promise<void> {
+export async function updateGroup(ctx: Context, id: string, change: Partial<GroupRow>): Promise<void> {
   await ctx.db.update(groups).set(change).where(eq(groups.id, id));
 }
 

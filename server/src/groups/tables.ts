@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { orders } from '../orders/tables';
-import { instant, oneOf, sequence } from '../platform/columns';
+import { instant, oneOf, sequence } from '../platform/database/columns';
 
 /** What paying fixes. Only the host's share carries an address and a fee. */
 export type FrozenShare = { lines: PricedLine[]; address: Destination | null; deliveryFee: number };

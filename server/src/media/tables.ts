@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { bytes, instant } from '../platform/columns';
+import { bytes, instant } from '../platform/database/columns';
 
 /** An upload is its owner's alone until it is put on the menu or sent in an order's chat. */
 export const photos = pgTable(

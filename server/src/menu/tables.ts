@@ -2,7 +2,7 @@ import { allergens, optionKinds } from '@burger/domain';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { photos } from '../media/tables';
-import { instant, oneOf } from '../platform/columns';
+import { instant, oneOf } from '../platform/database/columns';
 
 const entry = {
   id: uuid().primaryKey(),

@@ -2,7 +2,7 @@ import { offerTypes } from '@burger/domain';
 import { sql } from 'drizzle-orm';
 import { boolean, check, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { photos } from '../media/tables';
-import { instant, sequence } from '../platform/columns';
+import { instant, sequence } from '../platform/database/columns';
 
 export const offers = pgTable(
   'offers',

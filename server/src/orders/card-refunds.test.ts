@@ -2,7 +2,7 @@ import { HOUR, MINUTE } from '@burger/domain';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { ProcessorRefusal, ProcessorUnreachable } from '../payments/processor';
 import { applePay, useRestaurant } from '../testing/ordering';
-import { sweepRefunds } from './refunds';
+import { sweepRefunds } from './card-refunds';
 
 const shop = useRestaurant();
 let customer, orderId: string;

@@ -9,7 +9,7 @@ import {
 import { and, arrayContains, desc, eq, isNotNull, lt, or, type SQL, sql } from 'drizzle-orm';
 import { findAccountByPhone } from '../accounts/service';
 import type { Context } from '../platform/context';
-import { pageWindow, toPage } from '../platform/paging';
+import { pageWindow, toPage } from '../platform/database/paging';
 import { isUnderWay, type OrderRow, type Reader } from './records';
 import { orders } from './tables';
 import { showOrders } from './views';
@@ -69,4 +69,9 @@ export async function hasOrdersUnderWay(ctx: Context, userId: string): Promise<b
     (await ordersUnderWay(ctx, or(eq(orders.userId, userId), eq(orders.driverId, userId), hasGuest(userId))))
       .length > 0
   );
+}
+
+export async function orderIdsOf(ctx: Context, userId: string): Promise<string[]> {
+  const rows = await ctx.db.select({ id: orders.id }).from(orders).where(eq(orders.userId, userId));
+  return rows.map(({ id }) => id);
 }

@@ -20,7 +20,7 @@ import { found, Refusal } from '../platform/errors';
 import { sweepEach } from '../platform/sweeps';
 import { ordersUnderWay } from './lists';
 import { announceOrder, lockOrder, type OrderRow, partIn, type Reader, updateOrder } from './records';
-import { sendRefundsOf } from './refunds';
+import { sendRefundsOf } from './card-refunds';
 import { stampCompletedOrder, undoStampEffect } from './stamp-effect';
 import { orderMoves, orders } from './tables';
 

@@ -4,7 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import { branchSettings } from '../branch/service';
 import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { param, prepared, preparedInsert, preparedInsertAll } from '../platform/prepared';
+import { param, prepared, preparedInsert, preparedInsertAll } from '../platform/database/prepared';
 import { announceOrder, type OrderRow } from './records';
 import { orderLines, orders, shifts } from './tables';
 

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { type Account, lockAccount } from '../accounts/service';
 import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
-import { param, prepared } from '../platform/prepared';
+import { preparedFind, preparedFindAll } from '../platform/database/prepared';
 import { rooms } from '../platform/realtime';
 import { orders } from './tables';
 
@@ -12,15 +12,12 @@ export type Reader = Pick<Account, 'id' | 'role' | 'locale'>;
 /** Spelt as the index of active orders is. */
 export const isUnderWay = sql`${orders.status} not in ('completed', 'rejected', 'cancelled')`;
 
-const selectById = prepared((db) =>
-  db
-    .select()
-    .from(orders)
-    .where(eq(orders.id, param('id'))),
-);
+const selectById = preparedFind(orders, orders.id);
+
+export const findOrders = preparedFindAll(orders, orders.id, orders.seq);
 
 export async function findOrder(ctx: Context, id: string): Promise<OrderRow> {
-  return found((await selectById(ctx, { id }))[0]);
+  return found(await selectById(ctx, id));
 }
 
 export type Part = Account['role'] | 'guest';

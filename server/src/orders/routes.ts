@@ -15,7 +15,7 @@ import type { Routes } from '../platform/http';
 import { deliveriesOf, ownOrders } from './lists';
 import { moveOrder } from './moves';
 import { rateOrder } from './ratings';
-import { refundOrder } from './refunds';
+import { refundOrder } from './staff-refunds';
 import { serveOrderRooms } from './sockets';
 import { showOrder, showOrders } from './views';
 

@@ -1,6 +1,7 @@
+// What the floors above may use.
+export { applyRefundAnswer, sendRefundsOf } from './card-refunds';
 export { eraseOrderDetails } from './erasure';
-export { hasOrdersUnderWay } from './lists';
+export { hasOrdersUnderWay, orderIdsOf } from './lists';
 export { type OrderDraft, placeOrder } from './placing';
-export { type OrderRow, reachOrder, type Reader } from './records';
-export { applyRefundAnswer, sendRefundsOf } from './refunds';
-export { findOrders, showOrders, showOrdersById } from './views';
+export { findOrders, type OrderRow, reachOrder, type Reader } from './records';
+export { showOrdersById } from './views';

@@ -17,7 +17,7 @@ import { asPerson, listAccounts } from '../accounts/service';
 import type { Routes } from '../platform/http';
 import { addDriver, assignDriver, removeDriver } from './drivers';
 import { kitchenQueue, searchOrders } from './lists';
-import { sendFailedRefundToBalance } from './refunds';
+import { sendFailedRefundToBalance } from './staff-refunds';
 import { takingsOf } from './takings';
 import { showOrder } from './views';
 

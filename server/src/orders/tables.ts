@@ -14,7 +14,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
-import { instant, oneOf, sequence } from '../platform/columns';
+import { instant, oneOf, sequence } from '../platform/database/columns';
 
 export const shifts = pgTable('shifts', { date: date().primaryKey(), lastNumber: integer().notNull() });
 

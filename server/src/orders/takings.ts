@@ -4,7 +4,7 @@ import { branchSettings } from '../branch/service';
 import { cashOwed, paymentsTaken, refundsMadeOrUnfinished } from '../payments/reports';
 import type { PaymentRow } from '../payments/service';
 import type { Context } from '../platform/context';
-import { findOrders } from './views';
+import { findOrders } from './records';
 
 const isForFood = ({ orderId, participantId }: PaymentRow): boolean =>
   orderId !== null || participantId !== null;

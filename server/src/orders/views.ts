@@ -1,43 +1,17 @@
 import { currentEta, isActive, type Order, type Person } from '@burger/domain';
-import { sql } from 'drizzle-orm';
 import { asPerson, findAccounts } from '../accounts/service';
 import { refundsOfPayments } from '../payments/refunds';
 import { paymentsOfOrders } from '../payments/service';
 import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
 import { groupBy } from '../platform/group-by';
-import { param, prepared } from '../platform/prepared';
-import { type OrderRow, partIn, reachOrder, type Reader } from './records';
-import { orderLines, orderMoves, orders, ratings } from './tables';
+import { preparedFindAll } from '../platform/database/prepared';
+import { findOrders, type OrderRow, partIn, reachOrder, type Reader } from './records';
+import { orderLines, orderMoves, ratings } from './tables';
 
-const anyId = sql`any(${param('ids')})`;
-const selectOrders = prepared((db) =>
-  db
-    .select()
-    .from(orders)
-    .where(sql`${orders.id} = ${anyId}`)
-    .orderBy(orders.seq),
-);
-const selectLines = prepared((db) =>
-  db
-    .select()
-    .from(orderLines)
-    .where(sql`${orderLines.orderId} = ${anyId}`)
-    .orderBy(orderLines.position),
-);
-const selectMoves = prepared((db) =>
-  db
-    .select()
-    .from(orderMoves)
-    .where(sql`${orderMoves.orderId} = ${anyId}`)
-    .orderBy(orderMoves.seq),
-);
-const selectRatings = prepared((db) =>
-  db
-    .select()
-    .from(ratings)
-    .where(sql`${ratings.orderId} = ${anyId}`),
-);
+const selectLines = preparedFindAll(orderLines, orderLines.orderId, orderLines.position);
+const selectMoves = preparedFindAll(orderMoves, orderMoves.orderId, orderMoves.seq);
+const selectRatings = preparedFindAll(ratings, ratings.orderId);
 
 const byOrder = <Row extends { orderId: string | null }>(rows: Row[]): ((orderId: string) => Row[]) =>
   groupBy(rows, ({ orderId }) => orderId);
@@ -72,9 +46,9 @@ export async function showOrders(ctx: Context, reader: Reader, all: OrderRow[]):
   if (rows.length === 0) return [];
   const ids = rows.map(({ id }) => id);
   const [lines, moves, rated, payments, accounts] = await Promise.all([
-    selectLines(ctx, { ids }),
-    selectMoves(ctx, { ids }),
-    selectRatings(ctx, { ids }),
+    selectLines(ctx, ids),
+    selectMoves(ctx, ids),
+    selectRatings(ctx, ids),
     paymentsOfOrders(ctx, ids),
     findAccounts(
       ctx,
@@ -119,8 +93,6 @@ export async function showOrders(ctx: Context, reader: Reader, all: OrderRow[]):
     });
   });
 }
-
-export const findOrders = (ctx: Context, ids: string[]): Promise<OrderRow[]> => selectOrders(ctx, { ids });
 
 export const showOrdersById = async (ctx: Context, reader: Reader, ids: string[]): Promise<Order[]> =>
   showOrders(ctx, reader, await findOrders(ctx, ids));

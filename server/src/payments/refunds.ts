@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { canRefundToOriginal, isCardMethod, refundableAmount, sum } from '@burger/domain';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { findAccounts } from '../accounts/service';
 import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
-import { param, prepared } from '../platform/prepared';
+import { preparedFind, preparedFindAll } from '../platform/database/prepared';
 import { credit, lockBalance } from '../wallet/service';
 import { lockPayment, type PaymentRow, updatePayment } from './service';
 import { refunds } from './tables';
@@ -14,19 +14,12 @@ export type RefundRow = typeof refunds.$inferSelect;
 type NewRefund = Pick<RefundRow, 'amount' | 'to' | 'cause'> &
   Partial<Pick<RefundRow, 'id' | 'reason' | 'byId'>> & { replaces?: string };
 
-const selectOfPayments = prepared((db) =>
-  db
-    .select()
-    .from(refunds)
-    .where(sql`${refunds.paymentId} = any(${param('paymentIds')})`)
-    .orderBy(refunds.seq),
-);
+const selectById = preparedFind(refunds, refunds.id);
 
-export const refundsOfPayments = (ctx: Context, paymentIds: string[]): Promise<RefundRow[]> =>
-  selectOfPayments(ctx, { paymentIds });
+export const refundsOfPayments = preparedFindAll(refunds, refunds.paymentId, refunds.seq);
 
 export async function findRefund(ctx: Context, id: string): Promise<RefundRow> {
-  return found((await ctx.db.select().from(refunds).where(eq(refunds.id, id)))[0]);
+  return found(await selectById(ctx, id));
 }
 
 export const pendingRefunds = (ctx: Context): Promise<RefundRow[]> =>

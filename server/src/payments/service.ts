@@ -3,7 +3,13 @@ import { and, count, eq, gt, inArray, isNotNull, ne, or, sql } from 'drizzle-orm
 import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
-import { param, prepared, preparedInsert } from '../platform/prepared';
+import {
+  param,
+  prepared,
+  preparedFind,
+  preparedFindAll,
+  preparedInsert,
+} from '../platform/database/prepared';
 import type { Processor } from './processor';
 import { payments } from './tables';
 
@@ -48,28 +54,16 @@ export async function updatePayment(ctx: Context, id: string, change: Partial<Pa
   await ctx.db.update(payments).set(change).where(eq(payments.id, id));
 }
 
-const hasId = eq(payments.id, param('id'));
-const selectById = prepared((db) => db.select().from(payments).where(hasId));
-const selectForUpdate = prepared((db) => db.select().from(payments).where(hasId).for('no key update'));
+const selectLocked = preparedFind(payments, payments.id, { lock: true });
 
-export async function findPayment(ctx: Context, id: string): Promise<PaymentRow | undefined> {
-  return (await selectById(ctx, { id }))[0];
-}
+export const findPayment = preparedFind(payments, payments.id);
 
 export async function lockPayment(ctx: Context, id: string): Promise<PaymentRow> {
-  return found((await selectForUpdate(ctx, { id }))[0]);
+  return found(await selectLocked(ctx, id));
 }
 
-const selectOfOrders = prepared((db) =>
-  db
-    .select()
-    .from(payments)
-    .where(sql`${payments.orderId} = any(${param('orderIds')})`)
-    .orderBy(payments.userId),
-);
-
-export const paymentsOfOrders = (ctx: Context, orderIds: string[]): Promise<PaymentRow[]> =>
-  selectOfOrders(ctx, { orderIds });
+/** By payer, which is the order in which balances are locked. */
+export const paymentsOfOrders = preparedFindAll(payments, payments.orderId, payments.userId);
 
 export async function closeCashPayment(ctx: Context, orderId: string, collected: boolean): Promise<void> {
   await ctx.db

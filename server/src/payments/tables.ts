@@ -2,7 +2,7 @@ import { outcomes, paymentMethods, paymentStatuses, refundCauses, refundTargets 
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
-import { instant, oneOf, sequence } from '../platform/columns';
+import { instant, oneOf, sequence } from '../platform/database/columns';
 
 /** A card payment's id is also its id at the processor, saved before the charge is sent. */
 export const payments = pgTable(

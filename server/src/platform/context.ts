@@ -4,7 +4,7 @@ import type { Processor } from '../payments/processor';
 import type { Clock } from './clock';
 import type { Config } from './config';
 import type { Database } from './database';
-import type { PushService } from './push';
+import type { PushService } from './realtime/push';
 import type { Realtime } from './realtime';
 
 /** Everything that a service needs from outside, put together once at start-up. */

@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { isoTime } from './clock';
 import type { Context } from './context';
 import { found, Refusal } from './errors';
-import { param, prepared } from './prepared';
+import { param, prepared } from './database/prepared';
 import { idempotencyKeys as keys } from './tables';
 
 export type Key = { userId: string; key: string };

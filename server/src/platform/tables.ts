@@ -10,7 +10,7 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { bytes, instant } from './columns';
+import { bytes, instant } from './database/columns';
 
 /** One row, written when the database is created. */
 export const installation = pgTable(

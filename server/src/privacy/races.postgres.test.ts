@@ -60,6 +60,18 @@ test("a refund of a guest's share never lands on a deleted account", async () =>
   expect(await balanceOf(shop.ctx, guest.id)).toBe(0);
 });
 
+test('a message or rating that waits behind a deletion leaves no words behind', async () => {
+  const customer = await shop.signIn();
+  const orderId = await shop.order(customer, { method: 'cash' });
+  await shop.complete(orderId);
+  const answers = await queuedBehind(shop.ctx, () => lockAccount(shop.ctx, customer.id), [
+    () => customer.delete('/me'),
+    () => customer.post(`/orders/${orderId}/messages`, { body: 'I am Nora' }),
+    () => customer.post(`/orders/${orderId}/rating`, { stars: 5, comment: 'From Nora' }),
+  ]);
+  expect(codes(answers)).toEqual(['done', 'unauthorised', 'unauthorised']);
+});
+
 test('a refund after the deletion does not bring the stamp card back', async () => {
   const customer = await shop.customerWithReward();
   const request = shop.request(applePay(), 2, { useStampReward: true }, 2500);

@@ -5,7 +5,7 @@ import type { Config } from '../platform/config';
 import type { Context } from '../platform/context';
 import { claimDatabase } from '../platform/installation';
 import { createLog } from '../platform/log';
-import { openPostgres } from '../platform/postgres';
+import { openPostgres } from '../platform/database/postgres';
 import { createContext } from '../server';
 import { createCodeGateway } from './code-gateway';
 import type { Settings } from './settings';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { MOYASAR_URL } from '../payments/moyasar';
-import { appLinkSettings } from '../platform/app-links';
+import { appLinkSettings } from '../platform/http/app-links';
 import { databaseUrl, type Environment, listenSettings, logLevel, readSettings } from '../platform/settings';
 
 /** Reads a setting with a function that throws on a bad one. */

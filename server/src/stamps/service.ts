@@ -2,21 +2,14 @@ import { addStamp, removeStamp, type StampCard, type StampCount } from '@burger/
 import { eq } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/errors';
-import { param, prepared } from '../platform/prepared';
+import { preparedFind } from '../platform/database/prepared';
 import { rooms } from '../platform/realtime';
 import { stampCards } from './tables';
 
-const selectCard = prepared((db) =>
-  db
-    .select()
-    .from(stampCards)
-    .where(eq(stampCards.userId, param('userId'))),
-);
+const selectCard = preparedFind(stampCards, stampCards.userId);
 
 export async function stampCardOf(ctx: Context, userId: string): Promise<StampCard> {
-  return (
-    (await selectCard(ctx, { userId }))[0] ?? { userId, stamps: 0, rewardsAvailable: 0, passSerial: null }
-  );
+  return (await selectCard(ctx, userId)) ?? { userId, stamps: 0, rewardsAvailable: 0, passSerial: null };
 }
 
 /** The caller holds the account's lock. */

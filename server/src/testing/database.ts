@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { openEmbeddedDatabase } from '../demo/embedded-database';
-import { openPostgres } from '../platform/postgres';
+import { openPostgres } from '../platform/database/postgres';
 
 /** Creates an empty database on the server at TEST_DATABASE_URL, and gives its address. */
 export async function createTestDatabase(): Promise<string> {

@@ -4,8 +4,8 @@ import { and, desc, eq, gte, lt, sql } from 'drizzle-orm';
 import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/errors';
-import { pageWindow, toPage } from '../platform/paging';
-import { param, prepared, preparedInsert } from '../platform/prepared';
+import { pageWindow, toPage } from '../platform/database/paging';
+import { param, prepared, preparedFind, preparedInsert } from '../platform/database/prepared';
 import { rooms } from '../platform/realtime';
 import { balanceEntries, balances } from './tables';
 
@@ -18,8 +18,7 @@ type Movement<Type extends BalanceEntryType> = {
   orderId?: string | null;
 };
 
-const ofUser = eq(balances.userId, param('userId'));
-const selectBalance = prepared((db) => db.select().from(balances).where(ofUser));
+const selectBalance = preparedFind(balances, balances.userId);
 
 const insertEntry = preparedInsert(balanceEntries);
 
@@ -37,7 +36,7 @@ const takeFromBalance = prepared((db) =>
   db
     .update(balances)
     .set({ halalas: sql`${balances.halalas} - ${param('amount')}` })
-    .where(and(ofUser, gte(balances.halalas, param('amount'))))
+    .where(and(eq(balances.userId, param('userId')), gte(balances.halalas, param('amount'))))
     .returning(),
 );
 
@@ -51,7 +50,7 @@ const selectEntries = prepared((db) =>
 );
 
 export async function balanceOf(ctx: Context, userId: string): Promise<number> {
-  return (await selectBalance(ctx, { userId }))[0]?.halalas ?? 0;
+  return (await selectBalance(ctx, userId))?.halalas ?? 0;
 }
 
 /** Adding nothing locks the row, and makes one to lock where there was none. */

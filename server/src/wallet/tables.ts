@@ -2,7 +2,7 @@ import { balanceEntryTypes } from '@burger/domain';
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
-import { instant, oneOf, sequence } from '../platform/columns';
+import { instant, oneOf, sequence } from '../platform/database/columns';
 
 export const balances = pgTable(
   'balances',

@@ -10,6 +10,5 @@ export * from './groups';
 export * from './menu';
 export * from './orders';
 export * from './payments';
-export * from './privacy';
 export * from './staff';
 export * from './wallet';

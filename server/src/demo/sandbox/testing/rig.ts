@@ -5,7 +5,7 @@ import type { ChargeRequest, ChargeSource } from '../../../payments/processor';
 import { startSandbox, type SandboxOptions } from '../index';
 import { answerBank, APPROVED_CARD, RETURN_URL } from './payer';
 
-export { answerBank, APPROVED_CARD, RETURN_URL };
+export { answerBank, APPROVED_CARD };
 export const MINUTE = 60_000;
 
 export function applePay(result = 'approved'): ChargeSource {

@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { errorBodySchema } from '@burger/domain/schemas';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import type { Api } from './http';
+import type { Api } from './index';
 
 export async function serveOpenApi(app: Api): Promise<void> {
   await app.register(swagger, {

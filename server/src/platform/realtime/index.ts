@@ -1,7 +1,7 @@
 import type { ClientEvents, ServerEvents } from '@burger/domain';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
-import type { Database } from './database';
+import type { Database } from '../database';
 import { createSocketAdapter } from './socket-adapter';
 
 /** News for everyone, which also makes each server drop what it has cached of the subject. */

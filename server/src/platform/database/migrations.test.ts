@@ -5,7 +5,7 @@ import { PGlite } from '@electric-sql/pglite';
 import { drizzle } from 'drizzle-orm/pglite';
 import { migrate } from 'drizzle-orm/pglite/migrator';
 import { expect, onTestFinished, test } from 'vitest';
-import { migrationsFolder } from './paths';
+import { migrationsFolder } from '../paths';
 
 const FIRST_RELEASED = 2;
 const ID = `'00000000-0000-4000-8000-000000000001'`;

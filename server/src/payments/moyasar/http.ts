@@ -1,6 +1,6 @@
 import type { ZodType } from 'zod';
-import { errorAnswer } from './moyasar-answers';
-import { ProcessorUnreachable } from './processor';
+import { errorAnswer } from './answers';
+import { ProcessorUnreachable } from '../processor';
 
 export type Answer = {
   status: number;

@@ -1,6 +1,6 @@
-import { createHash, timingSafeEqual } from 'node:crypto';
-import { paymentAnswer, tokenAnswer, webhookBody } from './moyasar-answers';
-import { createSend, isLockedOut, isMissing, isRejected, read, summaryOf } from './moyasar-http';
+import { hash, timingSafeEqual } from 'node:crypto';
+import { paymentAnswer, tokenAnswer, webhookBody } from './answers';
+import { createSend, isLockedOut, isMissing, isRejected, read, summaryOf } from './http';
 import {
   ProcessorRefusal,
   ProcessorUnreachable,
@@ -8,7 +8,7 @@ import {
   type Charge,
   type ChargeRequest,
   type Processor,
-} from './processor';
+} from '../processor';
 
 export const MOYASAR_URL = 'https://api.moyasar.com/v1';
 
@@ -24,7 +24,7 @@ export type MoyasarSettings = {
 const TOKEN_ID = /^[\w-]{1,100}$/;
 
 const paymentPath = (id: string): string => `/payments/${encodeURIComponent(id)}`;
-const digest = (text: string): Buffer => createHash('sha256').update(text).digest();
+const digest = (text: string): Buffer => hash('sha256', text, 'buffer');
 const holdsNothing = (charge: Charge): boolean =>
   charge.state === 'failed' || charge.refunded >= charge.amount;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { Config } from './config';
-import type { Api } from './http';
+import type { Config } from '../config';
+import type { Api } from './index';
 
 const FINGERPRINT = /^[\dA-F]{2}(:[\dA-F]{2}){31}$/;
 

@@ -3,9 +3,9 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { createDatabase, type Database } from './database';
-import { SetupError } from './errors';
-import { migrationsFolder } from './paths';
+import { createDatabase, type Database } from './index';
+import { SetupError } from '../errors';
+import { migrationsFolder } from '../paths';
 
 /** Two servers that start together take turns. */
 async function migrateAlone(connectionString: string): Promise<void> {

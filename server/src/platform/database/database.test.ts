@@ -1,8 +1,8 @@
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { shifts } from '../orders/tables';
-import { openTestDatabase } from '../testing/database';
-import type { Database } from './database';
-import { createLog } from './log';
+import { shifts } from '../../orders/tables';
+import { openTestDatabase } from '../../testing/database';
+import type { Database } from './index';
+import { createLog } from '../log';
 import { param, prepared } from './prepared';
 
 let database: Database;

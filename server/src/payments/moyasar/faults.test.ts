@@ -3,10 +3,10 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { inspect } from 'node:util';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { applePay, requestFor, startRig } from '../demo/sandbox/testing/rig';
-import { createMoyasar } from './moyasar';
-import { declineCodeOf } from './moyasar-answers';
-import { ProcessorRefusal, ProcessorUnreachable } from './processor';
+import { applePay, requestFor, startRig } from '../../demo/sandbox/testing/rig';
+import { createMoyasar } from './index';
+import { declineCodeOf } from './answers';
+import { ProcessorRefusal, ProcessorUnreachable } from '../processor';
 
 const keys = { secretKey: 'sk_test_a', publishableKey: 'pk_test_a', webhookSecret: 'shared' };
 const patiently = { timeout: 30_000 };

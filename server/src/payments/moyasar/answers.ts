@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CardToken, Charge, DeclineCode } from './processor';
+import type { CardToken, Charge, DeclineCode } from '../processor';
 
 const TAKEN_STATUSES = ['paid', 'captured', 'refunded', 'voided'];
 

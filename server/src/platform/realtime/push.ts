@@ -1,6 +1,6 @@
 import type { PushMessage } from '@burger/domain';
 import type { Logger } from 'pino';
-import { type Realtime, rooms } from './realtime';
+import { type Realtime, rooms } from './index';
 
 export type PushService = { send(to: { id: string; pushToken: string | null }, message: PushMessage): void };
 

@@ -1,6 +1,6 @@
-import { getTableColumns, sql } from 'drizzle-orm';
-import type { PgInsertValue, PgTable } from 'drizzle-orm/pg-core';
-import type { Database, Orm } from './database';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import type { PgColumn, PgInsertValue, PgTable } from 'drizzle-orm/pg-core';
+import type { Database, Orm } from './index';
 
 type Values = Record<string, unknown>;
 type Statement<Result> = { execute(values?: Values): Promise<Result> };
@@ -20,6 +20,40 @@ export function prepared<Result>(
     built.set(db, statement);
     return statement.execute(values);
   };
+}
+
+type Lookup<Key, Result> = (database: Pick<Database, 'db'>, key: Key) => Promise<Result>;
+
+/** Reads the row that a unique column names. With `lock`, it is held until the transaction ends. */
+export function preparedFind<Table extends PgTable>(
+  table: Table,
+  column: PgColumn,
+  { lock = false } = {},
+): Lookup<string, Table['$inferSelect'] | undefined> {
+  const select = prepared((db) => {
+    const query = db
+      .select()
+      .from<PgTable>(table)
+      .where(eq(column, param('key')));
+    return lock ? query.for('no key update') : query;
+  });
+  return async (database, key) => (await select(database, { key }))[0];
+}
+
+/** Reads the rows whose column holds any of the keys. */
+export function preparedFindAll<Table extends PgTable>(
+  table: Table,
+  column: PgColumn,
+  orderBy: PgColumn = column,
+): Lookup<string[], Table['$inferSelect'][]> {
+  const select = prepared((db) =>
+    db
+      .select()
+      .from<PgTable>(table)
+      .where(sql`${column} = any(${param('keys')})`)
+      .orderBy(orderBy),
+  );
+  return (database, keys) => select(database, { keys });
 }
 
 /** Inserts one row in a transaction, without waiting. Columns with a default take it, and others that are left out are null. */

@@ -11,8 +11,8 @@ import Fastify, {
   type RawServerDefault,
 } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { Context } from './context';
-import { Refusal } from './errors';
+import type { Context } from '../context';
+import { Refusal } from '../errors';
 import { compileValidator } from './validation';
 
 declare module 'fastify' {

@@ -1,7 +1,7 @@
 import { okSchema } from '@burger/domain/schemas';
 import { sql } from 'drizzle-orm';
-import { Refusal } from './errors';
-import { isPublic, type Routes } from './http';
+import { Refusal } from '../errors';
+import { isPublic, type Routes } from './index';
 
 export const healthRoutes: Routes = (api, ctx) => {
   api.get(

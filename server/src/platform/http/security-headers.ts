@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import type { Context } from './context';
-import type { Api } from './http';
+import type { Context } from '../context';
+import type { Api } from './index';
 
 export async function sendSecurityHeaders(app: Api, { config, processor }: Context): Promise<void> {
   const processorOrigin = processor ? [new URL(processor.publicConfig.processorUrl).origin] : [];

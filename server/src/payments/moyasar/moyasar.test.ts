@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { TEST_CARDS } from '@burger/domain';
-import { answerBank, applePay, MINUTE, requestFor, startRig } from '../demo/sandbox/testing/rig';
-import { ProcessorRefusal } from './processor';
+import { answerBank, applePay, MINUTE, requestFor, startRig } from '../../demo/sandbox/testing/rig';
+import { ProcessorRefusal } from '../processor';
 
 describe('charging', () => {
   const declineCodes = {

@@ -1,8 +1,8 @@
 import fastifyStatic from '@fastify/static';
-import type { Config } from './config';
-import { Refusal } from './errors';
-import type { Api } from './http';
-import { webFolder } from './paths';
+import type { Config } from '../config';
+import { Refusal } from '../errors';
+import type { Api } from './index';
+import { webFolder } from '../paths';
 
 const hasContentHash = (path: string): boolean => /[.-][0-9a-f]{32}\b/.test(path);
 
