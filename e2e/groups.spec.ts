@@ -88,7 +88,7 @@ test('a group of three, paying by card, Apple Pay and balance, gets its food', a
   const tablet = await openAs('staff', { path: `/staff/orders/${order.id}` });
   for (const name of ['Sara', 'Noura', 'Omar'])
     await expect(partOf(tablet, name)).toContainText('Classic Burger');
-  await expect(tablet.getByText(/^OmarBalance · /)).toBeVisible();
+  await expect(tablet.getByRole('button', { name: 'Refund Omar' })).toBeVisible();
   const { payments } = (await counter.staff.get(`/orders/${order.id}`)).body;
   expect(payments.map(({ method }) => method.replace('mada', 'card')).sort()).toEqual([
     'applepay',
