@@ -7,7 +7,7 @@ import {
   userSchema,
   verifyRequestSchema,
 } from '@burger/domain/schemas';
-import { isPublic, type Routes } from '../platform/http';
+import { isPublic, okAfter, type Routes } from '../platform/http';
 import { sendCode, verifyCode } from './codes';
 import { profileOf, signIn } from './profile';
 import { updateAccount } from './service';
@@ -39,10 +39,7 @@ export const accountRoutes: Routes = (api, ctx) => {
   api.post(
     '/auth/sign-out',
     { schema: { summary: 'Sign this device out', response: { 200: okSchema } } },
-    async ({ caller }) => {
-      await endSession(ctx, caller.sessionId);
-      return { ok: true } as const;
-    },
+    ({ caller }) => okAfter(endSession(ctx, caller.sessionId)),
   );
 
   api.get('/me', { schema: { summary: 'Read your profile', response: { 200: userSchema } } }, ({ caller }) =>

@@ -5,7 +5,7 @@ import {
   okSchema,
 } from '@burger/domain/schemas';
 import { z } from 'zod';
-import type { Routes } from '../platform/http';
+import { okAfter, type Routes } from '../platform/http';
 import { addAddress, deleteAddress, listAddresses, replaceAddress } from './service';
 
 export const addressRoutes: Routes = (api, ctx) => {
@@ -37,9 +37,6 @@ export const addressRoutes: Routes = (api, ctx) => {
   api.delete(
     '/addresses/:id',
     { schema: { summary: 'Delete an address', params, response: { 200: okSchema } } },
-    async ({ caller, params }) => {
-      await deleteAddress(ctx, caller.id, params.id);
-      return { ok: true } as const;
-    },
+    ({ caller, params }) => okAfter(deleteAddress(ctx, caller.id, params.id)),
   );
 };

@@ -9,7 +9,7 @@ import {
   threadQuerySchema,
   threadSchema,
 } from '@burger/domain/schemas';
-import type { Routes } from '../platform/http';
+import { okAfter, type Routes } from '../platform/http';
 import { listInbox } from './inbox';
 import { listMessages, markRead, sendMessage } from './service';
 
@@ -52,10 +52,7 @@ export const chatRoutes: Routes = (api, ctx) => {
         response: { 200: okSchema },
       },
     },
-    async ({ caller, params, body }) => {
-      await markRead(ctx, caller, params.id, body.upToId);
-      return { ok: true } as const;
-    },
+    ({ caller, params, body }) => okAfter(markRead(ctx, caller, params.id, body.upToId)),
   );
 
   api.get(

@@ -8,7 +8,7 @@ import {
   okSchema,
   participantParamsSchema,
 } from '@burger/domain/schemas';
-import type { Routes } from '../platform/http';
+import { okAfter, type Routes } from '../platform/http';
 import { cancelGroup, submitGroup } from './endings';
 import {
   joinGroup,
@@ -85,9 +85,6 @@ export const groupRoutes: Routes = (api, ctx) => {
         response: { 200: okSchema },
       },
     },
-    async ({ caller, params }) => {
-      await removeParticipant(ctx, caller.id, params.id, params.participantId);
-      return { ok: true } as const;
-    },
+    ({ caller, params }) => okAfter(removeParticipant(ctx, caller.id, params.id, params.participantId)),
   );
 };

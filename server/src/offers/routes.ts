@@ -6,7 +6,7 @@ import {
   okSchema,
 } from '@burger/domain/schemas';
 import { z } from 'zod';
-import type { Routes } from '../platform/http';
+import { okAfter, type Routes } from '../platform/http';
 import { createOffer, deleteOffer, listOffers, updateOffer } from './service';
 
 export const offerRoutes: Routes = (api, ctx) => {
@@ -38,9 +38,6 @@ export const offerRoutes: Routes = (api, ctx) => {
   api.delete(
     '/staff/offers/:id',
     { schema: { summary: 'Delete an offer', params, response: { 200: okSchema } } },
-    async ({ params }) => {
-      await deleteOffer(ctx, params.id);
-      return { ok: true } as const;
-    },
+    ({ params }) => okAfter(deleteOffer(ctx, params.id)),
   );
 };

@@ -14,7 +14,7 @@ import {
   takingsSchema,
 } from '@burger/domain/schemas';
 import { asPerson, listAccounts } from '../accounts/service';
-import type { Routes } from '../platform/http';
+import { okAfter, type Routes } from '../platform/http';
 import { addDriver, assignDriver, removeDriver } from './drivers';
 import { kitchenQueue, searchOrders } from './lists';
 import { sendFailedRefundToBalance } from './staff-refunds';
@@ -91,9 +91,6 @@ export const staffOrderRoutes: Routes = (api, ctx) => {
   api.delete(
     '/staff/drivers/:id',
     { schema: { summary: 'Remove a driver', params: idParamsSchema, response: { 200: okSchema } } },
-    async ({ params }) => {
-      await removeDriver(ctx, params.id);
-      return { ok: true } as const;
-    },
+    ({ params }) => okAfter(removeDriver(ctx, params.id)),
   );
 };

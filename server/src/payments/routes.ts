@@ -1,6 +1,6 @@
 import { idParamsSchema, okSchema, paymentConfigSchema, savedCardSchema } from '@burger/domain/schemas';
 import { z } from 'zod';
-import { isPublic, type Routes } from '../platform/http';
+import { isPublic, okAfter, type Routes } from '../platform/http';
 import { listCards, removeCards } from './cards';
 import { paymentConfig } from './service';
 
@@ -41,9 +41,6 @@ export const paymentRoutes: Routes = (api, ctx) => {
   api.delete(
     '/cards/:id',
     { schema: { summary: 'Remove a saved card', params: idParamsSchema, response: { 200: okSchema } } },
-    async ({ caller, params }) => {
-      await removeCards(ctx, caller.id, params.id);
-      return { ok: true } as const;
-    },
+    ({ caller, params }) => okAfter(removeCards(ctx, caller.id, params.id)),
   );
 };

@@ -1,6 +1,6 @@
 import { okSchema } from '@burger/domain/schemas';
 import { z } from 'zod';
-import type { Routes } from '../platform/http';
+import { okAfter, type Routes } from '../platform/http';
 import { deleteAccount } from './service';
 
 export const privacyRoutes: Routes = (api, ctx) => {
@@ -13,9 +13,6 @@ export const privacyRoutes: Routes = (api, ctx) => {
         response: { 200: okSchema },
       },
     },
-    async ({ caller, query }) => {
-      await deleteAccount(ctx, caller.id, query.forfeitBalance);
-      return { ok: true } as const;
-    },
+    ({ caller, query }) => okAfter(deleteAccount(ctx, caller.id, query.forfeitBalance)),
   );
 };

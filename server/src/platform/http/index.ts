@@ -33,6 +33,9 @@ export type Routes = (api: Api, ctx: Context) => void | Promise<void>;
 
 export const isPublic = { access: 'public' } as const;
 
+/** The answer of a route that has nothing to tell. */
+export const okAfter = (work: Promise<unknown>): Promise<{ ok: true }> => work.then(() => ({ ok: true }));
+
 export const originOf = ({ config }: Context, request: FastifyRequest): string =>
   config.publicUrl ?? `${request.protocol}://${request.host}`;
 
