@@ -78,6 +78,13 @@ test("a group's refund names its payer, and a double tap sends one key", async (
   expect(next).not.toBe(first);
 });
 
+test('a ticket left from an earlier shift shows its date in place of its minutes', async () => {
+  const leftOver = { ...groupOrder, status: 'ready', createdAt: '2027-01-04T16:00:00.000Z' };
+  await openBoard({ 'GET /staff/queue': { orders: [leftOver] } });
+  expect(await screen.findByText(/^4 Jan 2027/)).toBeTruthy();
+  expect(screen.queryByText(/^Waiting/)).toBeNull();
+});
+
 test("a new branch's queue leads to its set-up, where only a moved pin counts as set", async () => {
   const fresh = { ...branch, isSetUp: false, isPaused: true };
   const server = await openBoard({

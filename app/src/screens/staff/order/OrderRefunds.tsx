@@ -1,5 +1,7 @@
 import { refundableAmount, type Order, type Payment } from '@burger/domain';
+import { size } from '@burger/theme';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { PillButton } from '../../../components/PillButton';
 import { Column, Row } from '../../../components/Stack';
@@ -15,8 +17,8 @@ function Refundable({ payment, payer, onRefund }: RefundableProps): ReactNode {
   const { t, money } = useI18n();
   const left = t('staff.refund.left', { amount: money(refundableAmount(payment)) });
   return (
-    <Row>
-      <Column fill>
+    <Row wrap>
+      <Column style={styles.share}>
         {payer && <Text bold>{payer}</Text>}
         <Text color="muted">{`${left} · ${t(`common.method.${payment.method}`)}`}</Text>
       </Column>
@@ -60,3 +62,5 @@ export function OrderRefunds({ order }: { order: Order }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ share: { flexGrow: 1, flexShrink: 1, flexBasis: size.sidebar } });

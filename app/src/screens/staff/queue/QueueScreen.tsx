@@ -2,7 +2,7 @@ import { activeStatuses, type Order } from '@burger/domain';
 import { space } from '@burger/theme';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner, ErrorBanner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { FilterPills } from '../../../components/FilterPills';
@@ -73,12 +73,14 @@ function FilteredQueue({ orders }: { orders: Order[] }): ReactNode {
       {shown.length > 0 ? (
         <TicketBoard orders={shown} inLanes={search === undefined && filter === 'all'} />
       ) : (
-        <EmptyState
-          icon="chef-hat"
-          title={t(search ? 'staff.past.noMatch' : 'staff.queue.noneHere')}
-          message={search ? t('staff.queue.noMatchHelp') : undefined}
-          action={{ label: t('staff.queue.showAll'), onPress: showAll }}
-        />
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grows}>
+          <EmptyState
+            icon="chef-hat"
+            title={t(search ? 'staff.past.noMatch' : 'staff.queue.noneHere')}
+            message={search ? t('staff.queue.noMatchHelp') : undefined}
+            action={{ label: t('staff.queue.showAll'), onPress: showAll }}
+          />
+        </ScrollView>
       )}
     </>
   );
@@ -144,4 +146,5 @@ export function QueueScreen(): ReactNode {
 const styles = StyleSheet.create({
   content: { gap: space.md, paddingHorizontal: space.page, paddingTop: space.xs },
   fill: { flex: 1 },
+  grows: { flexGrow: 1 },
 });

@@ -58,7 +58,7 @@ function Shift({ takings }: { takings: Takings }): ReactNode {
 }
 
 export function TakingsScreen(): ReactNode {
-  const { t, dateTime } = useI18n();
+  const { t, date: dayOf } = useI18n();
   const [date, setDate] = useState<string>();
   const takings = useTakings(date, useIsFocused());
   const now = +useServerNow();
@@ -94,7 +94,7 @@ export function TakingsScreen(): ReactNode {
   return (
     <Screen
       title={t('common.screens.Takings')}
-      subtitle={shift && t('staff.takings.shift', { from: dateTime(shift.from) })}
+      subtitle={shift && t('staff.takings.shift', { from: dayOf(shift.from) })}
       actions={steps}
     >
       <QueryState query={takings}>{(data) => <Shift takings={data} />}</QueryState>
