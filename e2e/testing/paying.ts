@@ -34,11 +34,3 @@ export const bankButton = (page: Page, name: RegExp) =>
 
 export const ordersOf = async (customer: Account): Promise<Order[]> =>
   (await customer.get('/orders')).body.orders;
-
-/** Waits for the tracking screen, and gives the customer's one order. */
-export async function onlyOrder(page: Page, customer: Account) {
-  await expect(page).toHaveURL(/\/orders\/[\w-]+$/);
-  const orders = await ordersOf(customer);
-  expect(orders).toHaveLength(1);
-  return orders[0]!;
-}

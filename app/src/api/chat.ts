@@ -1,5 +1,5 @@
 import type { ChatMessage, Inbox, InboxEntry, MessageInput, Thread } from '@burger/domain';
-import { api } from './client';
+import { api, once } from './client';
 
 const threadUrl = (orderId: string): string => `/orders/${encodeURIComponent(orderId)}/messages`;
 
@@ -7,7 +7,7 @@ export const fetchMessages = (orderId: string, cursor?: string): Promise<Thread>
   api.get(threadUrl(orderId), { params: { cursor } });
 
 export const postMessage = (orderId: string, message: MessageInput, key: string): Promise<ChatMessage> =>
-  api.post(threadUrl(orderId), message, { headers: { 'Idempotency-Key': key } });
+  api.post(threadUrl(orderId), message, once(key));
 
 export const markRead = (orderId: string, upToId: string): Promise<unknown> =>
   api.post(`${threadUrl(orderId)}/read`, { upToId });

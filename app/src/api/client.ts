@@ -70,3 +70,6 @@ export const api = {
   put: withBody('put'),
   patch: withBody('patch'),
 };
+
+/** A call that is repeated under the same key takes effect once. */
+export const once = (key: string): AxiosRequestConfig => ({ headers: { 'Idempotency-Key': key } });

@@ -7,7 +7,7 @@ import type {
   ShareRequest,
   TopUpRequest,
 } from '@burger/domain';
-import { api } from './client';
+import { api, once } from './client';
 
 export const fetchPaymentConfig = (): Promise<PaymentConfig> => api.get('/payments/config');
 
@@ -24,7 +24,7 @@ function pathFor(request: PayRequest): string {
 }
 
 export const startCheckout = (key: string, request: PayRequest): Promise<Checkout> =>
-  api.post(pathFor(request), request, { headers: { 'Idempotency-Key': key } });
+  api.post(pathFor(request), request, once(key));
 
 export const fetchCheckout = (id: string): Promise<Checkout> => api.get(`/checkouts/${id}`);
 

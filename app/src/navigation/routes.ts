@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PayTarget } from '../store/payment';
 
 export type CustomerTabs = Record<'Menu' | 'Orders' | 'Favourites' | 'Wallet', undefined>;
 
@@ -10,15 +11,12 @@ export type StaffTabs = Record<
 
 export type DriverTabs = Record<'Deliveries' | 'Settings', undefined>;
 
-export type CheckoutParams =
-  { purpose: 'cart' } | { purpose: 'topup'; amount: number } | { purpose: 'share'; groupId: string };
-
 /** Every stack screen. A role's navigator registers only its own. */
 export type Routes = {
   Tabs: NavigatorScreenParams<CustomerTabs> | undefined;
   Item: { itemId: string; lineKey?: string };
   Cart: undefined;
-  Checkout: CheckoutParams;
+  Checkout: PayTarget;
   Tracking: { orderId: string };
   Receipt: { orderId: string };
   AddressPicker: { addressId?: string } | undefined;

@@ -4,7 +4,6 @@ import {
   queryOptions,
   useMutation,
   useQuery,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {
@@ -14,8 +13,7 @@ import {
   searchPlaces,
   type AddressDraft,
 } from '../api/addresses';
-import type { ApiError } from '../api/errors';
-import { persisted, queryClient } from './client';
+import { persisted, queryClient, type Mutation } from './client';
 
 const addressesQuery = queryOptions({ queryKey: ['addresses'], queryFn: fetchAddresses, ...persisted });
 
@@ -28,14 +26,14 @@ function changeAddresses(change: (addresses: Address[]) => Address[]): void {
   void queryClient.invalidateQueries({ queryKey: addressesQuery.queryKey });
 }
 
-export function useSaveAddress(): UseMutationResult<Address, ApiError, AddressDraft> {
+export function useSaveAddress(): Mutation<AddressDraft, Address> {
   return useMutation({
     mutationFn: saveAddress,
     onSuccess: (saved) => changeAddresses((all) => [...all.filter(({ id }) => id !== saved.id), saved]),
   });
 }
 
-export function useDeleteAddress(): UseMutationResult<unknown, ApiError, string> {
+export function useDeleteAddress(): Mutation<string> {
   return useMutation({
     mutationFn: deleteAddress,
     onSuccess: (_, deletedId) => changeAddresses((all) => all.filter(({ id }) => id !== deletedId)),

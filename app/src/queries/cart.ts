@@ -6,7 +6,7 @@ import { useBranch, useServerNow } from './branch';
 import { useMenu } from './menu';
 import { useWallet } from './wallet';
 
-export function useItemsById(): ItemsById {
+function useItemsById(): ItemsById {
   const items = useMenu().data?.items;
   return useMemo(() => indexItems(items ?? []), [items]);
 }

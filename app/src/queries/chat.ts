@@ -7,17 +7,15 @@ import {
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { fetchInbox, fetchMessages, markRead, postMessage } from '../api/chat';
-import type { ApiError } from '../api/errors';
 import { uploadPhoto } from '../api/media';
 import type { PickedPhoto } from '../device/photos';
 import { store } from '../store';
 import { draftSent } from '../store/drafts';
-import { queryClient } from './client';
+import { queryClient, paged, type Mutation } from './client';
 import { useOnline } from './connection';
 import { useMe } from './me';
 import { useRefreshOn, useSocketEvent } from './socket';
@@ -42,9 +40,8 @@ export function useMessages(orderId: string): UseInfiniteQueryResult<ChatMessage
   useSocketEvent('chat:read', refreshIfOurs);
   return useInfiniteQuery({
     queryKey: threadKey(orderId),
-    queryFn: ({ pageParam }) => fetchMessages(orderId, pageParam ?? undefined),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    queryFn: ({ pageParam }) => fetchMessages(orderId, pageParam),
+    ...paged,
     select: oldestFirst,
     staleTime: 0,
   });
@@ -81,7 +78,7 @@ type Attempt = Draft & { key: string; photoKey?: string };
 const unconfirmed = new Map<string, Attempt>();
 
 /** Sending the same draft again reuses its upload and its key, so a retry can never double it. */
-export function useSendMessage(orderId: string): UseMutationResult<void, ApiError, Draft> {
+export function useSendMessage(orderId: string): Mutation<Draft, void> {
   return useMutation({
     async mutationFn({ text, photo }) {
       const earlier = unconfirmed.get(orderId);

@@ -1,13 +1,13 @@
 import { SECOND, type Checkout } from '@burger/domain';
 import { nanoid } from '@reduxjs/toolkit';
-import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { ApiError } from '../api/errors';
 import { cancelCheckout, fetchCheckout, resolveKey, startCheckout, type PayRequest } from '../api/payments';
 import { store, useAppSelector } from '../store';
 import { cartCleared, cartPaid } from '../store/cart';
 import { attemptChanged, type Attempt, type PayTarget, type Progress } from '../store/payment';
 import { storeSaved } from '../store/persistence';
-import { queryClient } from './client';
+import { queryClient, type Mutation } from './client';
 
 // Plain calls, not mutations, so that no cache ever holds a card's details.
 export { bankReturnUrl, tokeniseCard, validateMerchant } from '../api/processor';
@@ -102,7 +102,7 @@ export function useFollowAttempt(): void {
 }
 
 /** The answer may be a success: money that has already arrived wins. */
-export function useCancelAttempt(key: string): UseMutationResult<Checkout, ApiError, string> {
+export function useCancelAttempt(key: string): Mutation<string, Checkout> {
   return useMutation({
     mutationFn: cancelCheckout,
     onSuccess: (checkout) => record(key, progressOf(checkout)),

@@ -1,4 +1,4 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { ApiError } from '../api/errors';
 
 declare module '@tanstack/react-query' {
@@ -7,6 +7,14 @@ declare module '@tanstack/react-query' {
     queryMeta: { persist?: boolean; shared?: boolean };
   }
 }
+
+export type Mutation<Input, Answer = unknown> = UseMutationResult<Answer, ApiError, Input>;
+
+/** Spread into an infinite query's options for a list that the server pages by cursor. */
+export const paged = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page: { nextCursor: string | null }): string | null => page.nextCursor,
+};
 
 /** Spread into a query's options to keep its data on the device for offline use. */
 export const persisted = { meta: { persist: true }, gcTime: Infinity };

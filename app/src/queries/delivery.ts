@@ -1,8 +1,7 @@
 import type { DeliveryProgress, LocationInput, Order } from '@burger/domain';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { fetchDeliveryProgress, fetchDriverOrders, sendLocation } from '../api/delivery';
-import type { ApiError } from '../api/errors';
-import { persisted, queryClient } from './client';
+import { persisted, queryClient, type Mutation } from './client';
 import { useOrderRoom, useSocketEvent } from './socket';
 
 export const driverOrdersKey = ['orders', 'driver'];
@@ -23,7 +22,7 @@ export function useDeliveryProgress({ id, status, driverId }: Order): UseQueryRe
 
 type Sighting = { orderIds: string[]; location: LocationInput };
 
-export function useSendLocation(): UseMutationResult<unknown, ApiError, Sighting> {
+export function useSendLocation(): Mutation<Sighting> {
   return useMutation({
     mutationFn: ({ orderIds, location }) => Promise.all(orderIds.map((id) => sendLocation(id, location))),
     // In the background the socket may be asleep, so a refusal can be the only news that a delivery has ended.

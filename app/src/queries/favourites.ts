@@ -1,14 +1,7 @@
 import { MINUTE, type Favourites } from '@burger/domain';
-import {
-  queryOptions,
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import type { ApiError } from '../api/errors';
+import { queryOptions, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { changeFavourite, fetchFavourites, type FavouriteChange } from '../api/favourites';
-import { persisted, queryClient } from './client';
+import { persisted, queryClient, type Mutation } from './client';
 
 const favouritesQuery = queryOptions({
   queryKey: ['favourites'],
@@ -21,7 +14,7 @@ export function useFavourites(): UseQueryResult<Favourites> {
   return useQuery(favouritesQuery);
 }
 
-export function useChangeFavourite(): UseMutationResult<Favourites, ApiError, FavouriteChange> {
+export function useChangeFavourite(): Mutation<FavouriteChange, Favourites> {
   return useMutation({
     mutationFn: changeFavourite,
     // One at a time, so that the last tap is the one that stays.

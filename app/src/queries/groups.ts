@@ -1,6 +1,5 @@
 import type { Cart, GroupInput, GroupOrder, Line, Participant } from '@burger/domain';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import type { ApiError } from '../api/errors';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
   fetchGroup,
   fetchOpenGroups,
@@ -12,13 +11,13 @@ import {
   takeGroupStep,
   type GroupStep,
 } from '../api/groups';
-import { queryClient } from './client';
+import { queryClient, type Mutation } from './client';
 import { useMe } from './me';
 import { useRefreshOn } from './socket';
 
 const groupsKey = ['groups'];
 
-type Change<Input, Answer = GroupOrder> = UseMutationResult<Answer, ApiError, Input>;
+type Change<Input, Answer = GroupOrder> = Mutation<Input, Answer>;
 
 export const participantOf = (group: GroupOrder, userId: string): Participant | undefined =>
   group.participants.find((participant) => participant.userId === userId);

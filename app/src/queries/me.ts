@@ -1,11 +1,10 @@
 import type { User, UserPatch } from '@burger/domain';
-import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { endSession, fetchMe, updateMe } from '../api/accounts';
-import type { ApiError } from '../api/errors';
 import { store, useAppSelector } from '../store';
 import { signedOut, userChanged } from '../store/session';
-import { queryClient } from './client';
+import { queryClient, type Mutation } from './client';
 import { useOnline } from './connection';
 
 export const meKey = ['me'];
@@ -17,7 +16,7 @@ export function useMe(): User {
   return user;
 }
 
-export function useUpdateMe(): UseMutationResult<User, ApiError, UserPatch> {
+export function useUpdateMe(): Mutation<UserPatch, User> {
   return useMutation({
     mutationFn: updateMe,
     onSuccess: async (user) => {

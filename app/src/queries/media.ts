@@ -1,10 +1,10 @@
-import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { ApiError } from '../api/errors';
 import { uploadPhoto } from '../api/media';
 import type { PickedPhoto } from '../device/photos';
+import type { Mutation } from './client';
 
-export type PhotoUpload = UseMutationResult<string, ApiError, PickedPhoto> & { progress: number };
+export type PhotoUpload = Mutation<PickedPhoto, string> & { progress: number };
 
 const mutationKey = ['photoUpload'];
 

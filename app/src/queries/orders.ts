@@ -5,12 +5,10 @@ import {
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { ApiError } from '../api/errors';
 import { fetchOrder, fetchOrders, moveOrder, rateOrder, type OrderMove } from '../api/orders';
-import { persisted, queryClient } from './client';
+import { persisted, queryClient, paged, type Mutation } from './client';
 import { useRefreshOn, useSocketEvent } from './socket';
 
 export const ordersKey = ['orders'];
@@ -43,20 +41,19 @@ export function useOrders(): UseInfiniteQueryResult<Order[]> {
   useRefreshOn('order:status', historyKey);
   return useInfiniteQuery({
     queryKey: historyKey,
-    queryFn: ({ pageParam }) => fetchOrders(pageParam ?? undefined),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    queryFn: ({ pageParam }) => fetchOrders(pageParam),
+    ...paged,
     select: flatten,
     ...persisted,
   });
 }
 
 /** A refused move refreshes too: it usually means that someone else moved the order first. */
-export function useMoveOrder(): UseMutationResult<Order, ApiError, OrderMove> {
+export function useMoveOrder(): Mutation<OrderMove, Order> {
   return useMutation({ mutationFn: moveOrder, onSettled: refreshOrders });
 }
 
-export function useRateOrder(id: string): UseMutationResult<unknown, ApiError, RatingInput> {
+export function useRateOrder(id: string): Mutation<RatingInput> {
   return useMutation({
     mutationFn: (rating) => rateOrder(id, rating),
     onSettled: () => void refreshOrders(),

@@ -1,9 +1,8 @@
 import { type PaymentConfig, type SavedCard } from '@burger/domain';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import type { ApiError } from '../api/errors';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { deleteCard, fetchCards, fetchPaymentConfig } from '../api/payments';
 import { applePay } from '../device/applePay';
-import { persistedForAll, queryClient } from './client';
+import { persistedForAll, queryClient, type Mutation } from './client';
 
 const cardsKey = ['cards'];
 
@@ -19,7 +18,7 @@ export function useSavedCards(): UseQueryResult<SavedCard[]> {
   return useQuery({ queryKey: cardsKey, queryFn: fetchCards });
 }
 
-export function useDeleteCard(): UseMutationResult<unknown, ApiError, string> {
+export function useDeleteCard(): Mutation<string> {
   return useMutation({
     mutationFn: deleteCard,
     onSettled: () => queryClient.invalidateQueries({ queryKey: cardsKey }),

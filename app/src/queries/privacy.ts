@@ -1,11 +1,11 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import type { ApiError } from '../api/errors';
+import { useMutation } from '@tanstack/react-query';
 import { deleteAccount, type Deletion } from '../api/privacy';
 import { store } from '../store';
 import { cartCleared } from '../store/cart';
 import { signedOut } from '../store/session';
+import type { Mutation } from './client';
 
-export function useDeleteAccount(): UseMutationResult<unknown, ApiError, Deletion> {
+export function useDeleteAccount(): Mutation<Deletion> {
   return useMutation({
     mutationFn: deleteAccount,
     onSuccess: () => {

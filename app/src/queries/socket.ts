@@ -1,6 +1,6 @@
 import { SECOND } from '@burger/domain';
 import { onlineManager, type QueryKey } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import {
   isSocketConnected,
   joinOrderRoom,
@@ -33,12 +33,6 @@ export function useRefreshOn(event: SocketEvent, queryKey: QueryKey): void {
 
 export function useOrderRoom(orderId: string | undefined): void {
   useEffect(() => (orderId ? joinOrderRoom(orderId) : undefined), [orderId]);
-}
-
-const subscribe = (listener: () => void): (() => void) => onSocketEvent('connection', listener);
-
-export function useSocketConnected(): boolean {
-  return useSyncExternalStore(subscribe, isSocketConnected);
 }
 
 function pollWhileDown(): void {

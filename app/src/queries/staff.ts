@@ -5,18 +5,13 @@ import {
   useMutation,
   useQuery,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { ApiError } from '../api/errors';
 import { fetchOrder } from '../api/orders';
 import * as staff from '../api/staff';
-
-import { queryClient } from './client';
+import { paged, queryClient, type Mutation } from './client';
 import { orderKey, ordersKey } from './orders';
 import { useRefreshOn } from './socket';
-
-type Mutation<Input, Answer = unknown> = UseMutationResult<Answer, ApiError, Input>;
 
 const boardKey = [...ordersKey, 'board'];
 const driversKey = ['drivers'];
@@ -47,8 +42,7 @@ export function useOrderSearch(q: string, enabled: boolean): UseInfiniteQueryRes
   return useInfiniteQuery({
     queryKey: [...boardKey, 'search', q],
     queryFn: ({ pageParam }) => staff.searchOrders(q, pageParam),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...paged,
     select: ({ pages }) => pages.flatMap((page) => page.orders),
     placeholderData: keepPreviousData,
     enabled,

@@ -1,10 +1,10 @@
 import type { Wallet } from '@burger/domain';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { fetchWallet } from '../api/wallet';
-import { persisted } from './client';
+import { persisted, paged } from './client';
 import { useRefreshOn } from './socket';
 
-export const walletKey = ['wallet'];
+const walletKey = ['wallet'];
 
 /** The balance and the stamp card, with the entries of every page fetched so far. */
 export function useWallet(): UseInfiniteQueryResult<Wallet> {
@@ -12,8 +12,7 @@ export function useWallet(): UseInfiniteQueryResult<Wallet> {
   return useInfiniteQuery({
     queryKey: walletKey,
     queryFn: ({ pageParam }) => fetchWallet(pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...paged,
     select: ({ pages }) =>
       pages.reduce((wallet, page) => ({
         ...wallet,

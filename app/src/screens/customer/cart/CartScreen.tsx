@@ -6,8 +6,8 @@ import { PillButton } from '../../../components/PillButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { TotalsRows } from '../../../components/TotalsRows';
+import { useBrowseMenu } from '../../../components/useBrowseMenu';
 import { useI18n } from '../../../locales';
-import type { ScreenProps } from '../../../navigation/routes';
 import { useBranch } from '../../../queries/branch';
 import { useCartQuote } from '../../../queries/cart';
 
@@ -22,7 +22,7 @@ import { FulfilmentSection } from './FulfilmentSection';
 import { GiftSection } from './GiftSection';
 import { OfferSection } from './OfferSection';
 
-export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactNode {
+export function CartScreen(): ReactNode {
   const { t } = useI18n();
   const isEmpty = useAppSelector(({ cart }) => cart.lines.length === 0);
   const quote = useCartQuote()?.quote;
@@ -30,17 +30,16 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactNode {
   const branch = useBranch();
   const { group, orderAlone } = useCartGroup();
   const title = t('common.screens.Cart');
-  const browse = (): void => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true });
+  const browse = useBrowseMenu();
 
   if (isEmpty) {
-    const action = { label: t('common.browseMenu'), onPress: browse };
     return (
       <Screen title={title}>
         <EmptyState
           icon="shopping-outline"
           title={t('cart.empty')}
           message={t('cart.emptyHelp')}
-          action={action}
+          action={browse}
         />
       </Screen>
     );
@@ -49,7 +48,9 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactNode {
   return (
     <Screen
       title={title}
-      actions={<PillButton small variant="text" icon="plus" label={t('cart.addMore')} onPress={browse} />}
+      actions={
+        <PillButton small variant="text" icon="plus" label={t('cart.addMore')} onPress={browse.onPress} />
+      }
       foot={
         quote &&
         (group ? <GroupCartFoot group={group} onOrderAlone={orderAlone} /> : <CheckoutFoot quote={quote} />)

@@ -1,10 +1,10 @@
 import { type PaymentConfig } from '@burger/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { AmountRow } from '../../../components/AmountRow';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Loading, QueryState } from '../../../components/QueryState';
+import { useBrowseMenu } from '../../../components/useBrowseMenu';
 import { useI18n } from '../../../locales';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useCartQuote } from '../../../queries/cart';
@@ -22,15 +22,11 @@ import { ShareCheckout } from './ShareCheckout';
 
 function CartCheckout({ config }: { config: PaymentConfig }): ReactNode {
   const { t } = useI18n();
-  const navigation = useNavigation();
+  const browse = useBrowseMenu();
   const priced = useCartQuote();
   const menu = useMenu();
 
   if (!priced || priced.cart.lines.length === 0) {
-    const browse = {
-      label: t('common.browseMenu'),
-      onPress: () => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true }),
-    };
     return (
       <NotReady>
         <QueryState query={menu}>

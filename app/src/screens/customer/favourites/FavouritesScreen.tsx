@@ -1,11 +1,11 @@
 import type { Favourites } from '@burger/domain';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SettingsButton } from '../../../components/SettingsButton';
 import { Heading } from '../../../components/Text';
+import { useBrowseMenu } from '../../../components/useBrowseMenu';
 import { useI18n } from '../../../locales';
 import { useFavourites } from '../../../queries/favourites';
 import { useMenu } from '../../../queries/menu';
@@ -14,11 +14,7 @@ import { UsualCard } from './UsualCard';
 
 function SavedThings({ favourites: { itemIds, usuals } }: { favourites: Favourites }): ReactNode {
   const { t } = useI18n();
-  const navigation = useNavigation();
-  const browse = {
-    label: t('common.browseMenu'),
-    onPress: () => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true }),
-  };
+  const browse = useBrowseMenu();
   return (
     <QueryState query={useMenu()}>
       {(menu) => {

@@ -5,6 +5,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { PillButton } from '../../../components/PillButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { useBrowseMenu } from '../../../components/useBrowseMenu';
 import { useI18n } from '../../../locales';
 import type { ScreenProps } from '../../../navigation/routes';
 import { isFrozen, participantOf, useGroup, useGroupStep } from '../../../queries/groups';
@@ -71,16 +72,16 @@ function Member(props: Props): ReactNode {
   );
 }
 
-export function GroupScreen({ navigation, route }: ScreenProps<'Group'>): ReactNode {
+export function GroupScreen({ route }: ScreenProps<'Group'>): ReactNode {
   const { t } = useI18n();
   const me = useMe();
   const query = useGroup(route.params.groupId);
-  const browse = (): void => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true });
+  const browse = useBrowseMenu();
   // Someone who was removed must not go on seeing the last copy.
   const isOutside = query.error?.code === 'not_found';
   const group = query.data;
   const mine = group && participantOf(group, me.id);
-  if (mine && !isOutside) return <Member group={group} mine={mine} onBrowse={browse} />;
+  if (mine && !isOutside) return <Member group={group} mine={mine} onBrowse={browse.onPress} />;
   return (
     <Screen title={t('common.screens.Group')}>
       {isOutside ? (
@@ -88,7 +89,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>): ReactN
           icon="account-group-outline"
           title={t('groups.outside')}
           message={t('groups.outsideHelp')}
-          action={{ label: t('common.browseMenu'), onPress: browse }}
+          action={browse}
         />
       ) : (
         <QueryState query={query}>{() => null}</QueryState>

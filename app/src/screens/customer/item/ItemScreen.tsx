@@ -13,6 +13,7 @@ import { Row } from '../../../components/Stack';
 import { Stepper } from '../../../components/Stepper';
 import { TextField } from '../../../components/TextField';
 import { showToast } from '../../../components/toast';
+import { useBrowseMenu } from '../../../components/useBrowseMenu';
 import { useI18n } from '../../../locales';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useMenu } from '../../../queries/menu';
@@ -20,17 +21,14 @@ import { ItemSummary } from './ItemSummary';
 import { OptionGroupCard } from './OptionGroupCard';
 import { useLineDraft } from './useLineDraft';
 
-export function ItemScreen({ route, navigation }: ScreenProps<'Item'>): ReactNode {
+export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
   const { t } = useI18n();
   const { itemId, lineKey } = route.params;
   const menu = useMenu();
+  const browse = useBrowseMenu();
   const item = menu.data?.items.find(({ id }) => id === itemId);
   if (item) return <ItemForm key={`${itemId} ${lineKey}`} item={item} lineKey={lineKey} />;
 
-  const browse = {
-    label: t('common.browseMenu'),
-    onPress: () => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true }),
-  };
   return (
     <Screen title={t('common.screens.Item')}>
       <QueryState query={menu}>

@@ -9,6 +9,7 @@ import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SettingsButton } from '../../../components/SettingsButton';
 import { ShowMore } from '../../../components/ShowMore';
+import { useBrowseMenu } from '../../../components/useBrowseMenu';
 import { useI18n } from '../../../locales';
 import { useOrders } from '../../../queries/orders';
 
@@ -18,10 +19,7 @@ export function OrdersScreen(): ReactNode {
   const { t } = useI18n();
   const navigation = useNavigation();
   const history = useOrders();
-  const browse = {
-    label: t('common.browseMenu'),
-    onPress: () => navigation.navigate('Tabs', { screen: 'Menu' }, { pop: true }),
-  };
+  const browse = useBrowseMenu();
   return (
     <Screen title={t('common.screens.Orders')} actions={<SettingsButton />} scroll={false}>
       <QueryState query={history}>

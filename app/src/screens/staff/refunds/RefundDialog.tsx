@@ -21,19 +21,13 @@ import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/toast';
 import { useI18n } from '../../../locales';
 import { useRefundOrder } from '../../../queries/staff';
+import { typedAmount } from '../editing/typedValues';
 import { payerName } from './payerName';
 import { RefundTargets } from './RefundTargets';
 
 const formSchema = (left: number) =>
   z.object({
-    amount: z
-      .string()
-      .transform((typed, context) => {
-        const { value, error } = parseAmount(typed);
-        if (error) context.addIssue({ code: 'custom', message: error });
-        return value ?? z.NEVER;
-      })
-      .pipe(z.number().min(1, 'amount_invalid').max(left, 'refund_too_large')),
+    amount: typedAmount.pipe(z.number().min(1, 'amount_invalid').max(left, 'refund_too_large')),
     reason: reasonSchema.min(1, 'reason_required'),
   });
 
