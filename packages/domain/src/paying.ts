@@ -1,6 +1,6 @@
 import type { ErrorCode } from './errors';
 import { limits } from './limits';
-import type { Payment, Refund } from './schemas';
+import type { Payment, Refund, Takings } from './schemas';
 import { cardMethods, type CheckoutPurpose, type Fulfilment, type PaymentMethod } from './vocabulary';
 
 export const isCardMethod = (method: PaymentMethod): boolean => cardMethods.some((card) => card === method);
@@ -24,6 +24,12 @@ export const refundableAmount = ({
   refunded,
 }: Pick<Payment, 'status' | 'amount' | 'refunded'>): number =>
   status === 'captured' ? amount - refunded : 0;
+
+export const isStillOwed = ({ status, replacedById }: Pick<Refund, 'status' | 'replacedById'>): boolean =>
+  status === 'failed' && !replacedById;
+
+export const netOf = (tally: Takings['methods'][number]): number =>
+  tally.taken - tally.refundedToOriginal - tally.refundedToBalance + tally.takenFromBalance;
 
 /** The processor takes one refund per card payment, of at least 1 SAR. */
 export const canRefundToOriginal = (

@@ -55,7 +55,7 @@ export type RefundTarget = (typeof refundTargets)[number];
 /** A `reversal` returns money that arrived for a failed checkout; `dashboard` was made at the processor. */
 export const refundCauses = ['staff', 'rejected', 'cancelled', 'group', 'reversal', 'dashboard'] as const;
 
-/** `returned` is a top-up sent back to its card; `forfeit` is a balance given up with its account. */
+/** `returned` went back to its card; `forfeit` is a balance given up with its account. */
 export const balanceEntryTypes = ['topup', 'spend', 'refund', 'returned', 'forfeit'] as const;
 export type BalanceEntryType = (typeof balanceEntryTypes)[number];
 

@@ -32,7 +32,9 @@ const faults = {
     and not exists (select from participants m join group_orders g on g.id = m.group_id where m.payment_id = p.id and g.status = 'open')`,
   "Payment's refunds differ from its record or pass its amount": `
     select p.id from payments p left join refunds r on r.payment_id = p.id and r.status <> 'failed'
-    group by p.id having coalesce(sum(r.amount), 0) <> p.refunded`,
+    left join balance_entries e on e.source_id = r.id and e.type = 'returned'
+    group by p.id having least(coalesce(sum(r.amount), 0), p.amount) <> p.refunded
+      or sum(r.amount + coalesce(e.amount, 0)) > p.amount`,
   'Balance payment is missing from the ledger': `
     select id from payments p where method = 'balance'
     and not exists (select from balance_entries where source_id = p.id and type = 'spend' and amount = -p.amount)`,

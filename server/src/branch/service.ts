@@ -2,6 +2,7 @@ import { type Branch, type BranchPatch, type BranchSettings, closedReason, shift
 import type { Context } from '../platform/context';
 import { cachedUntil } from '../platform/cache';
 import { found, Refusal } from '../platform/errors';
+import { keepOpening } from './openings';
 import { branch } from './tables';
 
 type StoredBranch = BranchSettings & { id: string; isSetUp: boolean };
@@ -48,6 +49,7 @@ export function updateBranch(ctx: Context, patch: BranchPatch): Promise<void> {
       current.isSetUp || setUpFields.every((field) => field in patch || current[field] !== newBranch[field]);
     if (!isSetUp && patch.isPaused === false) throw new Refusal('branch_not_set_up');
 
+    if (patch.openTime && patch.openTime !== current.openTime) await keepOpening(ctx, current);
     await ctx.db.update(branch).set({ ...patch, isSetUp });
     ctx.realtime.announce('branch:changed');
   });

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, doublePrecision, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, check, date, doublePrecision, integer, pgTable, text } from 'drizzle-orm/pg-core';
 
 export const branch = pgTable(
   'branch',
@@ -23,3 +23,9 @@ export const branch = pgTable(
     check('branch_paused_until_set_up', sql`${table.isSetUp} or ${table.isPaused}`),
   ],
 );
+
+/** Each opening time that has been replaced, with the last shift that opened at it. */
+export const pastOpenings = pgTable('past_openings', {
+  lastShift: date().primaryKey(),
+  openTime: text().notNull(),
+});

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '@burger/domain';
+import { HOUR, isStillOwed, MINUTE, netOf, sum } from '@burger/domain';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { ProcessorRefusal, ProcessorUnreachable } from '../payments/processor';
 import { applePay, useRestaurant } from '../testing/ordering';
@@ -15,9 +15,8 @@ beforeEach(async () => {
 });
 afterEach(() => vi.restoreAllMocks());
 
-const refund = async () =>
-  (await shop.staff.post(`/orders/${orderId}/refunds`, { amount: 1000, to: 'original', reason: 'Cold' }))
-    .body;
+const refund = async (amount = 1000, to = 'original') =>
+  (await shop.staff.post(`/orders/${orderId}/refunds`, { amount, to, reason: 'Cold' })).body;
 const refunds = async () => (await shop.staff.get(`/orders/${orderId}`)).body.refunds;
 const toBalance = ({ id }) => shop.staff.post(`/staff/refunds/${id}/to-balance`);
 const balance = async () => (await shop.wallet(customer)).balanceHalalas;
@@ -87,4 +86,40 @@ test('a failed refund that was made again in the dashboard does not go to the ba
   expect((await toBalance(failed)).body.error.code).toBe('processor_unavailable');
   expect((await toBalance(failed)).body.cause).toBe('dashboard');
   expect(await balance()).toBe(0);
+});
+
+async function refundInDashboard(amount: number) {
+  const { payments } = (await shop.staff.get(`/orders/${orderId}`)).body;
+  await shop.ctx.processor.refund(payments[0].id, amount);
+  await shop.sandbox.deliverWebhooks({ repeat: 2 });
+}
+
+async function netSales() {
+  const { methods } = (await shop.staff.get('/staff/takings')).body;
+  return sum(methods.map(netOf));
+}
+
+test.each([
+  { credited: 2500, toCard: 2500, kept: 0, lost: 2500 },
+  { credited: 2000, toCard: 1000, kept: 1500, lost: 2500 },
+  { credited: 1000, toCard: 1000, kept: 1000, lost: 2000 },
+])(
+  'of $credited refunded to the balance, $kept stays after $toCard more in the dashboard',
+  async ({ credited, toCard, kept, lost }) => {
+    const before = await netSales();
+    await refund(credited, 'balance');
+    await refundInDashboard(toCard);
+    expect([await balance(), before - (await netSales())]).toEqual([kept, lost]);
+  },
+);
+
+test.each([
+  { later: [1500], owed: false },
+  { later: [600, 400], owed: false },
+  { later: [600, 399], owed: true },
+])('after $later to the balance, a failed refund of 1000 is owed: $owed', async ({ later, owed }) => {
+  shop.sandbox.failNext('refund', 'refuse');
+  await refund();
+  for (const amount of later) await refund(amount, 'balance');
+  expect((await refunds()).some(isStillOwed)).toBe(owed);
 });

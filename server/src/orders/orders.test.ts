@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@burger/domain';
+import { DAY, HOUR, MINUTE } from '@burger/domain';
 import { describe, expect, test } from 'vitest';
 import { answerBank, applePay, useRestaurant, withKey } from '../testing/ordering';
 
@@ -27,6 +27,27 @@ test("takings count the till after the shift's refunds", async () => {
     taken: 2500,
   });
   expect(takings.refunds).toMatchObject([{ orderNumber: 1, amount: 500, reason: 'Cold' }]);
+});
+
+test('a new opening time moves only the shifts that have yet to open', async () => {
+  const takings = async (date = '') =>
+    (await shop.staff.get(`/staff/takings${date && `?date=${date}`}`)).body;
+  await shop.complete((await placed(cash)).orderId);
+  const tonight = await takings();
+
+  for (const [openTime, moved] of [
+    ['21:00', 3],
+    ['12:00', -6],
+    ['18:00', 0],
+  ] as const) {
+    await shop.staff.patch('/staff/branch', { openTime });
+    const to = new Date(Date.parse(tonight.to) + moved * HOUR).toISOString();
+    expect([await takings(), await takings(tonight.date)]).toEqual([
+      { ...tonight, to },
+      { ...tonight, to },
+    ]);
+    expect((await takings(to.slice(0, 10))).from).toBe(to);
+  }
 });
 
 describe('moves', () => {
@@ -128,6 +149,7 @@ describe('refunds', () => {
     await shop.ctx.processor.refund(shop.sandbox.payments().at(-1).id, 5000);
     await shop.sandbox.deliverWebhooks({ repeat: 2 });
     expect((await shop.wallet(customer)).balanceHalalas).toBe(0);
+    expect((await shop.staff.get('/staff/takings')).body.topUps.refunded).toBe(5000);
   });
 
   test('staff cannot refund their own order', async () => {

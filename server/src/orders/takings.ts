@@ -1,9 +1,11 @@
-import { fromRiyadhTime, paymentMethods, shiftAt, sum, type Takings } from '@burger/domain';
+import { paymentMethods, sum, type Takings } from '@burger/domain';
 import { findAccounts } from '../accounts/service';
+import { shiftPeriod } from '../branch/openings';
 import { branchSettings } from '../branch/service';
 import { cashOwed, paymentsTaken, refundsMadeOrUnfinished } from '../payments/reports';
 import type { PaymentRow } from '../payments/service';
 import type { Context } from '../platform/context';
+import { takenBackBy, topUpsAmong } from '../wallet/service';
 import { findOrders } from './records';
 
 const isForFood = ({ orderId, participantId }: PaymentRow): boolean =>
@@ -13,9 +15,7 @@ const totalOf = (records: { amount: number }[]): number => sum(records.map(({ am
 
 /** Without a date, the shift that opened last. */
 export async function takingsOf(ctx: Context, date?: string): Promise<Takings> {
-  const branch = await branchSettings(ctx);
-  const shift = shiftAt(branch, date ? fromRiyadhTime(date, branch.openTime) : ctx.clock.now());
-  const period = { from: shift.opensAt.toISOString(), to: shift.nextOpensAt.toISOString() };
+  const period = await shiftPeriod(ctx, await branchSettings(ctx), date);
   const [taken, owed, made] = await Promise.all([
     paymentsTaken(ctx, period),
     cashOwed(ctx),
@@ -40,32 +40,33 @@ export async function takingsOf(ctx: Context, date?: string): Promise<Takings> {
   const inShift = ({ createdAt }: { createdAt: string }): boolean =>
     period.from <= createdAt && createdAt < period.to;
   const forFood = new Set(made.filter(({ payment }) => isForFood(payment)).map(({ refund }) => refund.id));
-  const counted = refunds.filter(
-    (refund) => forFood.has(refund.id) && refund.status !== 'failed' && inShift(refund),
-  );
+  const counted = refunds.filter((refund) => refund.status !== 'failed' && inShift(refund));
+  const takenBack = await takenBackBy(ctx, [...forFood]);
   const methods = paymentMethods.map((method) => {
     const paid = taken.filter((payment) => isForFood(payment) && payment.method === method);
-    const refundedTo = (target: string): number =>
-      totalOf(counted.filter((refund) => refund.method === method && refund.to === target));
+    const refunded = counted.filter((refund) => forFood.has(refund.id) && refund.method === method);
+    const refundedTo = (target: string): number => totalOf(refunded.filter(({ to }) => to === target));
     return {
       method,
       count: paid.length,
       taken: totalOf(paid),
       refundedToOriginal: refundedTo('original'),
       refundedToBalance: refundedTo('balance'),
+      takenFromBalance: sum(refunded.map(({ id }) => takenBack.get(id) ?? 0)),
     };
   });
-  const reversed = new Set(
-    refunds.filter(({ cause }) => cause === 'reversal').map(({ paymentId }) => paymentId),
-  );
-  const topUps = taken.filter((payment) => !isForFood(payment) && !reversed.has(payment.id));
+  const credited = await topUpsAmong(ctx, [
+    ...taken.map(({ id }) => id),
+    ...counted.map(({ paymentId }) => paymentId),
+  ]);
+  const topUps = taken.filter(({ id }) => credited.has(id));
+  const topUpRefunds = counted.filter(({ paymentId }) => credited.has(paymentId));
   const cash = methods.filter(({ method }) => method === 'cash');
 
   return {
-    date: shift.date,
     ...period,
     methods,
-    topUps: { count: topUps.length, taken: totalOf(topUps) },
+    topUps: { count: topUps.length, taken: totalOf(topUps), refunded: totalOf(topUpRefunds) },
     cashInTill: sum(cash.map((tally) => tally.taken - tally.refundedToOriginal)),
     cashToCollect: totalOf(owed.filter(inShift)),
     refunds,

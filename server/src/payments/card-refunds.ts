@@ -1,7 +1,7 @@
-import { SECOND, sum } from '@burger/domain';
+import { refundableAmount, SECOND, sum } from '@burger/domain';
 import { isOlderThan, isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { debit, lockBalance, wasCredited } from '../wallet/service';
+import { debit, lockBalance, topUpsAmong } from '../wallet/service';
 import { type Charge, NEVER_ARRIVES_AFTER, ProcessorRefusal } from './processor';
 import {
   addRefund,
@@ -69,6 +69,23 @@ async function recordRefusal(ctx: Context, payment: PaymentRow, refused: Try): P
   return isFinal;
 }
 
+/** Money that is back on its card leaves the balance, as far as it is unspent: a top-up, or an earlier refund. */
+async function recordDashboardRefund(ctx: Context, paymentId: string, amount: number): Promise<void> {
+  const payment = await lockPayment(ctx, paymentId);
+  const { userId, orderId } = payment;
+  const isTopUp = (await topUpsAmong(ctx, [paymentId])).has(paymentId);
+  const inBalance = isTopUp ? amount : amount - refundableAmount(payment);
+  const refund = await addRefund(ctx, payment, {
+    amount,
+    to: 'original',
+    cause: 'dashboard',
+    status: 'succeeded',
+  });
+  const unspent = Math.min(inBalance, await lockBalance(ctx, userId));
+  if (unspent > 0)
+    await debit(ctx, { userId, type: 'returned', amount: unspent, sourceId: refund.id, orderId });
+}
+
 /** Records what the processor says has gone back to a card, whoever asked for it. Says whether anything changed. */
 export async function recordCardRefunds(ctx: Context, { charge, refused }: RefundAnswer): Promise<boolean> {
   const payment = await lockPayment(ctx, charge.id);
@@ -86,19 +103,6 @@ export async function recordCardRefunds(ctx: Context, { charge, refused }: Refun
     await closeRefund(ctx, payment, pending.id, arrived ? 'succeeded' : 'failed');
     if (arrived) unrecorded -= pending.amount;
   }
-  if (unrecorded > 0) {
-    const refund = await addRefund(ctx, payment, {
-      amount: unrecorded,
-      to: 'original',
-      cause: 'dashboard',
-      status: 'succeeded',
-    });
-    // A top-up that went back to its card leaves the balance too, as far as it is unspent.
-    const amount = (await wasCredited(ctx, payment.id))
-      ? Math.min(unrecorded, await lockBalance(ctx, payment.userId))
-      : 0;
-    if (amount > 0)
-      await debit(ctx, { userId: payment.userId, type: 'returned', amount, sourceId: refund.id });
-  }
+  if (unrecorded > 0) await recordDashboardRefund(ctx, payment.id, unrecorded);
   return true;
 }

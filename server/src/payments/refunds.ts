@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { canRefundToOriginal, isCardMethod, refundableAmount, sum } from '@burger/domain';
+import { canRefundToOriginal, isCardMethod, isStillOwed, refundableAmount, sum } from '@burger/domain';
 import { eq } from 'drizzle-orm';
 import { findAccounts } from '../accounts/service';
 import { isoTime } from '../platform/clock';
@@ -40,6 +40,16 @@ export async function updateRefund(ctx: Context, id: string, change: Partial<Ref
   await ctx.db.update(refunds).set(change).where(eq(refunds.id, id));
 }
 
+/** A failed refund that later ones add up to, leaving out those that stand in for another. */
+function madeUpFor(all: RefundRow[]): RefundRow | undefined {
+  const spare = all.filter(
+    ({ id, status }) => status !== 'failed' && !all.some(({ replacedById }) => replacedById === id),
+  );
+  const givenSince = (failed: RefundRow): number =>
+    sum(spare.filter(({ seq }) => seq > failed.seq).map(({ amount }) => amount));
+  return all.find((refund) => isStillOwed(refund) && givenSince(refund) >= refund.amount);
+}
+
 export async function addRefund(
   ctx: Context,
   payment: PaymentRow,
@@ -50,13 +60,8 @@ export async function addRefund(
     .insert(refunds)
     .values({ ...refund, id, reason, paymentId: payment.id, createdAt: isoTime(ctx.clock) })
     .returning();
-  // Staff who try the same amount again have made up for the refund that failed.
-  const retried = (await refundsOfPayments(ctx, [payment.id])).find((earlier) =>
-    replaces
-      ? earlier.id === replaces
-      : earlier.status === 'failed' && !earlier.replacedById && earlier.amount === refund.amount,
-  );
-  if (retried) await updateRefund(ctx, retried.id, { replacedById: id });
+  const replacedId = replaces ?? madeUpFor(await refundsOfPayments(ctx, [payment.id]))?.id;
+  if (replacedId) await updateRefund(ctx, replacedId, { replacedById: id });
   await tallyRefunds(ctx, payment);
   return found(added);
 }

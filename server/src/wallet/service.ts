@@ -5,7 +5,13 @@ import { isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/errors';
 import { pageWindow, toPage } from '../platform/database/paging';
-import { param, prepared, preparedFind, preparedInsert } from '../platform/database/prepared';
+import {
+  param,
+  prepared,
+  preparedFind,
+  preparedFindAll,
+  preparedInsert,
+} from '../platform/database/prepared';
 import { rooms } from '../platform/realtime';
 import { balanceEntries, balances } from './tables';
 
@@ -19,6 +25,8 @@ type Movement<Type extends BalanceEntryType> = {
 };
 
 const selectBalance = preparedFind(balances, balances.userId);
+
+const selectBySources = preparedFindAll(balanceEntries, balanceEntries.sourceId);
 
 const insertEntry = preparedInsert(balanceEntries);
 
@@ -88,11 +96,14 @@ export async function listEntries(
   return { transactions: rows, nextCursor };
 }
 
-export async function wasCredited(ctx: Context, paymentId: string): Promise<boolean> {
-  return (
-    (await ctx.db.$count(
-      balanceEntries,
-      and(eq(balanceEntries.sourceId, paymentId), eq(balanceEntries.type, 'topup')),
-    )) > 0
-  );
+/** The payments that were credited to a balance. */
+export async function topUpsAmong(ctx: Context, paymentIds: string[]): Promise<Set<string>> {
+  const topUps = (await selectBySources(ctx, paymentIds)).filter(({ type }) => type === 'topup');
+  return new Set(topUps.map(({ sourceId }) => sourceId));
+}
+
+/** By refund, what left a balance because that refund put it back on a card. */
+export async function takenBackBy(ctx: Context, refundIds: string[]): Promise<Map<string, number>> {
+  const returned = (await selectBySources(ctx, refundIds)).filter(({ type }) => type === 'returned');
+  return new Map(returned.map(({ sourceId, amount }) => [sourceId, -amount]));
 }

@@ -143,7 +143,9 @@ export const staff: Translation<typeof english> = {
     nothing: 'لا يوجد مبلغ قابل للاسترجاع.',
     unanswered: 'لم نتأكد من استرجاع %{amount}. أعد المحاولة من هنا، فلن يُصرف المبلغ مرتين.',
     sendToBalance: 'تحويل إلى الرصيد',
-    replaced: 'تعذّر وحُوّل إلى الرصيد',
+    replaced: 'تعذّر ثم أُعيد استرجاعه',
+    countsToward:
+      'يُحسب هذا المبلغ من استرجاع %{amount} الذي تعذّر. إن كان لسبب آخر فحوّل ذلك المبلغ إلى الرصيد أولًا.',
     status: {
       pending: 'بانتظار البنك',
       succeeded: 'تم الاسترجاع',
@@ -174,6 +176,7 @@ export const staff: Translation<typeof english> = {
     byMethod: 'حسب طريقة الدفع',
     toOriginal: 'مسترجع بالطريقة نفسها',
     toBalance: 'مسترجع إلى الأرصدة',
+    fromBalance: 'مخصوم من الأرصدة',
     topUps: 'شحن الأرصدة، خارج المبيعات (%{total})',
     noRefunds: 'لا توجد مبالغ مسترجعة في هذه الوردية.',
     reversals: 'مدفوعات أُعيدت إلى البطاقة',

@@ -141,7 +141,9 @@ export const staff = {
     unanswered:
       'We do not know whether the refund of %{amount} went through. Try again here: it cannot be paid twice.',
     sendToBalance: 'Send to the balance',
-    replaced: 'Failed, then sent to the balance',
+    replaced: 'Failed, then refunded again',
+    countsToward:
+      'This counts toward the refund of %{amount} that failed. If it is for something else, first send that one to the balance.',
     status: {
       pending: 'Waiting for the bank',
       succeeded: 'Refunded',
@@ -172,6 +174,7 @@ export const staff = {
     byMethod: 'By payment method',
     toOriginal: 'Refunded the same way',
     toBalance: 'Refunded to balances',
+    fromBalance: 'Taken back from balances',
     topUps: 'Top-ups, not counted as sales (%{total})',
     noRefunds: 'No refunds in this shift.',
     reversals: 'Reversed card payments',

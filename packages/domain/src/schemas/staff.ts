@@ -41,10 +41,11 @@ export const takingsSchema = z.object({
         ...tally,
         refundedToOriginal: halalasSchema,
         refundedToBalance: halalasSchema,
+        takenFromBalance: halalasSchema.describe('Earlier refunds that have left a balance for the card'),
       }),
     )
     .describe('Payments for orders'),
-  topUps: z.object(tally),
+  topUps: z.object({ ...tally, refunded: halalasSchema }),
   cashInTill: halalasSchema.describe('Cash taken less cash handed back'),
   cashToCollect: halalasSchema,
   refunds: z

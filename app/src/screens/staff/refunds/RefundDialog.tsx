@@ -1,6 +1,7 @@
 import {
   canRefundToOriginal,
   formatAmount,
+  isStillOwed,
   parseAmount,
   refundableAmount,
   type Order,
@@ -14,6 +15,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import type { RefundOrder } from '../../../api/staff';
+import { Banner } from '../../../components/Banner';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { FilterPills } from '../../../components/FilterPills';
 import { FormField } from '../../../components/FormField';
@@ -64,6 +66,7 @@ export function RefundDialog({ order, payment, onClose }: Props): ReactNode {
   }
 
   const payer = payerName(order, payment, i18n);
+  const owed = order.refunds.find((earlier) => earlier.paymentId === payment.id && isStillOwed(earlier));
   const title = t('staff.refund.title', { number: order.number });
   // With no answer the money may have moved, so the only thing on offer is the same request under the same key.
   const unanswered = refund.error && !refund.error.isRefusal ? refund.variables : undefined;
@@ -90,6 +93,9 @@ export function RefundDialog({ order, payment, onClose }: Props): ReactNode {
       onConfirm={() => void submit()}
       onDismiss={onClose}
     >
+      {owed && (
+        <Banner tone="warning" message={t('staff.refund.countsToward', { amount: money(owed.amount) })} />
+      )}
       <FilterPills
         wrap
         label={t('staff.refund.extent')}

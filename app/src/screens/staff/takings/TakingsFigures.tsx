@@ -1,4 +1,4 @@
-import { sum, type Takings } from '@burger/domain';
+import { netOf, sum, type Takings } from '@burger/domain';
 import { size } from '@burger/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -20,10 +20,14 @@ function Figure({ label, amount }: { label: string; amount: number }): ReactNode
   );
 }
 
+function Adjustment({ label, amount }: { label: string; amount: number }): ReactNode {
+  return amount !== 0 && <AmountRow variant="note" label={label} amount={amount} />;
+}
+
 export function TakingsFigures({ takings }: { takings: Takings }): ReactNode {
   const { t } = useI18n();
   const { methods, topUps } = takings;
-  const net = sum(methods.map((row) => row.taken - row.refundedToOriginal - row.refundedToBalance));
+  const net = sum(methods.map(netOf));
   return (
     <>
       <Row wrap gap="md">
@@ -33,19 +37,17 @@ export function TakingsFigures({ takings }: { takings: Takings }): ReactNode {
       </Row>
       <Card>
         <Heading>{t('staff.takings.byMethod')}</Heading>
-        {methods.map(({ method, count, taken, refundedToOriginal, refundedToBalance }) => (
+        {methods.map(({ method, count, taken, refundedToOriginal, refundedToBalance, takenFromBalance }) => (
           <Column key={method}>
             <AmountRow label={`${t(`common.method.${method}`)} (${count})`} amount={taken} />
-            {refundedToOriginal > 0 && (
-              <AmountRow variant="note" label={t('staff.takings.toOriginal')} amount={-refundedToOriginal} />
-            )}
-            {refundedToBalance > 0 && (
-              <AmountRow variant="note" label={t('staff.takings.toBalance')} amount={-refundedToBalance} />
-            )}
+            <Adjustment label={t('staff.takings.toOriginal')} amount={-refundedToOriginal} />
+            <Adjustment label={t('staff.takings.toBalance')} amount={-refundedToBalance} />
+            <Adjustment label={t('staff.takings.fromBalance')} amount={takenFromBalance} />
           </Column>
         ))}
         <AmountRow variant="total" label={t('staff.takings.net')} amount={net} />
         <AmountRow label={t('staff.takings.topUps', { total: topUps.count })} amount={topUps.taken} />
+        <Adjustment label={t('staff.takings.toOriginal')} amount={-topUps.refunded} />
       </Card>
     </>
   );
