@@ -52,13 +52,13 @@ export async function sendMessage(
 ): Promise<ChatMessage> {
   const { order, isStaff } = await reachChat(ctx, sender, orderId);
   return ctx.transaction(async () => {
-    // One message at a time, so that they commit in the order in which they are numbered.
-    await (isStaff ? lockAccount : lockLiveAccount)(ctx, order.userId);
     const { id, isNew } = key
       ? await claimKey(ctx, { userId: sender.id, key }, { orderId, input })
       : { id: randomUUID(), isNew: true };
     if (!isNew) return findMessage(ctx, orderId, id);
 
+    // One message at a time, so that they commit in the order in which they are numbered.
+    await (isStaff ? lockAccount : lockLiveAccount)(ctx, order.userId);
     const photoKey = input.photoKey || null;
     if (photoKey) await attachPhoto(ctx, photoKey, sender.id, orderId);
     const [row] = await ctx.db

@@ -72,14 +72,11 @@ async function applyAnswer(ctx: Context, checkout: CheckoutRow, answer: ChargeAn
   const payment = await lockPayment(ctx, checkout.id);
   if (payment.capturedAt || answer === 'unknown') return;
 
-  if (answer === 'missing') {
+  if (answer === 'missing' || answer.state === 'held') {
     if (isOlderThan(ctx.clock, checkout.createdAt, LOST_AFTER))
       await failCheckout(ctx, checkout, 'processor_unavailable');
-    if (isOlderThan(ctx.clock, checkout.createdAt, NEVER_ARRIVES_AFTER))
+    if (answer === 'missing' && isOlderThan(ctx.clock, checkout.createdAt, NEVER_ARRIVES_AFTER))
       await updatePayment(ctx, payment.id, { status: 'failed' });
-  } else if (answer.state === 'held') {
-    if (isOlderThan(ctx.clock, checkout.createdAt, LOST_AFTER))
-      await failCheckout(ctx, checkout, 'processor_unavailable');
   } else if (answer.state === 'paid') {
     await acceptMoney(ctx, checkout, payment, answer);
   } else if (answer.state === 'failed') {

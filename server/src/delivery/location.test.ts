@@ -7,8 +7,9 @@ const restaurant = useRestaurant();
 const door = { lat: 24.72, lng: 46.67 };
 const onTheRoad = { lat: 24.7, lng: 46.68, heading: 330 };
 
-async function readyDelivery() {
-  const [customer, driver] = [await restaurant.signIn(), await restaurant.signIn('driver')];
+async function readyDelivery({ toTheDriver = false } = {}) {
+  const driver = await restaurant.signIn('driver');
+  const customer = toTheDriver ? driver : await restaurant.signIn();
   const address = (await customer.post('/addresses', { label: 'Home', ...door })).body;
   const request = restaurant.request(applePay(), 2, { fulfilment: 'delivery', addressId: address.id }, 5900);
   const { orderId } = (await customer.post('/checkouts', request)).body;
@@ -100,4 +101,10 @@ test("a replaced driver is no longer shown, and does not hear the new one's loca
   expect((await customer.get(path)).body.location).toBeNull();
   expect((await successor.post(path, onTheRoad)).status).toBe(200);
   expect(await heard()).toEqual([]);
+});
+
+test('a driver who has delivered their own order still sees its address', async () => {
+  const { driver, orderId } = await readyDelivery({ toTheDriver: true });
+  for (const status of ['out_for_delivery', 'completed']) await restaurant.move(orderId, status);
+  expect((await driver.get(`/orders/${orderId}`)).body).toMatchObject({ status: 'completed', address: door });
 });

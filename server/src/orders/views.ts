@@ -26,7 +26,7 @@ function hideFrom(reader: Reader, row: OrderRow, payerIds: Map<string, string>, 
     .filter(({ paymentId }) => payerIds.get(paymentId) === reader.id)
     .map((refund) => ({ ...refund, reason: '' }));
   const own = { ...order, payments, refunds, driver: isActive(order.status) ? order.driver : null };
-  if (part === 'customer') return own;
+  if (row.userId === reader.id) return own;
   if (part === 'driver' && isActive(order.status)) return own;
   return {
     ...own,
