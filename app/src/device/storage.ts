@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { profile } from './profile';
 
-const scoped = (key: string): string => `${profile ?? 'burger'}:${key}`;
+export const scoped = (key: string): string => `${profile ?? 'burger'}:${key}`;
 
 /** AsyncStorage, kept apart for each of the demo's profiles. */
 export const storage = {

@@ -1,22 +1,33 @@
+import { onSavedElsewhere, onTabFocus } from '../device/otherTabs';
 import { secrets } from '../device/secrets';
 import { storage } from '../device/storage';
 import { restored, store, type RootState } from './index';
+import type { SessionState } from './session';
 
 type SliceName = keyof RootState;
 
 const TOKEN = 'token';
-const sliceNames = Object.keys(store.getState()) as SliceName[];
+const defaults = store.getState();
+const sliceNames = Object.keys(defaults) as SliceName[];
 
 let writes: Promise<unknown> = Promise.resolve();
 
-async function readSlice(name: SliceName): Promise<object | undefined> {
+async function readSaved(name: SliceName): Promise<object | undefined> {
   try {
     const saved = await storage.getItem(name);
     // Spread over the defaults, so that a field added in a later release has a value.
-    return saved ? { ...store.getState()[name], ...JSON.parse(saved) } : undefined;
+    return saved ? { ...defaults[name], ...JSON.parse(saved) } : undefined;
   } catch {
     return undefined;
   }
+}
+
+async function readSlice(name: SliceName): Promise<object | undefined> {
+  if (name !== 'session') return readSaved(name);
+  const [token, saved] = await Promise.all([secrets.getItem(TOKEN).catch(() => null), readSaved(name)]);
+  // The keychain outlives an uninstall, so a token counts only beside its user.
+  const { user }: Partial<SessionState> = saved ?? {};
+  return token && user ? { token, user } : undefined;
 }
 
 async function writeSlice(name: SliceName, state: RootState): Promise<void> {
@@ -27,26 +38,39 @@ async function writeSlice(name: SliceName, state: RootState): Promise<void> {
 }
 
 export async function restoreStore(): Promise<void> {
-  const [token, entries] = await Promise.all([
-    secrets.getItem(TOKEN).catch(() => null),
-    Promise.all(sliceNames.map(async (name) => [name, await readSlice(name)])),
-  ]);
-  const saved: Partial<RootState> = Object.fromEntries(entries);
-  // The keychain outlives an uninstall, so a token counts only beside its user.
-  const user = saved.session?.user;
-  store.dispatch(restored({ ...saved, session: token && user ? { token, user } : undefined }));
+  const entries = await Promise.all(sliceNames.map(async (name) => [name, await readSlice(name)]));
+  store.dispatch(restored(Object.fromEntries(entries)));
 }
 
-/** Saves each slice as it changes, until the returned function is called. */
+/** Saves each slice as it changes, and takes up what other tabs save, until the returned function is called. */
 export function persistStore(): () => void {
   let previous = store.getState();
-  return store.subscribe(() => {
+  let takingUp: SliceName | undefined;
+  const stopSaving = store.subscribe(() => {
     const state = store.getState();
-    for (const name of sliceNames.filter((slice) => state[slice] !== previous[slice])) {
+    for (const name of sliceNames.filter((slice) => slice !== takingUp && state[slice] !== previous[slice])) {
       writes = writes.then(() => writeSlice(name, state)).catch(console.error);
     }
     previous = state;
   });
+
+  async function takeUp(name: SliceName): Promise<void> {
+    await writes;
+    const saved = await readSlice(name);
+    takingUp = name;
+    store.dispatch(restored({ ...store.getState(), [name]: saved }));
+    takingUp = undefined;
+  }
+  const listening = new AbortController();
+  for (const name of sliceNames) {
+    // Following a payment closes its key, so that waits until the customer has left the tab that is sending it.
+    if (name === 'payment') onTabFocus(() => void takeUp(name), listening.signal);
+    else onSavedElsewhere(name, () => void takeUp(name), listening.signal);
+  }
+  return () => {
+    stopSaving();
+    listening.abort();
+  };
 }
 
 /** Resolves once every change so far is on the device. */
