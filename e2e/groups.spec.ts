@@ -100,6 +100,35 @@ test('a group of three, paying by card, Apple Pay and balance, gets its food', a
   for (const page of pages) await expect(page.getByTestId('order-status')).toHaveText('Completed');
 });
 
+test("a cart sent again after a lost answer joins the share once, and a new address becomes the group's", async ({
+  demo,
+  openAs,
+}) => {
+  const { counter, host, path } = await paidGroup(demo, {});
+  await host.put(`${path}/lines`, { lines: [counter.line('Double Smash')] });
+  const { lat, lng } = (await host.get('/branch')).body;
+  const page = await openAs(host, {
+    permissions: ['geolocation'],
+    geolocation: { latitude: lat + 0.01, longitude: lng },
+  });
+  await page.route('**/lines', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await addBurger(page, 'Add to the group order');
+  const share = async () => (await host.get(path)).body.participants[0].lines.map(({ nameEn }) => nameEn);
+  await expect.poll(share).toHaveLength(2);
+
+  await page.reload();
+  await press(page, 'Add to the group order');
+  await expect(page.getByTestId('group-code')).toBeVisible();
+  expect(await share()).toEqual(['Double Smash', 'Classic Burger']);
+
+  await page.getByRole('radio', { name: 'Delivery' }).click();
+  await press(page, 'Add an address', 'Use my location');
+  await page.getByLabel('Address name').fill('Office');
+  await press(page, 'Save address');
+  await expect(page.getByRole('radio', { name: /Office/ })).toBeChecked();
+  expect((await host.get(path)).body).toMatchObject({ fulfilment: 'delivery', address: { label: 'Office' } });
+});
+
 test('a sold-out line is named, and withdrawing, leaving, removal and cancelling each refund', async ({
   demo,
   openAs,

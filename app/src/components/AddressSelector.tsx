@@ -1,6 +1,6 @@
 import { isInZone } from '@burger/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useI18n } from '../locales';
 import { useAddresses } from '../queries/addresses';
@@ -12,13 +12,29 @@ import { QueryState } from './QueryState';
 
 type Props = { addressId: string | null | undefined; onChange: (addressId: string) => void };
 
+/** An address that is added from here is chosen too. */
 export function AddressSelector({ addressId, onChange }: Props): ReactNode {
   const i18n = useI18n();
   const { t, errorText } = i18n;
   const navigation = useNavigation();
   const branch = useBranch().data;
+  const saved = useAddresses();
+
+  const knownIds = useRef<string[]>(undefined);
+  const chooseNew = useEffectEvent(onChange);
+  useEffect(() => {
+    const added = saved.data?.find(({ id }) => knownIds.current?.includes(id) === false);
+    if (!added) return;
+    knownIds.current = undefined;
+    chooseNew(added.id);
+  }, [saved.data]);
+  function addAddress(): void {
+    knownIds.current = saved.data?.map(({ id }) => id);
+    navigation.navigate('AddressPicker');
+  }
+
   return (
-    <QueryState query={useAddresses()}>
+    <QueryState query={saved}>
       {(addresses) => (
         <View>
           {addresses.length > 0 && (
@@ -39,11 +55,7 @@ export function AddressSelector({ addressId, onChange }: Props): ReactNode {
               })}
             </View>
           )}
-          <ListRow
-            icon="map-marker-plus-outline"
-            label={t('delivery.addAddress')}
-            onPress={() => navigation.navigate('AddressPicker')}
-          />
+          <ListRow icon="map-marker-plus-outline" label={t('delivery.addAddress')} onPress={addAddress} />
         </View>
       )}
     </QueryState>

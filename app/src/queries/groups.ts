@@ -11,6 +11,8 @@ import {
   takeGroupStep,
   type GroupStep,
 } from '../api/groups';
+import { store } from '../store';
+import { cartSentToShare } from '../store/cart';
 import { queryClient, type Mutation } from './client';
 import { useMe } from './me';
 import { useRefreshOn } from './socket';
@@ -50,12 +52,21 @@ export const useOpenGroups = (): UseQueryResult<GroupOrder[]> => useLive('open',
 
 export const useJoinGroup = (): Change<string> => useChange(joinGroup);
 
+/** After a lost answer the share may hold the cart already, and a retry must replace that copy. */
+function linesBeforeCart({ id, lines }: Participant): Line[] {
+  const { sentTo } = store.getState().cart;
+  if (sentTo?.participantId === id) return lines.slice(0, sentTo.length);
+  store.dispatch(cartSentToShare({ participantId: id, length: lines.length }));
+  return lines;
+}
+
 /** Adds the cart's lines to the person's share, starting a group if none is given. */
 export function useAddCartToGroup(): Change<{ cart: Cart; group?: GroupOrder }> {
   const me = useMe();
   return useChange(async ({ cart: { lines, fulfilment, addressId }, group: joined }) => {
     const group = joined ?? (await startGroup({ fulfilment, addressId }));
-    return setGroupLines(group.id, [...(participantOf(group, me.id)?.lines ?? []), ...lines]);
+    const share = participantOf(group, me.id);
+    return setGroupLines(group.id, [...(share ? linesBeforeCart(share) : []), ...lines]);
   });
 }
 

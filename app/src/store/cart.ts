@@ -13,7 +13,10 @@ export type CartChoices = {
   gift?: Gift;
 };
 
-export type CartState = CartChoices & { ownerId?: string; lines: CartLine[] };
+/** How many lines a share had before this cart was first sent to it. */
+type ShareMark = { participantId: string; length: number };
+
+export type CartState = CartChoices & { ownerId?: string; lines: CartLine[]; sentTo?: ShareMark };
 
 /** By the key of each line. */
 export type Quantities = Record<string, number>;
@@ -62,6 +65,7 @@ export const cartSlice = createSlice({
         .filter(({ qty }) => qty > 0),
     }),
     cartChanged: (state, { payload }: PayloadAction<Partial<CartChoices>>) => ({ ...state, ...payload }),
+    cartSentToShare: (state, { payload }: PayloadAction<ShareMark>) => ({ ...state, sentTo: payload }),
     linesAdded: {
       prepare: withKeys,
       reducer(state, { payload }: PayloadAction<CartLine[]>) {
@@ -72,6 +76,7 @@ export const cartSlice = createSlice({
       prepare: withKeys,
       reducer(state, { payload }: PayloadAction<CartLine[]>) {
         state.lines = mergedAll([], payload);
+        delete state.sentTo;
       },
     },
     /** Replaces the line with this key, or adds it if it has gone. */
@@ -82,6 +87,7 @@ export const cartSlice = createSlice({
     },
     lineRemoved(state, { payload }: PayloadAction<string>) {
       state.lines = state.lines.filter(({ key }) => key !== payload);
+      if (state.lines.length === 0) delete state.sentTo;
     },
     lineRestored(state, { payload }: PayloadAction<{ line: CartLine; position: number }>) {
       state.lines = merged(state.lines, payload.line, payload.position);
@@ -97,6 +103,7 @@ export const {
   cartCleared,
   cartPaid,
   cartChanged,
+  cartSentToShare,
   linesAdded,
   linesReplaced,
   lineEdited,
