@@ -62,6 +62,20 @@ test('cancelling says first that the money goes to the balance, and then returns
   expect((await sara.get('/wallet')).body.balanceHalalas).toBe(10_000);
 });
 
+test("a usual reason for a rejection is read in the customer's language, and any other as typed", async ({
+  demo,
+  openAs,
+}) => {
+  const counter = await openCounter(demo);
+  const sara = await demo.signIn();
+  const shownAs = { 'The kitchen is too busy': 'ضغط طلبات في المطبخ', 'No buns': 'No buns' };
+  for (const [rejectReason, shown] of Object.entries(shownAs)) {
+    const path = `/orders/${await counter.order(sara)}`;
+    await counter.staff.post(`${path}/status`, { status: 'rejected', rejectReason });
+    await expect((await openAs(sara, { path, locale: 'ar' })).getByText(shown)).toBeVisible();
+  }
+});
+
 test('an order is followed live, and rated once when it is complete', async ({ demo, openAs }) => {
   const counter = await openCounter(demo);
   const sara = await demo.signIn();

@@ -7,6 +7,7 @@ import { Column, Row } from '../../../components/Stack';
 import { StatusPill } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
 import { useI18n } from '../../../locales';
+import { reasonText } from '../../../locales/reasonText';
 import { useServerNow } from '../../../queries/branch';
 
 function Eta({ order }: { order: Order }): ReactNode {
@@ -30,7 +31,8 @@ function Eta({ order }: { order: Order }): ReactNode {
 
 function Reason({ order: { status, rejectReason } }: { order: Order }): ReactNode {
   const { t } = useI18n();
-  if (rejectReason) return <Text align="center">{t('orders.reason', { reason: rejectReason })}</Text>;
+  if (rejectReason)
+    return <Text align="center">{t('orders.reason', { reason: reasonText(rejectReason, t) })}</Text>;
   return status === 'rejected' && <Text align="center">{t('orders.unanswered')}</Text>;
 }
 

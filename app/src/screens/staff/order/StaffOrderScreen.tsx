@@ -11,6 +11,7 @@ import { Screen } from '../../../components/Screen';
 import { Column, Row } from '../../../components/Stack';
 import { Heading, Text } from '../../../components/Text';
 import { useI18n } from '../../../locales';
+import { reasonText } from '../../../locales/reasonText';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useOrder } from '../../../queries/orders';
 import { Ticket } from '../ticket/Ticket';
@@ -51,7 +52,7 @@ function OrderDetails({ order }: { order: Order }): ReactNode {
     <Row wrap gap="lg" style={styles.columns}>
       <Column gap="lg" style={styles.column}>
         {isCalledOff(order.status) && order.rejectReason ? (
-          <Banner tone="warning" title={t('staff.reason')} message={order.rejectReason} />
+          <Banner tone="warning" title={t('staff.reason')} message={reasonText(order.rejectReason, t)} />
         ) : null}
         <Ticket order={order} />
         {order.customer && <ChatButton orderId={order.id} />}

@@ -1,4 +1,4 @@
-import type { PaymentMethod, Refund } from '@burger/domain';
+import { isStillOwed, type PaymentMethod, type Refund } from '@burger/domain';
 import type { ReactNode } from 'react';
 import { ErrorBanner } from '../../../components/Banner';
 import { PillButton } from '../../../components/PillButton';
@@ -6,6 +6,7 @@ import { Column, Row } from '../../../components/Stack';
 import { Tag } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
 import { useI18n } from '../../../locales';
+import { reasonText } from '../../../locales/reasonText';
 import { useSendRefundToBalance } from '../../../queries/staff';
 
 const statusTones = { pending: 'warning', succeeded: 'success', failed: 'danger' } as const;
@@ -30,11 +31,11 @@ export function RefundRow({ refund, method, payer, byName }: Props): ReactNode {
         />
       </Row>
       {payer && <Text>{t('staff.refund.share', { name: payer })}</Text>}
-      {reason ? <Text>{reason}</Text> : null}
+      {reason ? <Text>{reasonText(reason, t)}</Text> : null}
       <Text variant="label" color="muted">
         {facts.join(' · ')}
       </Text>
-      {status === 'failed' && !replacedById && (
+      {isStillOwed(refund) && (
         <Row>
           <PillButton
             small

@@ -15,16 +15,12 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { FilterPills } from '../../../components/FilterPills';
 import { FormField } from '../../../components/FormField';
 import { useI18n } from '../../../locales';
+import { usualReasons } from '../../../locales/reasonText';
 import { RefundTargets } from '../refunds/RefundTargets';
 import { StockSwitches } from './SoldOut';
 import { useStaffMove } from './useStaffMove';
 
 const formSchema = z.object({ reason: reasonSchema.min(1, 'reason_required') });
-
-const usualReasons = {
-  rejected: ['soldOut', 'busy', 'closing'],
-  cancelled: ['asked', 'soldOut', 'noShow', 'undelivered'],
-} as const;
 
 type Props = { order: Order; status: 'rejected' | 'cancelled'; onClose: () => void };
 
