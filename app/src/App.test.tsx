@@ -10,7 +10,7 @@ import { persisted, queryClient } from './queries/client';
 import { signOut } from './queries/me';
 import { store } from './store';
 import { openApp, restartApp } from './testing/app';
-import { keychain } from './testing/device';
+import { keychain, returnToApp } from './testing/device';
 import { customer } from './testing/fixtures';
 import { refuse, unreachable } from './testing/server';
 import { currentSocket, serverEmits } from './testing/socket';
@@ -46,7 +46,7 @@ test('an answer that arrives after a sign-out changes nothing', async () => {
 });
 
 test('drafts that have lost their sign-in are not left for the next one', async () => {
-  await openApp({ user: null, saved: { drafts: { order: 'Ring twice' } } });
+  await openApp({ user: null, saved: { drafts: { order: { text: 'Ring twice' } } } });
   await waitFor(async () => expect(await storage.getItem('drafts')).toBe('{}'));
 });
 
@@ -131,4 +131,17 @@ test('a link is forgotten once followed, so that a change of language does not o
   jest.mocked(clearInitialURL).mockClear();
   fireEvent.press(back);
   await waitFor(() => expect(clearInitialURL).toHaveBeenCalled());
+});
+
+test('a reminder is dropped once its order is found to have ended while the app was away', async () => {
+  await openApp({ answers: { 'GET /orders/gone': { status: 'cancelled', eta: null } } });
+  await connected();
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  jest
+    .mocked(Notifications.getAllScheduledNotificationsAsync)
+    .mockResolvedValueOnce([{ identifier: 'eta:gone' }]);
+  await returnToApp();
+  await waitFor(() =>
+    expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('eta:gone'),
+  );
 });

@@ -47,6 +47,10 @@ export async function notify(
   });
 }
 
+export async function scheduledKeys(): Promise<string[]> {
+  return (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier);
+}
+
 export const cancelNotification = (key: string): Promise<void> =>
   Notifications.cancelScheduledNotificationAsync(key);
 

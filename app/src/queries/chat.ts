@@ -14,7 +14,7 @@ import { fetchInbox, fetchMessages, markRead, postMessage } from '../api/chat';
 import { uploadPhoto } from '../api/media';
 import type { PickedPhoto } from '../device/photos';
 import { store } from '../store';
-import { draftSent } from '../store/drafts';
+import { draftLeft, draftSent } from '../store/drafts';
 import { queryClient, paged, type Mutation } from './client';
 import { useOnline } from './connection';
 import { useMe } from './me';
@@ -72,22 +72,18 @@ export function useMarkRead(orderId: string, isOnScreen: boolean): void {
   }, [isLooking, online, lastUnreadId, mutate]);
 }
 
-type Attempt = Draft & { key: string; photoKey?: string };
-
-/** By order. Kept outside the screen, since the draft outlives it too. */
-const unconfirmed = new Map<string, Attempt>();
+const uploaded = new WeakMap<PickedPhoto, string>();
 
 /** Sending the same draft again reuses its upload and its key, so a retry can never double it. */
 export function useSendMessage(orderId: string): Mutation<Draft, void> {
   return useMutation({
     async mutationFn({ text, photo }) {
-      const earlier = unconfirmed.get(orderId);
-      const attempt: Attempt =
-        earlier?.text === text && earlier.photo === photo ? earlier : { text, photo, key: nanoid() };
-      unconfirmed.set(orderId, attempt);
-      if (photo) attempt.photoKey ??= await uploadPhoto(photo, () => {});
-      await postMessage(orderId, { body: text, photoKey: attempt.photoKey }, attempt.key);
-      unconfirmed.delete(orderId);
+      if (photo && !uploaded.has(photo)) uploaded.set(photo, await uploadPhoto(photo, () => {}));
+      const photoKey = photo ? uploaded.get(photo) : undefined;
+      const earlier = store.getState().drafts[orderId]?.unconfirmed;
+      const key = earlier?.text === text && earlier.photoKey === photoKey ? earlier.key : nanoid();
+      store.dispatch(draftLeft({ orderId, key, text, photoKey }));
+      await postMessage(orderId, { body: text, photoKey }, key);
       store.dispatch(draftSent({ orderId, text }));
     },
     onSuccess: refreshChats,

@@ -1,9 +1,9 @@
-import { SECOND, type PushMessage } from '@burger/domain';
+import { SECOND } from '@burger/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { fetchOrder } from '../api/orders';
 import { onSocketEvent } from '../api/socket';
-import { areNotificationsBlocked, cancelNotification, notify } from '../device/notifications';
+import { areNotificationsBlocked, cancelNotification, notify, scheduledKeys } from '../device/notifications';
 import { createLocalPush } from '../device/push';
 import { useI18n, type Translator } from '../locales';
 import { useAppSelector } from '../store';
@@ -12,6 +12,7 @@ import { queryClient } from './client';
 
 export const pushService = createLocalPush((listener) => onSocketEvent('push', listener));
 
+const REMINDER = 'eta:';
 const blockedKey = ['notifications-blocked'];
 
 /** Asks the phone for permission while `needed`, unless notifications are switched off. */
@@ -32,10 +33,25 @@ export function useNotificationsBlocked(): boolean {
 }
 
 /** A closed app hears nothing, so the phone itself reminds at the promised time, unless the wait ends sooner. */
-export async function updateEtaReminder({ orderId, title }: PushMessage, { t }: Translator): Promise<void> {
-  const { eta, status, fulfilment } = await fetchOrder(orderId);
-  const key = `eta:${orderId}`;
+export async function updateEtaReminder(orderId: string, { t }: Translator): Promise<void> {
+  const { eta, status, fulfilment, number } = await fetchOrder(orderId);
+  const key = REMINDER + orderId;
   const seconds = eta ? Math.round((Date.parse(eta) - +serverNow()) / SECOND) : 0;
   if (seconds <= 0 || (fulfilment === 'pickup' && status === 'ready')) return cancelNotification(key);
-  return notify({ key, orderId, title, body: t(`notices.due.${fulfilment}`) }, seconds);
+  return notify(
+    { key, orderId, title: t('common.orderNumber', { number }), body: t(`notices.due.${fulfilment}`) },
+    seconds,
+  );
+}
+
+/** A missed push may have ended a wait. As a query, this runs on each connection and return to the app. */
+export function useEtaReminderReview(): void {
+  const i18n = useI18n();
+  useQuery({
+    queryKey: ['reminders'],
+    async queryFn() {
+      const keys = (await scheduledKeys()).filter((key) => key.startsWith(REMINDER));
+      return Promise.all(keys.map((key) => updateEtaReminder(key.slice(REMINDER.length), i18n)));
+    },
+  });
 }

@@ -9,7 +9,7 @@ import {
   type TapTarget,
 } from '../../../device/notifications';
 import { useI18n } from '../../../locales';
-import { pushService, updateEtaReminder } from '../../../queries/push';
+import { pushService, updateEtaReminder, useEtaReminderReview } from '../../../queries/push';
 import { store, useAppSelector } from '../../../store';
 
 /** Reminders outlive the app, but neither the sign-in nor the setting. */
@@ -31,9 +31,10 @@ export function OrderNotices(): ReactNode {
     const { title, body, orderId } = message;
     showToast({ kind: 'info', title, message: body, onPress: () => open({ orderId }) });
     notify({ key: `status:${orderId}`, title, body, orderId }).catch(console.warn);
-    updateEtaReminder(message, i18n).catch(console.warn);
+    updateEtaReminder(orderId, i18n).catch(console.warn);
   });
 
+  useEtaReminderReview();
   useEffect(() => onNotificationTap((target) => onTap(target)), []);
   useEffect(() => {
     if (!wanted) return;

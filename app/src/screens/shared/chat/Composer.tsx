@@ -24,7 +24,7 @@ export function Composer({ orderId }: { orderId: string }): ReactNode {
   const online = useOnline();
   const sending = useSendMessage(orderId);
   const dispatch = useAppDispatch();
-  const typed = useAppSelector((state) => state.drafts[orderId] ?? '');
+  const typed = useAppSelector((state) => state.drafts[orderId]?.text ?? '');
   const [photo, setPhoto] = useState<PickedPhoto | null>(null);
   const [photoError, setPhotoError] = useState<unknown>();
 

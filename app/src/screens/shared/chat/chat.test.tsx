@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addNotificationResponseReceivedListener, scheduleNotificationAsync } from 'expo-notifications';
 import { openApp, restartApp } from '../../../testing/app';
+import { timesOut } from '../../../testing/server';
 import { serverEmits } from '../../../testing/socket';
 
 const reply = {
@@ -51,4 +52,17 @@ test('with notifications off, a reply raises no notice', async () => {
   await serverEmits('chat:message', { ...reply, orderId: 'o2' });
   expect(screen.queryByText('Which car?')).toBeNull();
   expect(scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+test('a message whose answer was lost goes again under the same key, also after a restart', async () => {
+  const route = 'POST /orders/o1/messages';
+  const { callsTo } = await openApp({ answers: { ...answers, [route]: timesOut }, link });
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'At the gate');
+  for (const sends of [1, 2]) {
+    fireEvent.press(await screen.findByRole('button', { name: 'Send' }));
+    await waitFor(() => expect(callsTo(route)).toHaveLength(sends));
+    await restartApp();
+  }
+  const [first, second] = callsTo(route).map(({ headers }) => headers['Idempotency-Key']);
+  expect([first, second]).toEqual([expect.any(String), first]);
 });
