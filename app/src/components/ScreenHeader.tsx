@@ -12,20 +12,16 @@ export type HeaderProps = {
   subtitle?: string;
   /** Icon buttons or a small pill at the end of the header. */
   actions?: ReactNode;
-  /** Replaces going back one screen. */
-  onBack?: () => void;
 };
 
 /** A tab has a large title; a screen opened above the tabs has a back arrow. */
-export function ScreenHeader({ title, subtitle, actions, onBack }: HeaderProps): ReactNode {
+export function ScreenHeader({ title, subtitle, actions }: HeaderProps): ReactNode {
   const { t } = useI18n();
   const navigation = useNavigation();
   const stacked = navigation.getState()?.type === 'stack';
   return (
     <Row gap="xs" style={[styles.header, stacked && styles.stacked]}>
-      {stacked && (
-        <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack ?? navigation.goBack} />
-      )}
+      {stacked && <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />}
       <Column fill>
         <Heading aria-level={1} variant={stacked ? 'heading' : 'title'} numberOfLines={3}>
           {title}

@@ -14,32 +14,20 @@ type Props = {
   min: number;
   max: number;
   step?: number;
-  /** When given, the minus becomes a bin at the minimum. */
-  onRemove?: () => void;
   disabled?: boolean;
 };
 
-export function Stepper({
-  label,
-  value,
-  onChange,
-  min,
-  max,
-  step = 1,
-  onRemove,
-  disabled,
-}: Props): ReactNode {
+export function Stepper({ label, value, onChange, min, max, step = 1, disabled }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useI18n();
-  const removes = onRemove !== undefined && value <= min;
   return (
     <View role="group" aria-label={label} style={styles.pill}>
       <IconButton
-        icon={removes ? 'trash-can-outline' : 'minus'}
+        icon="minus"
         color="green"
-        label={t(removes ? 'common.removeNamed' : 'common.decrease', { name: label })}
-        disabled={disabled || (!removes && value <= min)}
-        onPress={removes ? onRemove : () => onChange(Math.max(min, value - step))}
+        label={t('common.decrease', { name: label })}
+        disabled={disabled || value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
       />
       <Text bold align="center" aria-live="polite" style={styles.value}>
         {value}

@@ -1,11 +1,6 @@
 import { largestText, type ColorName, type TextSize, type Tone } from '@burger/theme';
 import { createContext, use, type ReactNode } from 'react';
-import {
-  Text as NativeText,
-  Platform,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { useTheme } from './theme';
 
 export type TextProps = NativeTextProps & {
@@ -15,7 +10,7 @@ export type TextProps = NativeTextProps & {
   color?: ColorName;
   /** The text colour of a pill or banner, in place of `color`. */
   tone?: Tone;
-  align?: 'start' | 'center' | 'end';
+  align?: 'start' | 'center';
   /** For phone numbers, card numbers and codes, which read left to right in Arabic too. */
   ltr?: boolean;
 };
@@ -25,12 +20,8 @@ export const TextLimit = createContext<number>(largestText.page);
 
 const boldVariants: TextSize[] = ['heading', 'title', 'display'];
 
-// Left and right follow the layout's direction on a phone; the browser has its own word for the end.
-const alignments = {
-  start: 'left',
-  center: 'center',
-  end: (Platform.OS === 'web' ? 'end' : 'right') as TextStyle['textAlign'],
-} as const;
+// React Native mirrors `left` in a right-to-left layout.
+const alignments = { start: 'left', center: 'center' } as const;
 
 export function Text({
   variant = 'body',

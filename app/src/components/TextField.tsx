@@ -1,4 +1,4 @@
-import { largestText, opacity, radius, size, space } from '@burger/theme';
+import { largestText, radius, size, space } from '@burger/theme';
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { useI18n } from '../locales';
@@ -55,7 +55,6 @@ export function TextField({
           styles.pill,
           tinted && styles.tinted,
           input.multiline && styles.box,
-          input.editable === false && styles.disabled,
           focused && styles.focused,
           Boolean(error) && styles.invalid,
         ]}
@@ -115,7 +114,6 @@ const useStyles = makeStyles(({ colors, type }) => ({
   },
   tinted: { backgroundColor: colors.tint, borderColor: colors.tint },
   box: { borderRadius: radius.card },
-  disabled: { opacity: opacity.disabled },
   focused: {
     borderColor: colors.green,
     outlineColor: colors.green,

@@ -15,7 +15,7 @@ export type Attempt = Progress & {
   key: string;
   userId: string;
   target: PayTarget;
-  /** What the cart held when it was sent. */
+  /** What the cart held when it was sent. A saved attempt may lack it. */
   quantities?: Quantities;
 };
 

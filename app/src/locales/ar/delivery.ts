@@ -35,7 +35,4 @@ export const delivery: Translation<typeof english> = {
   floor: 'الدور',
   notes: 'ملاحظات للمندوب',
   saveAddress: 'حفظ العنوان',
-  discardTitle: 'الخروج دون حفظ؟',
-  discard: 'خروج',
-  keepEditing: 'متابعة التعديل',
 };

@@ -11,9 +11,6 @@ export const editor: Translation<typeof english> = {
   search: 'ابحث بالاسم',
   noMatch: 'لا توجد نتائج',
   noMatchHelp: 'جرّب حروفًا أقل، بالعربية أو الإنجليزية.',
-  discardTitle: 'تتجاهل التعديلات؟',
-  discard: 'تجاهل',
-  keepEditing: 'أكمل التعديل',
   riyadhTime: 'بتوقيت الرياض.',
   photo: {
     add: 'أضف صورة',

@@ -69,14 +69,14 @@ export const errors: Translation<typeof english> = {
 
   idempotency_key_required: 'تعذر إرسال العملية. حدّث التطبيق وحاول مرة ثانية.',
   idempotency_key_reused: 'رقم هذه العملية مستخدم من قبل. حاول مرة ثانية.',
-  cash_pickup_only: 'الدفع كاش متاح لطلبات الاستلام فقط.',
+  cash_pickup_only: 'الدفع نقدًا متاح لطلبات الاستلام فقط.',
   method_not_allowed: 'طريقة الدفع هذه غير متاحة لهذه العملية.',
   cards_unavailable: 'الدفع بالبطاقة غير متاح في المطعم حاليًا.',
   card_required: 'اختر بطاقة محفوظة أو أدخل بطاقة جديدة.',
   card_amount_too_small: 'أقل مبلغ للدفع بالبطاقة ريال واحد. اختر طريقة دفع ثانية.',
   balance_too_low: 'رصيدك ما يكفي.',
   topup_out_of_range: 'مبلغ الشحن من 10 إلى 2,000 ر.س.',
-  too_many_cash_orders: 'الحد الأقصى 5 طلبات كاش غير مكتملة.',
+  too_many_cash_orders: 'الحد الأقصى 5 طلبات نقدية غير مكتملة.',
   too_many_declines: 'توقف الدفع بالبطاقة مؤقتًا بعد 10 عمليات مرفوضة خلال ساعة.',
 
   card_declined: 'البنك رفض العملية، ولم يُخصم أي مبلغ.',

@@ -33,7 +33,4 @@ export const delivery = {
   floor: 'Floor',
   notes: 'Notes for the driver',
   saveAddress: 'Save address',
-  discardTitle: 'Leave without saving?',
-  discard: 'Leave',
-  keepEditing: 'Keep editing',
 };

@@ -8,9 +8,6 @@ export const editor = {
   search: 'Search by name',
   noMatch: 'Nothing by that name',
   noMatchHelp: 'Try fewer letters, in Arabic or English.',
-  discardTitle: 'Discard your changes?',
-  discard: 'Discard',
-  keepEditing: 'Keep editing',
   riyadhTime: 'In Riyadh time.',
   photo: {
     add: 'Add a photo',

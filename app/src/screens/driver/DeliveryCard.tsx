@@ -63,7 +63,7 @@ function Contact({ name, phone, note }: { name: string; phone: string; note?: st
 
 export function DeliveryCard({ order }: { order: Order }): ReactNode {
   const { t } = useI18n();
-  const { address, customer, recipientName, recipientPhone } = order;
+  const { address, customer, recipientName, recipientPhone, giftNote } = order;
   return (
     <Card stripe={statusTones[order.status]} testID={`delivery-${order.number}`}>
       <Row spread wrap>
@@ -78,6 +78,7 @@ export function DeliveryCard({ order }: { order: Order }): ReactNode {
       {recipientName && recipientPhone ? (
         <Contact name={recipientName} phone={recipientPhone} note={t('driver.recipient')} />
       ) : null}
+      {giftNote ? <Banner tone="ready" icon="gift-outline" message={giftNote} /> : null}
       {customer?.phone ? <Contact name={customer.name} phone={customer.phone} /> : null}
       <NextStep order={order} />
       <DeliveryMap order={order} />

@@ -21,6 +21,7 @@ function openRound(status) {
     status,
     address,
     customer,
+    giftNote: 'Happy birthday!',
     lines: [{ qty: 2 }],
   };
   return openApp({
@@ -77,4 +78,9 @@ test('a driver is told when location is switched off, and when a delivery is tak
   server.answers['GET /driver/orders'] = { orders: [] };
   await serverEmits('order:status', { orderId: 'o1', status: 'cancelled' });
   expect(await screen.findByText(/#7 is no longer yours to deliver/)).toBeTruthy();
+});
+
+test("the driver sees a gift's note", async () => {
+  await openRound('ready');
+  expect(await screen.findByText('Happy birthday!')).toBeVisible();
 });

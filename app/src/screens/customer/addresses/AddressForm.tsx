@@ -1,17 +1,15 @@
 import { distanceKm, isInZone, type Address, type Zone } from '@burger/domain';
 import { addressInputSchema } from '@burger/domain/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import { Banner, ErrorBanner } from '../../../components/Banner';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { FormField } from '../../../components/FormField';
 import { PillButton } from '../../../components/PillButton';
 import { Screen } from '../../../components/Screen';
+import { ScreenExit } from '../../../components/ScreenExit';
 import { Column, Row } from '../../../components/Stack';
-import { useLeaveWarning } from '../../../device/leaveWarning';
 import { useI18n } from '../../../locales';
 import { useSaveAddress } from '../../../queries/addresses';
 import { useAppDispatch } from '../../../store';
@@ -20,29 +18,6 @@ import { SpotPicker, type Spot } from './SpotPicker';
 
 const resolver = zodResolver(addressInputSchema.omit({ lat: true, lng: true }));
 const blank = { label: '', line: '', building: '', floor: '', notes: '' };
-
-/** Leaves the screen once saved, and asks before unsaved work is left behind. */
-function Exit({ unsaved, saved }: { unsaved: boolean; saved: boolean }): ReactNode {
-  const { t } = useI18n();
-  const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(unsaved && !saved, ({ data }) => setLeaving(data.action));
-  useLeaveWarning(unsaved && !saved);
-  useEffect(() => {
-    if (saved) navigation.goBack();
-  }, [saved, navigation]);
-  if (!leaving) return null;
-  return (
-    <ConfirmDialog
-      danger
-      title={t('delivery.discardTitle')}
-      confirmLabel={t('delivery.discard')}
-      cancelLabel={t('delivery.keepEditing')}
-      onConfirm={() => navigation.dispatch(leaving)}
-      onDismiss={() => setLeaving(undefined)}
-    />
-  );
-}
 
 function SpotProblem({ spot, zone, submitted }: { spot: Spot; zone: Zone; submitted: boolean }): ReactNode {
   const { t, errorText } = useI18n();
@@ -120,7 +95,7 @@ export function AddressForm({ address, zone }: { address?: Address; zone: Zone }
         </Column>
       </Row>
       <FormField multiline control={control} name="notes" label={t('delivery.notes')} />
-      <Exit
+      <ScreenExit
         unsaved={Object.keys(formState.dirtyFields).length > 0 || (moved !== undefined && pinned)}
         saved={save.isSuccess}
       />

@@ -1,4 +1,4 @@
-import type { MenuItem } from '@burger/domain';
+import { isOrderable, type MenuItem } from '@burger/domain';
 import { size } from '@burger/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -17,11 +17,10 @@ export function FavouriteItem({ item }: { item: MenuItem }): ReactNode {
       <Column fill>
         <ListRow
           testID="favourite"
-
           leading={<Photo photoKey={item.photoKey} size={size.thumbnail} />}
           label={name(item)}
           description={money(item.priceHalalas)}
-          trailing={item.available ? null : <Tag label={t('common.soldOut')} />}
+          trailing={isOrderable(item) ? null : <Tag label={t('common.soldOut')} />}
           onPress={() => navigation.navigate('Item', { itemId: item.id })}
         />
       </Column>

@@ -1,13 +1,13 @@
 import { isOrderable, limits, type MenuItem } from '@burger/domain';
 import { space } from '@burger/theme';
-import { useNavigation } from '@react-navigation/native';
-import { memo, useRef, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type ScrollView } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { FavouriteButton } from '../../../components/FavouriteButton';
 import { PillButton } from '../../../components/PillButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { ScreenExit } from '../../../components/ScreenExit';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Row } from '../../../components/Stack';
 import { Stepper } from '../../../components/Stepper';
@@ -54,7 +54,7 @@ const Header = memo(function Header({ item }: { item: MenuItem }): ReactNode {
 
 function ItemForm({ item, lineKey }: { item: MenuItem; lineKey: string | undefined }): ReactNode {
   const { t, name, money, errorText } = useI18n();
-  const navigation = useNavigation();
+  const [saved, setSaved] = useState(false);
   const draft = useLineDraft(item, lineKey);
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -73,7 +73,7 @@ function ItemForm({ item, lineKey }: { item: MenuItem; lineKey: string | undefin
     if (obstacle === 'note') return scroller.current?.scrollToEnd();
     if (obstacle) return reveal(obstacle.groupId);
     if (!draft.editing) showToast({ message: t('item.added', { name: name(item) }) });
-    navigation.goBack();
+    setSaved(true);
   };
 
   const foot = (
@@ -118,6 +118,7 @@ function ItemForm({ item, lineKey }: { item: MenuItem; lineKey: string | undefin
           error={draft.noteTooLong ? errorText('note_too_long') : undefined}
         />
       </View>
+      <ScreenExit unsaved={draft.noteChanged} saved={saved} />
     </Screen>
   );
 }

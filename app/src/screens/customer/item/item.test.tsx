@@ -43,8 +43,9 @@ const burger: MenuItem = {
 
 const press = async (role: string, name: RegExp) => fireEvent.press(await screen.findByRole(role, { name }));
 
+const menu = { categories: [{ ...named('Beef'), sort: 0 }], items: [burger], offers: [] };
+
 test('an item is customised within its rules, added, and still in the cart after a restart', async () => {
-  const menu = { categories: [{ ...named('Beef'), sort: 0 }], items: [burger], offers: [] };
   await openApp({ answers: { 'GET /menu': menu } });
   await press('button', /^Add Burger/);
 
@@ -65,4 +66,29 @@ test('an item is customised within its rules, added, and still in the cart after
   await restartApp();
   await press('button', /^View cart · 2 items 56\sSAR/);
   expect(await screen.findByText('Cola, No onion, + Cheese')).toBeOnTheScreen();
+});
+
+test('a typed note is not dropped without a question', async () => {
+  await openApp({ answers: { 'GET /menu': menu } });
+  await press('button', /^Add Burger/);
+  fireEvent.changeText(await screen.findByLabelText(/^Note/), 'Cut in half');
+  await press('button', /^Back/);
+  await press('button', /^Keep editing/);
+  expect(screen.getByLabelText(/^Note/)).toHaveDisplayValue('Cut in half');
+
+  await press('radio', /Cola/);
+  await press('button', /^Add to cart/);
+  expect(await screen.findByRole('button', { name: /^View cart/ })).toBeOnTheScreen();
+  expect(store.getState().cart.lines).toMatchObject([{ note: 'Cut in half' }]);
+});
+
+test('a favourite whose required drinks have all run out is sold out', async () => {
+  const drinks = group('drink', 1, 1, { Cola: 0 });
+  drinks.options[0].available = false;
+  const answers = {
+    'GET /menu': { ...menu, items: [{ ...burger, optionGroups: [drinks] }] },
+    'GET /favourites': { itemIds: ['Burger'], usuals: [] },
+  };
+  await openApp({ answers, link: 'burger://favourites' });
+  expect(await screen.findByText('Sold out')).toBeOnTheScreen();
 });

@@ -24,6 +24,7 @@ type LineDraft = {
   editing: boolean;
   note: string;
   noteTooLong: boolean;
+  noteChanged: boolean;
   /** A missing choice is only pointed out after an attempt to save. */
   shownProblems: Problem[];
   setQty: (qty: number) => void;
@@ -77,6 +78,7 @@ export function useLineDraft(item: MenuItem, lineKey: string | undefined): LineD
     editing: original !== undefined,
     note,
     noteTooLong,
+    noteChanged: line.note !== (original?.note ?? ''),
     shownProblems: problems.filter(({ code }) => attempted || code !== 'choice_missing'),
     setQty,
     setNote,

@@ -3,8 +3,8 @@ import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from
 import { StyleSheet, View } from 'react-native';
 import type { Collection, Inputs } from '../../../api/editor';
 import { AppDialog } from '../../../components/AppDialog';
-
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { DiscardQuestion } from '../../../components/DiscardQuestion';
 import { PillButton } from '../../../components/PillButton';
 import { showToast } from '../../../components/toast';
 import { useLeaveWarning } from '../../../device/leaveWarning';
@@ -84,15 +84,7 @@ export function EditorDialog<Name extends Collection, Values extends FieldValues
         actions={actions}
       >
         {children}
-        <ConfirmDialog
-          danger
-          visible={question === 'discard'}
-          title={t('editor.discardTitle')}
-          confirmLabel={t('editor.discard')}
-          cancelLabel={t('editor.keepEditing')}
-          onConfirm={onClose}
-          onDismiss={keepEditing}
-        />
+        {question === 'discard' && <DiscardQuestion onDiscard={onClose} onKeep={keepEditing} />}
         {id && question === 'delete' && (
           <DeleteQuestion collection={collection} id={id} onDeleted={onClose} onDismiss={keepEditing} />
         )}
