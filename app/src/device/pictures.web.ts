@@ -2,9 +2,15 @@ import { SECOND } from '@burger/domain';
 
 const LONGEST_WAIT = 2 * SECOND;
 
+/** A picture under another screen has no box, and never loads. */
+function isOnScreen(image: HTMLImageElement): boolean {
+  const { top, bottom } = image.getBoundingClientRect();
+  return bottom > 0 && top < innerHeight;
+}
+
 /** Resolves once the pictures on the screen are drawn, or have had their chance. */
 export async function picturesShown(): Promise<void> {
-  const onScreen = [...document.images].filter((image) => image.getBoundingClientRect().top < innerHeight);
+  const onScreen = [...document.images].filter(isOnScreen);
   await Promise.race([
     Promise.allSettled(onScreen.map((image) => image.decode())),
     new Promise((resolve) => setTimeout(resolve, LONGEST_WAIT)),

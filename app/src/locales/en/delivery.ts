@@ -15,7 +15,7 @@ export const delivery = {
   editNamed: 'Edit %{name}',
   deleteTitle: 'Delete %{name}?',
   deleteHelp: 'Orders already placed still go to this address.',
-  search: 'Search a district or paste coordinates',
+  search: 'District or coordinates',
   approximate: 'Approximate centre of the district',
   exact: 'These exact coordinates',
   noPlaces: 'No district by that name. Move the pin yourself, or paste coordinates such as 24.7136, 46.6753.',
