@@ -1,5 +1,5 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import type { Context } from '../context';
 import type { Api } from './index';
 
@@ -9,7 +9,8 @@ export async function sendSecurityHeaders(app: Api, { config, processor }: Conte
   if (config.appUrl)
     await app.register(cors, { origin: appOrigin, methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
 
-  await app.register(helmet, {
+  // Built once, where Fastify's plugin builds the policy again for every request.
+  const setHeaders = helmet({
     crossOriginResourcePolicy: !config.appUrl,
     strictTransportSecurity: config.mode === 'production',
     // Browsers ignore these two over plain http and complain in the console.
@@ -32,4 +33,5 @@ export async function sendSecurityHeaders(app: Api, { config, processor }: Conte
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }
