@@ -91,8 +91,9 @@ export function createHttpServer({ config, log }: Context): Api {
   });
 
   // The route's pattern is logged, not its address, which can hold a signed link.
-  app.addHook('onResponse', ({ method, routeOptions, ip, log }, { statusCode, elapsedTime }, done) => {
-    if (method !== 'GET' || statusCode >= 400) {
+  app.addHook('onResponse', (request, { statusCode, elapsedTime }, done) => {
+    if (request.method !== 'GET' || statusCode >= 400) {
+      const { method, routeOptions, ip, log } = request;
       log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime), ip }, 'request');
     }
     done();

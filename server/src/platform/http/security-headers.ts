@@ -1,3 +1,5 @@
+import { IncomingMessage, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
 import cors from '@fastify/cors';
 import helmet from 'helmet';
 import type { Context } from '../context';
@@ -9,7 +11,6 @@ export async function sendSecurityHeaders(app: Api, { config, processor }: Conte
   if (config.appUrl)
     await app.register(cors, { origin: appOrigin, methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
 
-  // Built once, where Fastify's plugin builds the policy again for every request.
   const setHeaders = helmet({
     crossOriginResourcePolicy: !config.appUrl,
     strictTransportSecurity: config.mode === 'production',
@@ -33,5 +34,12 @@ export async function sendSecurityHeaders(app: Api, { config, processor }: Conte
       },
     },
   });
-  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
+  // Worked out once: Fastify's plugin builds the policy again for each request, which costs more than the menu.
+  const sample = new ServerResponse(new IncomingMessage(new Socket()));
+  setHeaders(sample.req, sample, () => {});
+  const headers = { ...sample.getHeaders() };
+  app.addHook('onRequest', (_request, reply, done) => {
+    void reply.headers(headers);
+    done();
+  });
 }
