@@ -6,7 +6,7 @@ import { branchRoutes } from './branch/routes';
 import { maySeePrivatePhoto } from './chat/access';
 import { chatRoutes } from './chat/routes';
 import { checkoutRoutes } from './checkout/routes';
-import { sweepCheckouts } from './checkout/settlement';
+import { sweepCheckouts, sweepDashboardRefunds } from './checkout/settlement';
 import { deliveryRoutes } from './delivery/routes';
 import { sweepLocations } from './delivery/service';
 import { favouriteRoutes } from './favourites/routes';
@@ -61,6 +61,7 @@ export const sweeps: Sweep[] = [
   sweepUnansweredOrders,
   sweepGroups,
   sweepRefunds,
+  sweepDashboardRefunds,
   sweepRemovedCards,
   sweepCodes,
   sweepSessions,

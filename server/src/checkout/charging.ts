@@ -3,6 +3,7 @@ import { askProcessor, type ChargeAnswer } from '../payments/charges';
 import {
   type ChargeRequest,
   type ChargeSource,
+  ProcessorLockout,
   ProcessorRefusal,
   ProcessorUnreachable,
 } from '../payments/processor';
@@ -42,14 +43,14 @@ async function sendCharge(ctx: Context, checkout: CheckoutRow, plan: ChargePlan)
     }
     await settleWith(ctx, checkout, answer);
   } catch (err) {
-    const refused = err instanceof ProcessorRefusal;
-    if (!refused && !(err instanceof ProcessorUnreachable)) throw err;
+    if (!(err instanceof ProcessorRefusal || err instanceof ProcessorUnreachable)) throw err;
+    const declineCode =
+      err instanceof ProcessorUnreachable || err instanceof ProcessorLockout ? null : 'card_unusable';
     ctx.log.warn({ err, paymentId: id }, 'card not charged');
     await withCheckout(ctx, checkout, async (current) => {
-      await failCheckout(ctx, current, refused ? 'card_unusable' : 'processor_unavailable');
+      await failCheckout(ctx, current, declineCode ?? 'processor_unavailable');
       // A first try that is still on its way keeps the payment open for the sweep.
-      if (!mayHaveArrived)
-        await updatePayment(ctx, id, { status: 'failed', declineCode: refused ? 'card_unusable' : null });
+      if (!mayHaveArrived) await updatePayment(ctx, id, { status: 'failed', declineCode });
     });
   }
 }

@@ -1,6 +1,7 @@
 import { HOUR, MINUTE } from '@burger/domain';
 import { sql } from 'drizzle-orm';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
+import { createMoyasar } from '../payments/moyasar';
 import { answerBank, applePay, useRestaurant, withKey } from '../testing/ordering';
 
 const shop = useRestaurant();
@@ -186,6 +187,21 @@ describe('cards', () => {
     expect((await pay('approved')).error.code).toBe('too_many_declines');
     await shop.advance(HOUR);
     expect((await pay('approved')).status).toBe('succeeded');
+  });
+
+  test("the restaurant's wrong keys are not blamed on the card, nor counted as declines", async () => {
+    const customer = await shop.signIn();
+    const pay = async () => (await customer.post('/checkouts', shop.request(applePay()))).body;
+    const { charge } = createMoyasar({
+      ...shop.sandbox.keys,
+      baseUrl: shop.sandbox.url,
+      secretKey: 'sk_test_old',
+    });
+    for (let tries = 0; tries < 10; tries++) {
+      vi.spyOn(shop.ctx.processor, 'charge').mockImplementationOnce(charge);
+      expect(await pay()).toMatchObject({ status: 'failed', failureCode: 'processor_unavailable' });
+    }
+    expect((await pay()).status).toBe('succeeded');
   });
 
   test('a saved card is verified, bound to one account, and never shown as a token', async () => {

@@ -1,5 +1,6 @@
 import { isCardMethod, lifetimes, MINUTE } from '@burger/domain';
 import { applyRefundAnswer, sendRefundsOf } from '../orders/service';
+import { chargesRefundedUnheard } from '../payments/card-refunds';
 import { askProcessor, type ChargeAnswer } from '../payments/charges';
 import {
   type Charge,
@@ -18,7 +19,7 @@ import {
 } from '../payments/service';
 import { isOlderThan, isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { sweepEach } from '../platform/sweeps';
+import { atMostEvery, sweepEach } from '../platform/sweeps';
 import { handOver, obstacleTo } from './goods';
 import { type CheckoutRow, failCheckout, findCheckout, updateCheckout, withCheckout } from './records';
 
@@ -134,3 +135,8 @@ export async function settle(ctx: Context, id: string): Promise<boolean> {
 
 export const sweepCheckouts = async (ctx: Context): Promise<void> =>
   sweepEach(ctx, await openCardPayments(ctx), ({ id }) => settle(ctx, id));
+
+/** A refund in the processor's dashboard is announced only by a webhook, which can be lost. */
+export const sweepDashboardRefunds = atMostEvery(10 * MINUTE, async (ctx) =>
+  sweepEach(ctx, await chargesRefundedUnheard(ctx), (id) => settle(ctx, id)),
+);

@@ -94,6 +94,23 @@ async function refundInDashboard(amount: number) {
   await shop.sandbox.deliverWebhooks({ repeat: 2 });
 }
 
+test('a dashboard refund or void whose webhook is lost is recorded once, however many there are', async () => {
+  const { payments } = (await shop.staff.get(`/orders/${orderId}`)).body;
+  await shop.ctx.processor.refund(payments[0].id, 1000);
+  // More than a page of the processor's list.
+  for (let made = 0; made < 42; made++) {
+    const { id } = (await customer.post('/topups', { amount: 1000, payment: applePay() })).body;
+    if (made > 0) await shop.ctx.processor.reverse(id);
+  }
+  expect([await refunds(), await balance()]).toEqual([[], 42_000]);
+
+  for (let sweeps = 0; sweeps < 2; sweeps++) {
+    await shop.advance(10 * MINUTE);
+    expect(await refunds()).toMatchObject([{ amount: 1000, cause: 'dashboard', status: 'succeeded' }]);
+    expect(await balance()).toBe(1000);
+  }
+});
+
 async function netSales() {
   const { methods } = (await shop.staff.get('/staff/takings')).body;
   return sum(methods.map(netOf));

@@ -1,6 +1,8 @@
-import { refundableAmount, SECOND, sum } from '@burger/domain';
+import { DAY, refundableAmount, SECOND, sum } from '@burger/domain';
+import { idSchema } from '@burger/domain/schemas';
 import { isOlderThan, isoTime } from '../platform/clock';
 import type { Context } from '../platform/context';
+import { groupBy } from '../platform/group-by';
 import { debit, lockBalance, topUpsAmong } from '../wallet/service';
 import { type Charge, NEVER_ARRIVES_AFTER, ProcessorRefusal } from './processor';
 import {
@@ -15,6 +17,9 @@ import { lockPayment, type PaymentRow, processorOf } from './service';
 
 /** A try has the refund to itself for this long. */
 const RESEND_AFTER = 30 * SECOND;
+
+/** Longer than a server is likely to be down, or a restored backup to be old. */
+const LOOK_BACK = 7 * DAY;
 
 /** `unansweredAt` is when an earlier try left, if the processor never answered that one. */
 type Try = { refundId: string; sentAt: string; unansweredAt: string | null };
@@ -86,15 +91,29 @@ async function recordDashboardRefund(ctx: Context, paymentId: string, amount: nu
     await debit(ctx, { userId, type: 'returned', amount: unspent, sourceId: refund.id, orderId });
 }
 
+/** How much more the processor has sent back than these refunds of its charge say. */
+function unrecordedPart(charge: Charge, refunds: RefundRow[]): number {
+  const arrived = refunds.filter(({ to, status }) => to === 'original' && status === 'succeeded');
+  return charge.refunded - sum(arrived.map(({ amount }) => amount));
+}
+
+/** The ids of charges that were lately refunded without our hearing of it. Some may not be ours. */
+export async function chargesRefundedUnheard(ctx: Context): Promise<string[]> {
+  const listed = (await ctx.processor?.listRefunded(new Date(isoTime(ctx.clock, -LOOK_BACK)))) ?? [];
+  const charges = listed.filter(({ id }) => idSchema.safeParse(id).success);
+  const ids = charges.map(({ id }) => id);
+  const refundsOf = groupBy(await refundsOfPayments(ctx, ids), ({ paymentId }) => paymentId);
+  return charges.filter((charge) => unrecordedPart(charge, refundsOf(charge.id)) > 0).map(({ id }) => id);
+}
+
 /** Records what the processor says has gone back to a card, whoever asked for it. Says whether anything changed. */
 export async function recordCardRefunds(ctx: Context, { charge, refused }: RefundAnswer): Promise<boolean> {
   const payment = await lockPayment(ctx, charge.id);
   if (charge.refunded === 0) return refused ? recordRefusal(ctx, payment, refused) : false;
 
-  const toCard = (await refundsOfPayments(ctx, [payment.id])).filter(({ to }) => to === 'original');
-  const pending = toCard.find(({ status }) => status === 'pending');
-  let unrecorded =
-    charge.refunded - sum(toCard.filter(({ status }) => status === 'succeeded').map(({ amount }) => amount));
+  const refunds = await refundsOfPayments(ctx, [payment.id]);
+  const pending = refunds.find(({ status }) => status === 'pending');
+  let unrecorded = unrecordedPart(charge, refunds);
   if (unrecorded <= 0) return false;
 
   // A charge takes one refund, so a pending one that isn't this one can never arrive.

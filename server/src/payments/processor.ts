@@ -58,6 +58,9 @@ export type CardToken = {
 /** A definite no: nothing was done. */
 export class ProcessorRefusal extends Error {}
 
+/** A refusal of the restaurant's keys or account, which is no fault of the card. */
+export class ProcessorLockout extends ProcessorRefusal {}
+
 /** A timeout, lost reply, 429, 5xx or unreadable answer: the outcome is unknown. */
 export class ProcessorUnreachable extends Error {}
 
@@ -72,6 +75,8 @@ export interface Processor {
   refund(id: string, amount: number): Promise<Charge>;
   /** Gives back all that is left or held, by a void or else a refund. Safe to repeat. */
   reverse(id: string): Promise<Charge>;
+  /** The charges from which money has gone back since then, whoever sent it. */
+  listRefunded(since: Date): Promise<Charge[]>;
   fetchToken(id: string): Promise<CardToken | null>;
   /** Safe to repeat. */
   deleteToken(id: string): Promise<void>;

@@ -15,6 +15,17 @@ export async function sweepEach<Row>(
   for (const row of rows) await work(row).catch((err: unknown) => ctx.log.error({ err }, 'sweep failed'));
 }
 
+/** For a sweep that asks an outside service even when nothing is waiting. */
+export function atMostEvery(pause: number, sweep: Sweep): Sweep {
+  const ranAt = new WeakMap<Context, number>();
+  return async (ctx) => {
+    const now = +ctx.clock.now();
+    if (now < (ranAt.get(ctx) ?? 0) + pause) return;
+    ranAt.set(ctx, now);
+    await sweep(ctx);
+  };
+}
+
 export type Sweeper = { runAll(): Promise<void>; start(): void; stop(): Promise<void> };
 
 /** Each sweep keeps its own pace, so a slow processor delays no expiry. */

@@ -57,6 +57,11 @@ export const paymentAnswer = z
     };
   });
 
+export const paymentPageAnswer = z.object({
+  payments: z.array(paymentAnswer),
+  meta: z.object({ next_page: z.int().nullable() }),
+});
+
 export const tokenAnswer = z
   .object({
     id: z.string(),

@@ -6,7 +6,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { applePay, requestFor, startRig } from '../../demo/sandbox/testing/rig';
 import { createMoyasar } from './index';
 import { declineCodeOf } from './answers';
-import { ProcessorRefusal, ProcessorUnreachable } from '../processor';
+import { ProcessorLockout, ProcessorRefusal, ProcessorUnreachable } from '../processor';
 
 const keys = { secretKey: 'sk_test_a', publishableKey: 'pk_test_a', webhookSecret: 'shared' };
 const patiently = { timeout: 30_000 };
@@ -71,7 +71,7 @@ test('a reversal is refused only if its void was answered too', async () => {
 describe('odd answers', () => {
   test.each([401, 403, 405])('%i refuses a charge but says nothing of a payment', async (status) => {
     const processor = await answering(status, { type: 'api_error' });
-    await expect(processor.charge(requestFor(applePay()))).rejects.toThrow(ProcessorRefusal);
+    await expect(processor.charge(requestFor(applePay()))).rejects.toThrow(ProcessorLockout);
     await expect(processor.fetchCharge('a')).rejects.toThrow(ProcessorUnreachable);
     await expect(processor.refund('a', 100)).rejects.toThrow(ProcessorUnreachable);
     await expect(processor.reverse('a')).rejects.toThrow(ProcessorUnreachable);

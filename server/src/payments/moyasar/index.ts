@@ -1,7 +1,8 @@
 import { hash, timingSafeEqual } from 'node:crypto';
-import { paymentAnswer, tokenAnswer, webhookBody } from './answers';
+import { paymentAnswer, paymentPageAnswer, tokenAnswer, webhookBody } from './answers';
 import { createSend, isLockedOut, isMissing, isRejected, read, summaryOf } from './http';
 import {
+  ProcessorLockout,
   ProcessorRefusal,
   ProcessorUnreachable,
   type CardToken,
@@ -63,7 +64,7 @@ export function createMoyasar(settings: MoyasarSettings): Processor {
 
   async function charge(request: ChargeRequest): Promise<Charge> {
     const answer = await send('POST', '/payments', paymentBody(request));
-    if (isLockedOut(answer)) throw new ProcessorRefusal(summaryOf(answer));
+    if (isLockedOut(answer)) throw new ProcessorLockout(summaryOf(answer));
     if (!isRejected(answer)) return read(answer, paymentAnswer);
 
     // A repeat may be rejected for its spent token rather than its id, so look whatever the reason.
@@ -110,6 +111,17 @@ export function createMoyasar(settings: MoyasarSettings): Processor {
     }
   }
 
+  async function listCharges(status: string, since: Date, page = 1): Promise<Charge[]> {
+    const query = new URLSearchParams({ status, 'updated[gt]': since.toISOString(), page: String(page) });
+    const { payments, meta } = read(await send('GET', `/payments?${query}`), paymentPageAnswer);
+    return meta.next_page ? [...payments, ...(await listCharges(status, since, page + 1))] : payments;
+  }
+
+  const listRefunded = async (since: Date): Promise<Charge[]> => [
+    ...(await listCharges('refunded', since)),
+    ...(await listCharges('voided', since)),
+  ];
+
   async function fetchToken(id: string): Promise<CardToken | null> {
     if (!TOKEN_ID.test(id)) return null;
     const answer = await send('GET', `/tokens/${id}`);
@@ -129,6 +141,7 @@ export function createMoyasar(settings: MoyasarSettings): Processor {
     fetchCharge,
     refund,
     reverse,
+    listRefunded,
     fetchToken,
     deleteToken,
     readWebhook: (body) => readWebhook(body, settings.webhookSecret),
