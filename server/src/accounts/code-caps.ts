@@ -42,9 +42,10 @@ export async function countSend(ctx: Context, phone: string, address: string): P
   await ctx.db.insert(codeSends).values({ phone, address, toNewNumber, sentAt: isoTime(ctx.clock) });
 }
 
-export async function markSendsUsed(ctx: Context, phone: string): Promise<void> {
+/** Takes a number's sends, or the one made at `sentAt`, out of its hourly cap. The other caps still count them. */
+export async function markSendsUsed(ctx: Context, phone: string, sentAt?: string): Promise<void> {
   await ctx.db
     .update(codeSends)
     .set({ used: true })
-    .where(and(eq(codeSends.phone, phone), not(codeSends.used)));
+    .where(and(eq(codeSends.phone, phone), sentAt ? eq(codeSends.sentAt, sentAt) : not(codeSends.used)));
 }

@@ -1,6 +1,6 @@
 import { DAY, lifetimes, MINUTE } from '@burger/domain';
 import { io } from 'socket.io-client';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { newPhone } from '../testing/client';
 import { startTestServer, type TestServer } from '../testing/server';
 import { setRole } from './service';
@@ -54,6 +54,15 @@ describe('a code', () => {
       await server.advance(lifetimes.codeResend);
     }
     expect(await ask(phone)).toMatchObject(refusal(429, 'code_limit'));
+  });
+
+  test('arrives as soon as the gateway is back, however often it failed in that hour', async () => {
+    const phone = newPhone();
+    for (let tries = 0; tries < 6; tries++) {
+      vi.spyOn(server.ctx.codeSender, 'send').mockRejectedValueOnce(new Error('The gateway is down'));
+      expect(await ask(phone)).toMatchObject(refusal(503, 'code_not_sent'));
+    }
+    expect((await verify(phone, await codeFor(phone))).status).toBe(200);
   });
 
   test('reaches one account however the number is spelled', async () => {
