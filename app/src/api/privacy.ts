@@ -1,5 +1,5 @@
 import { api } from './client';
 
-export type Deletion = { forfeitBalance: boolean };
+export type Deletion = { forfeitHalalas: number };
 
 export const deleteAccount = (params: Deletion): Promise<unknown> => api.delete('/me', { params });

@@ -209,7 +209,12 @@ test('deleting an account waits for its orders, names its balance, and keeps the
     code: 'balance_remains',
     balanceHalalas: 5000,
   });
-  expect((await customer.delete('/me?forfeitBalance=true')).status).toBe(200);
+  await shop.staff.post(`/orders/${orderId}/refunds`, { amount: 500, to: 'balance', reason: 'Cold' });
+  expect((await customer.delete('/me?forfeitHalalas=5000')).body.error).toMatchObject({
+    code: 'balance_remains',
+    balanceHalalas: 5500,
+  });
+  expect((await customer.delete('/me?forfeitHalalas=5500')).status).toBe(200);
   expect((await customer.get('/me')).status).toBe(401);
   expect(await read(orderId)).toMatchObject({
     total: 2500,

@@ -29,7 +29,7 @@ const undertakings = {
 describe.each(Object.entries(undertakings))('deleting an account against %s', (_name, prepare) => {
   async function race(inOrder) {
     const customer = await shop.customerWith(2500);
-    const calls = inOrder(() => customer.delete('/me?forfeitBalance=true'), await prepare(customer));
+    const calls = inOrder(() => customer.delete('/me?forfeitHalalas=2500'), await prepare(customer));
     return codes(await queuedBehind(shop.ctx, () => lockAccount(shop.ctx, customer.id), calls));
   }
 

@@ -9,10 +9,12 @@ export const privacyRoutes: Routes = (api, ctx) => {
     {
       schema: {
         summary: 'Delete your account',
-        querystring: z.object({ forfeitBalance: z.stringbool().default(false) }),
+        querystring: z.object({
+          forfeitHalalas: z.coerce.number().int().min(0).default(0).describe('The balance that you give up'),
+        }),
         response: { 200: okSchema },
       },
     },
-    ({ caller, query }) => okAfter(deleteAccount(ctx, caller.id, query.forfeitBalance)),
+    ({ caller, query }) => okAfter(deleteAccount(ctx, caller.id, query.forfeitHalalas)),
   );
 };

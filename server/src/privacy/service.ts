@@ -27,7 +27,8 @@ const erasures: ((ctx: Context, userId: string) => Promise<unknown>)[] = [
   erasePhotos,
 ];
 
-export function deleteAccount(ctx: Context, userId: string, forfeitBalance: boolean): Promise<void> {
+/** `forfeit` is the balance that its owner agreed to give up, so a refund that arrives meanwhile is not lost unseen. */
+export function deleteAccount(ctx: Context, userId: string, forfeit: number): Promise<void> {
   return ctx.transaction(async () => {
     const account = await lockLiveAccount(ctx, userId);
     // Staff are removed only from the command line.
@@ -36,7 +37,7 @@ export function deleteAccount(ctx: Context, userId: string, forfeitBalance: bool
       if (await isUnfinished(ctx, userId)) throw new Refusal('account_busy');
 
     const amount = await lockBalance(ctx, userId);
-    if (amount > 0 && !forfeitBalance) throw new Refusal('balance_remains', { balanceHalalas: amount });
+    if (amount > forfeit) throw new Refusal('balance_remains', { balanceHalalas: amount });
     if (amount > 0) await debit(ctx, { userId, type: 'forfeit', amount, sourceId: userId });
 
     for (const erase of erasures) await erase(ctx, userId);

@@ -6,17 +6,17 @@ import { useDeleteAccount } from '../../../queries/privacy';
 /** Asks a second time, naming the amount, if the server says that a balance would be lost. */
 export function DeleteAccountDialog({ onDismiss }: { onDismiss: () => void }): ReactNode {
   const { t, money } = useI18n();
-  const [balance, setBalance] = useState<number>();
+  const [balance, setBalance] = useState(0);
   const deletion = useDeleteAccount();
-  const forfeitBalance = balance !== undefined;
-  const amount = money(balance ?? 0);
+  const forfeits = balance > 0;
+  const amount = money(balance);
 
   const confirm = (): void =>
     deletion.mutate(
-      { forfeitBalance },
+      { forfeitHalalas: balance },
       {
         onError: ({ code, details }) => {
-          if (code === 'balance_remains') setBalance(details.balanceHalalas);
+          if (code === 'balance_remains') setBalance(details.balanceHalalas ?? 0);
         },
       },
     );
@@ -24,9 +24,9 @@ export function DeleteAccountDialog({ onDismiss }: { onDismiss: () => void }): R
   return (
     <ConfirmDialog
       danger
-      title={forfeitBalance ? t('settings.delete.balanceTitle', { amount }) : t('settings.delete.title')}
-      message={t(forfeitBalance ? 'settings.delete.balanceMessage' : 'settings.delete.message')}
-      confirmLabel={forfeitBalance ? t('settings.delete.forfeit', { amount }) : t('settings.delete.action')}
+      title={forfeits ? t('settings.delete.balanceTitle', { amount }) : t('settings.delete.title')}
+      message={t(forfeits ? 'settings.delete.balanceMessage' : 'settings.delete.message')}
+      confirmLabel={forfeits ? t('settings.delete.forfeit', { amount }) : t('settings.delete.action')}
       loading={deletion.isPending}
       error={deletion.error?.code === 'balance_remains' ? undefined : deletion.error}
       onConfirm={confirm}
