@@ -65,6 +65,17 @@ test('a refusal ends the attempt and keeps the cart', async () => {
   expect(cart()).toEqual(['burger']);
 });
 
+test('a checkout that the server has lost ends, so that the next payment can be made', async () => {
+  serve({
+    'POST /checkouts': { id: 'lost', status: 'pending' },
+    'GET /checkouts/lost': refuse(404, 'not_found'),
+  });
+  await payForCart();
+  renderHook(useFollowAttempt, { wrapper });
+  await waitFor(() => expect(attempt()).toMatchObject({ status: 'failed', failure: 'payment_unknown' }));
+  expect(cart()).toEqual(['burger']);
+});
+
 test('a late success leaves in the cart what was added meanwhile', async () => {
   serve({ 'POST /checkouts': timesOut, 'POST /checkouts/resolve': { checkout: succeeded } });
   await payForCart();

@@ -4,7 +4,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { ApiError } from '../api/errors';
 import { cancelCheckout, fetchCheckout, resolveKey, startCheckout, type PayRequest } from '../api/payments';
 import { store, useAppSelector } from '../store';
-import { cartCleared, cartPaid } from '../store/cart';
+import { cartPaid } from '../store/cart';
 import { attemptChanged, type Attempt, type PayTarget, type Progress } from '../store/payment';
 import { storeSaved } from '../store/persistence';
 import { queryClient, type Mutation } from './client';
@@ -32,7 +32,7 @@ function record(key: string, progress: Progress): void {
   const attempt = currentAttempt();
   if (attempt?.key !== key || attempt.status !== 'pending') return;
   if (progress.status === 'succeeded' && attempt.target.purpose === 'cart')
-    store.dispatch(attempt.quantities ? cartPaid(attempt.quantities) : cartCleared());
+    store.dispatch(cartPaid(attempt.quantities));
   store.dispatch(attemptChanged({ ...attempt, ...progress }));
   if (progress.status !== 'pending') void queryClient.invalidateQueries();
 }
@@ -77,12 +77,21 @@ export function succeedsWithin(ms: number): Promise<boolean> {
   });
 }
 
+async function fetchProgress({ id, key }: Attempt): Promise<Progress> {
+  try {
+    const checkout = await (id ? fetchCheckout(id) : resolveKey(key));
+    return checkout ? progressOf(checkout) : { status: 'failed', failure: 'payment_not_sent' };
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+    // A server restored from a backup has lost it, and waiting would block every later payment.
+    return { status: 'failed', failure: 'payment_unknown' };
+  }
+}
+
 async function ask(): Promise<null> {
   await sending;
   const attempt = currentAttempt();
-  if (attempt?.status !== 'pending') return null;
-  const checkout = await (attempt.id ? fetchCheckout(attempt.id) : resolveKey(attempt.key));
-  record(attempt.key, checkout ? progressOf(checkout) : { status: 'failed', failure: 'payment_not_sent' });
+  if (attempt?.status === 'pending') record(attempt.key, await fetchProgress(attempt));
   return null;
 }
 

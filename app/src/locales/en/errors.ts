@@ -11,6 +11,8 @@ export const errors = {
   card_not_verified: 'Your bank did not confirm this card. Nothing was charged.',
   bank_unreachable: 'We could not reach the bank. Nothing was charged; please try again.',
   payment_not_sent: 'The connection dropped before the payment reached us. Nothing was charged.',
+  payment_unknown:
+    'We have no record of that payment. If your card was charged, contact the restaurant before paying again.',
   apple_pay_failed: 'Apple Pay could not start. Nothing was charged; try another way to pay.',
   offline: 'We could not connect. Check your internet and try again.',
   timeout: 'That took too long. Please try again.',
