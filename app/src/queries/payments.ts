@@ -1,4 +1,4 @@
-import { type PaymentConfig, type SavedCard } from '@burger/domain';
+import { isCardMethod, type PaymentConfig, type SavedCard } from '@burger/domain';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { deleteCard, fetchCards, fetchPaymentConfig } from '../api/payments';
 import { applePay } from '../device/applePay';
@@ -9,6 +9,9 @@ const cardsKey = ['cards'];
 export function usePaymentConfig(): UseQueryResult<PaymentConfig> {
   return useQuery({ queryKey: ['payment-config'], queryFn: fetchPaymentConfig, ...persistedForAll });
 }
+
+/** Undefined until the server has said. */
+export const useTakesCards = (): boolean | undefined => usePaymentConfig().data?.methods.some(isCardMethod);
 
 export function useHasApplePay(): UseQueryResult<boolean> {
   return useQuery({ queryKey: ['apple-pay'], queryFn: applePay.isAvailable });

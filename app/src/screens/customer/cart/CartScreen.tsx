@@ -10,8 +10,8 @@ import { useBrowseMenu } from '../../../components/useBrowseMenu';
 import { useI18n } from '../../../locales';
 import { useBranch } from '../../../queries/branch';
 import { useCartQuote } from '../../../queries/cart';
-
 import { useMenu } from '../../../queries/menu';
+import { useTakesCards } from '../../../queries/payments';
 import { useAppSelector } from '../../../store';
 import { CartToGroup } from '../group/CartToGroup';
 import { GroupCartFoot } from '../group/GroupCartFoot';
@@ -65,6 +65,8 @@ export function CartScreen(): ReactNode {
 
 function CartContents({ quote, forGroup }: { quote: Quote; forGroup: boolean }): ReactNode {
   const lines = useAppSelector(({ cart }) => cart.lines);
+  // A share cannot be paid in cash, and a balance is topped up by card.
+  const groupCanPay = useTakesCards();
 
   return (
     <>
@@ -85,7 +87,7 @@ function CartContents({ quote, forGroup }: { quote: Quote; forGroup: boolean }):
           <Card tile>
             <TotalsRows totals={quote} />
           </Card>
-          <CartToGroup />
+          {groupCanPay && <CartToGroup />}
         </>
       )}
     </>

@@ -1,4 +1,4 @@
-import { fulfilments, isCardMethod } from '@burger/domain';
+import { fulfilments } from '@burger/domain';
 import { space } from '@burger/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,7 +10,7 @@ import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useI18n } from '../../../locales';
 import { useBranch } from '../../../queries/branch';
-import { usePaymentConfig } from '../../../queries/payments';
+import { useTakesCards } from '../../../queries/payments';
 import { useAppDispatch, useAppSelector } from '../../../store';
 import { cartChanged } from '../../../store/cart';
 
@@ -21,7 +21,7 @@ export function FulfilmentSection(): ReactNode {
   const dispatch = useAppDispatch();
   const { fulfilment, addressId } = useAppSelector((state) => state.cart);
   const branch = useBranch().data;
-  const takesCards = usePaymentConfig().data?.methods.some(isCardMethod);
+  const takesCards = useTakesCards();
   const delivered = fulfilment === 'delivery';
   return (
     <Column gap="sm">

@@ -6,14 +6,14 @@ import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useI18n } from '../../../locales';
 import { useOnline } from '../../../queries/connection';
-import { usePaymentConfig } from '../../../queries/payments';
+import { useTakesCards } from '../../../queries/payments';
 import { TopUpDialog } from './TopUpDialog';
 
 export function BalanceTile({ balance }: { balance: number }): ReactNode {
   const { t, money } = useI18n();
   const navigation = useNavigation();
   const online = useOnline();
-  const takesCards = usePaymentConfig().data?.methods.includes('card');
+  const takesCards = useTakesCards();
   const [choosing, setChoosing] = useState(false);
 
   function topUp(amount: number): void {
