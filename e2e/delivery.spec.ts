@@ -93,7 +93,7 @@ test('a delivery goes from the customer through the kitchen and the driver to th
     await expect(customer.getByRole('img', { name: 'Map of the delivery' })).toBeVisible();
   });
 
-  const [{ number }] = (await sara.get('/orders')).body.orders;
+  const [{ id, number }] = (await sara.get('/orders')).body.orders;
   const ticket = staff.getByRole('group', { name: `Order #${number}`, exact: true });
   const card = driver.getByTestId(`delivery-${number}`);
 
@@ -108,10 +108,13 @@ test('a delivery goes from the customer through the kitchen and the driver to th
     await ticket.getByRole('button', { name: 'Mark ready' }).click();
   });
 
-  await test.step('the customer follows the driver', async () => {
+  await test.step('the customer and the staff follow the driver', async () => {
     await card.getByRole('button', { name: 'Picked up' }).click();
     await expect(customer.getByText('Driver is 1.0 km away')).toBeVisible();
     await expect(customer.getByTestId('driver-marker')).toBeVisible();
+    const office = await openAs('staff', { path: `/staff/orders/${id}` });
+    await expect(office.getByText('The green gate')).toBeVisible();
+    await expect(office.getByText('Driver is 1.0 km away')).toBeVisible();
 
     await driver.context().setOffline(true);
     await demo.clock.advance(2.5 * MINUTE);

@@ -1,45 +1,20 @@
-import { sum, type Destination, type Order } from '@burger/domain';
+import { sum, type Order } from '@burger/domain';
 import { statusTones } from '@burger/theme';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { DeliveryMap } from '../../components/DeliveryMap';
-import { describeAddress } from '../../components/describeAddress';
+import { Door } from '../../components/Door';
 import { IconButton } from '../../components/IconButton';
 import { inlinePhone } from '../../components/inlinePhone';
 import { ListRow } from '../../components/ListRow';
-import { PillButton } from '../../components/PillButton';
 import { Row } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { Heading, Text } from '../../components/Text';
-import { showToast } from '../../components/toast';
-import { dial, openDirections } from '../../device/handOff';
+import { useHandOff } from '../../components/useHandOff';
+import { dial } from '../../device/handOff';
 import { useI18n } from '../../locales';
 import { NextStep } from './NextStep';
-
-function useHandOff(): (opening: Promise<unknown>) => void {
-  const { t } = useI18n();
-  return (opening) => void opening.catch(() => showToast({ kind: 'error', message: t('driver.cannotOpen') }));
-}
-
-function Door({ address }: { address: Destination }): ReactNode {
-  const i18n = useI18n();
-  const { t } = i18n;
-  const handOff = useHandOff();
-  return (
-    <>
-      <ListRow icon="map-marker-outline" label={address.label} description={describeAddress(address, i18n)} />
-      {address.notes ? <Banner tone="warning" icon="note-text-outline" message={address.notes} /> : null}
-      <PillButton
-        small
-        variant="secondary"
-        icon="navigation-variant-outline"
-        label={t('driver.navigate')}
-        onPress={() => handOff(openDirections(address))}
-      />
-    </>
-  );
-}
 
 function Contact({ name, phone, note }: { name: string; phone: string; note?: string }): ReactNode {
   const { t } = useI18n();

@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { ChatButton } from '../../../components/ChatButton';
+import { DeliveryMap } from '../../../components/DeliveryMap';
+import { Door } from '../../../components/Door';
 import { QueryState } from '../../../components/QueryState';
 import { ReceiptBody } from '../../../components/ReceiptBody';
 import { Screen } from '../../../components/Screen';
@@ -56,6 +58,12 @@ function OrderDetails({ order }: { order: Order }): ReactNode {
         ) : null}
         <Ticket order={order} />
         {order.customer && <ChatButton orderId={order.id} />}
+        {order.address && (
+          <Card>
+            <Door address={order.address} />
+            <DeliveryMap order={order} />
+          </Card>
+        )}
         {order.rating && <RatingCard rating={order.rating} />}
         <History order={order} />
       </Column>
