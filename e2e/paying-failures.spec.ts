@@ -1,3 +1,4 @@
+import { TEST_CARDS, type TestCardBrand, type TestCardResult } from '@burger/domain';
 import { expect, test } from './testing';
 import { openCounter } from './testing/counter';
 import { payerOf } from './testing/payer';
@@ -64,6 +65,54 @@ for (const locale of locales) {
       await sara.tracksOrder(1);
     });
     expect(await processor.charges()).toEqual([2500]);
+  });
+
+  test(`Visa and Mastercard pay, and say why when they cannot (${locale})`, async ({ demo, openAs }) => {
+    const customer = await demo.signIn();
+    const processor = await openProcessor(demo);
+    const page = await openAs(customer, { locale });
+    const sara = payerOf(page, customer, locale);
+    const saveCard = page.getByRole('checkbox', { name: sara.t('checkout.card.save') });
+    async function payBy(brand: TestCardBrand, result: TestCardResult) {
+      await sara.typeCard(TEST_CARDS.find((card) => card.brand === brand && card.result === result)!.number);
+      await expect(page.getByText(sara.t(`receipt.brands.${brand}`), { exact: true })).toBeVisible();
+      await sara.pay.click();
+    }
+    await sara.reachCheckout();
+
+    await test.step('an expired card', async () => {
+      await payBy('master', 'expired');
+      await sara.answerBank('Approve');
+      await sara.sees('errors.card_expired');
+    });
+
+    await test.step('a card without 3-D Secure', async () => {
+      await payBy('visa', 'not_enrolled');
+      await sara.sees('errors.challenge_unavailable');
+    });
+
+    await test.step('a processor that is down', async () => {
+      await processor.failNext('token', 'error');
+      await payBy('visa', 'approved');
+      await sara.sees('errors.bank_unreachable');
+    });
+
+    await test.step('a card to be saved that the bank does not confirm', async () => {
+      await saveCard.click();
+      await payBy('visa', 'approved');
+      await sara.answerBank('Fail');
+      await sara.sees('errors.card_not_verified');
+      await saveCard.click();
+    });
+    expect(await processor.charges()).toEqual([]);
+
+    for (const [index, brand] of (['visa', 'master'] as const).entries()) {
+      if (index > 0) await sara.startAgain();
+      await payBy(brand, 'approved');
+      await sara.answerBank('Approve');
+      expect((await sara.tracksOrder(index + 1)).payments).toMatchObject([{ method: 'card', brand }]);
+    }
+    expect(await processor.charges()).toEqual([2500, 2500]);
   });
 
   test(`a changed price, a slow bank and a lost answer end in one charge (${locale})`, async ({

@@ -41,6 +41,12 @@ export function payerOf(page: Page, customer: Account, locale: Locale) {
       await pay.click();
     },
 
+    async typeCard(number: string) {
+      await reader.radio('checkout.newCard').click();
+      for (const [field, text] of Object.entries({ number, expiry: '1279', code: '123', name: 'Sara Ali' }))
+        await reader.field(`checkout.card.${field}` as TextKey).fill(text);
+    },
+
     /** Waits for the tracking screen, and gives its order, which must be the customer's nth. */
     async tracksOrder(nth: number) {
       await expect(page).toHaveURL(/\/orders\/[\w-]+$/);

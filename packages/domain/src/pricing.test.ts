@@ -130,6 +130,10 @@ describe('an offer', () => {
 
 test('delivery needs the minimum before discount, and an address in the zone', () => {
   expect(quote([line('at3000')], delivery)).toMatchObject({ total: 3900, problems: [] });
+  expect(quote([line('at3000')], { ...delivery, deal: offer('percent', 50) })).toMatchObject({
+    total: 2400,
+    problems: [],
+  });
   expect(problemsOf([line('at2999')], delivery)).toEqual(['below_minimum']);
   expect(problemsOf([line('at2999')])).toEqual([]);
   expect(problemsOf([line('at3000')], delivery, { address: undefined })).toEqual(['address_required']);
