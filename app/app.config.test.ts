@@ -76,9 +76,14 @@ describe('the native files of a store build', () => {
     expect(config.extra.hasAndroidMapsKey).toBe(true);
   });
 
-  test('ask an iPhone only for location and photos, in both languages', () => {
+  test("explain each permission that an iPhone's libraries could ask for, in both languages", () => {
     const asked = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
-    expect(asked.sort()).toEqual(['NSLocationWhenInUseUsageDescription', 'NSPhotoLibraryUsageDescription']);
+    expect(asked.sort()).toEqual([
+      'NSCameraUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
     for (const key of asked) {
       expect(config.locales.en.ios[key]).toBe(ios.infoPlist[key]);
       expect(config.locales.ar.ios[key]).toMatch(/^[^a-z]+$/i);

@@ -43,16 +43,21 @@ function readSettings(): z.output<typeof developmentSettings> {
   throw new Error(['Fix these settings (see docs/phone-builds.md):', ...faults].join('\n'));
 }
 
+// The app never asks for motion or the camera, but Apple refuses an upload whose libraries could without a text.
 const permissionTexts = {
   en: {
     NSLocationWhenInUseUsageDescription:
       'Your location places the delivery pin on your door. For drivers, it shows the customer where their order is.',
     NSPhotoLibraryUsageDescription: 'Choose a photo to send in a chat, or to show on the menu.',
+    NSCameraUsageDescription: 'This app does not use your camera.',
+    NSMotionUsageDescription: 'This app does not read your motion activity.',
   },
   ar: {
     NSLocationWhenInUseUsageDescription:
       'نستخدم موقعك لتحديد مكان التوصيل. وللمناديب، ليعرف العميل أين وصل طلبه.',
     NSPhotoLibraryUsageDescription: 'اختر صورة لإرسالها في المحادثة أو لعرضها في القائمة.',
+    NSCameraUsageDescription: 'هذا التطبيق لا يستخدم الكاميرا.',
+    NSMotionUsageDescription: 'هذا التطبيق لا يقرأ نشاطك الحركي.',
   },
 };
 
@@ -93,7 +98,7 @@ const plugins: NonNullable<ExpoConfig['plugins']> = [
       locationWhenInUsePermission: permissionTexts.en.NSLocationWhenInUseUsageDescription,
       locationAlwaysAndWhenInUsePermission: false,
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
+      motionUsagePermission: permissionTexts.en.NSMotionUsageDescription,
       // A driver's location keeps going while their navigation app is in front.
       isIosBackgroundLocationEnabled: true,
       isAndroidForegroundServiceEnabled: true,
@@ -106,7 +111,7 @@ const plugins: NonNullable<ExpoConfig['plugins']> = [
     'expo-image-picker',
     {
       photosPermission: permissionTexts.en.NSPhotoLibraryUsageDescription,
-      cameraPermission: false,
+      cameraPermission: permissionTexts.en.NSCameraUsageDescription,
       microphonePermission: false,
     },
   ],
@@ -174,9 +179,12 @@ export default function appConfig(): ExpoConfig {
         data: { scheme: 'https', host, pathPrefix: '/group/' },
       })),
       // Expo's template and libraries ask for these. The system's photo picker needs no access to storage.
-      blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
-        (name) => `android.permission.${name}`,
-      ),
+      blockedPermissions: [
+        'CAMERA',
+        'SYSTEM_ALERT_WINDOW',
+        'READ_EXTERNAL_STORAGE',
+        'WRITE_EXTERNAL_STORAGE',
+      ].map((name) => `android.permission.${name}`),
     },
     web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
     extra: { hasAndroidMapsKey: Boolean(settings.ANDROID_MAPS_KEY) },

@@ -136,7 +136,8 @@ const useStyles = makeStyles(({ colors, type }) => ({
   right: { textAlign: 'right' },
   // A browser takes an empty field to be left to right, and would cut a long placeholder at its start.
   rtl: { writingDirection: 'rtl' },
-  ltr: { writingDirection: 'ltr' },
+  // Android ignores `writingDirection`, and would show a card number's groups in reverse.
+  ltr: { writingDirection: 'ltr', ...Platform.select({ android: { direction: 'ltr' } }) },
   lines: { minHeight: size.emblem, paddingVertical: space.md, textAlignVertical: 'top' },
   growing: {
     minHeight: size.target,

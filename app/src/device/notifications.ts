@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 /** What a tap opens: the order, or its chat. */
 export type TapTarget = { orderId: string; chat?: boolean };
@@ -12,7 +13,8 @@ Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: false,
     shouldShowList: true,
-    shouldPlaySound: true,
+    // Android drops a banner for any notification that makes a sound.
+    shouldPlaySound: Platform.OS === 'ios',
     shouldSetBadge: false,
   }),
 });

@@ -1,6 +1,6 @@
 import type { Point } from '@burger/domain';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, Polyline, type LatLng, type Region } from 'react-native-maps';
 import Svg from 'react-native-svg';
 import { BranchMarker, DriverMarker, MARKER_SIZE } from './markers';
@@ -35,7 +35,7 @@ export function PhoneMap({
   pin,
   onPinMoved,
   driver,
-  route,
+  route = [],
 }: MapProps): ReactNode {
   const map = useRef<MapView>(null);
   const { colors } = theme;
@@ -65,7 +65,10 @@ export function PhoneMap({
           strokeWidth={2}
         />
       )}
-      {route && <Polyline coordinates={route.map(toLatLng)} strokeColor={colors.green} strokeWidth={3} />}
+      {/* Android's map loses the markers behind a child that comes and goes, so there an empty line stays. */}
+      {(route.length > 0 || Platform.OS === 'android') && (
+        <Polyline coordinates={route.map(toLatLng)} strokeColor={colors.green} strokeWidth={3} />
+      )}
       {zone && (
         <RoundMarker point={zone}>
           <BranchMarker at={middle} colors={colors} />

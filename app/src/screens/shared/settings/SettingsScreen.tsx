@@ -1,8 +1,8 @@
-import { formatPhone } from '@burger/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
+import { inlinePhone } from '../../../components/inlinePhone';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { Column, Row } from '../../../components/Stack';
@@ -27,9 +27,7 @@ export function SettingsScreen(): ReactNode {
           <Column fill>
             <Text variant="heading">{name}</Text>
             <Row>
-              <Text ltr color="muted">
-                {formatPhone(phone)}
-              </Text>
+              <Text color="muted">{inlinePhone(phone)}</Text>
             </Row>
           </Column>
           <IconButton

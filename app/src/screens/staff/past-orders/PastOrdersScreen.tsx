@@ -1,4 +1,4 @@
-import { formatPhone, sum, type Order } from '@burger/domain';
+import { sum, type Order } from '@burger/domain';
 import { size, statusTones } from '@burger/theme';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import debounce from 'lodash.debounce';
@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 
+import { inlinePhone } from '../../../components/inlinePhone';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
@@ -35,8 +36,8 @@ function OrderRow({ order }: { order: Order }): ReactNode {
         <Column style={styles.who}>
           <Row wrap>
             <Text bold>{order.customer?.name || t('common.roles.customer')}</Text>
-            <Text ltr variant="label" color="muted">
-              {formatPhone(order.customer?.phone ?? '')}
+            <Text variant="label" color="muted">
+              {inlinePhone(order.customer?.phone ?? '')}
             </Text>
           </Row>
           <Text variant="label" color="muted">

@@ -1,4 +1,4 @@
-import { formatPhone, isActive, type ChatMessage, type Order } from '@burger/domain';
+import { isActive, type ChatMessage, type Order } from '@burger/domain';
 import { size, space, statusTones } from '@burger/theme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -29,8 +29,8 @@ function Contact({ name, phone }: { name: string; phone: string | null }): React
         {name}
       </Text>
       {phone ? (
-        <Text ltr selectable variant="label" color="muted">
-          {formatPhone(phone)}
+        <Text selectable variant="label" color="muted">
+          {inlinePhone(phone)}
         </Text>
       ) : null}
     </Row>
