@@ -4,7 +4,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { ApiError } from '../api/errors';
 import { cancelCheckout, fetchCheckout, resolveKey, startCheckout, type PayRequest } from '../api/payments';
 import { store, useAppSelector } from '../store';
-import { cartPaid } from '../store/cart';
+import { cartCleared, cartPaid } from '../store/cart';
 import { attemptChanged, type Attempt, type PayTarget, type Progress } from '../store/payment';
 import { storeSaved } from '../store/persistence';
 import { queryClient, type Mutation } from './client';
@@ -32,7 +32,7 @@ function record(key: string, progress: Progress): void {
   const attempt = currentAttempt();
   if (attempt?.key !== key || attempt.status !== 'pending') return;
   if (progress.status === 'succeeded' && attempt.target.purpose === 'cart')
-    store.dispatch(cartPaid(attempt.quantities));
+    store.dispatch(attempt.quantities ? cartPaid(attempt.quantities) : cartCleared());
   store.dispatch(attemptChanged({ ...attempt, ...progress }));
   if (progress.status !== 'pending') void queryClient.invalidateQueries();
 }

@@ -15,8 +15,8 @@ export type Attempt = Progress & {
   key: string;
   userId: string;
   target: PayTarget;
-  /** What the cart held when it was sent. */
-  quantities: Quantities;
+  /** What the cart held when it was sent. A saved attempt may lack it. */
+  quantities?: Quantities;
 };
 
 type PaymentState = { attempt: Attempt | null; lastCardId: string | null };
