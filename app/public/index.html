@@ -7,6 +7,8 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
+    <link rel="preload" href="/api/menu" as="fetch" crossorigin />
+    <link rel="preload" href="/api/branch" as="fetch" crossorigin />
     <style>
       html,
       body,

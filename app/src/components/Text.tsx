@@ -1,6 +1,8 @@
 import { largestText, type ColorName, type TextSize, type Tone } from '@burger/theme';
 import { createContext, use, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
+import { textStart } from '../device/direction';
 import { useTheme } from './theme';
 
 export type TextProps = NativeTextProps & {
@@ -11,7 +13,7 @@ export type TextProps = NativeTextProps & {
   /** The text colour of a pill or banner, in place of `color`. */
   tone?: Tone;
   align?: 'start' | 'center';
-  /** For phone numbers, card numbers and codes, which read left to right in Arabic too. */
+  /** For numbers that read left to right in Arabic too. A phone number needs `inlinePhone`. */
   ltr?: boolean;
 };
 
@@ -20,8 +22,7 @@ export const TextLimit = createContext<number>(largestText.page);
 
 const boldVariants: TextSize[] = ['heading', 'title', 'display'];
 
-// React Native mirrors `left` in a right-to-left layout.
-const alignments = { start: 'left', center: 'center' } as const;
+const alignments = { start: textStart, center: 'center' } as const;
 
 export function Text({
   variant = 'body',
@@ -31,6 +32,7 @@ export function Text({
   align = 'start',
   ltr,
   style,
+  children,
   ...rest
 }: TextProps): ReactNode {
   const { colors, tones, type } = useTheme();
@@ -43,9 +45,14 @@ export function Text({
     fontFamily: type.family[bold ? 'bold' : 'regular'],
     color: tone ? tones[tone].text : colors[color],
     textAlign: alignments[align],
-    ...(ltr && { writingDirection: 'ltr' }),
+    // Paper would use the layout's direction, also for a name or note typed in the other language.
+    writingDirection: ltr ? 'ltr' : 'auto',
   };
-  return <NativeText maxFontSizeMultiplier={limit} style={[look, style]} {...rest} />;
+  return (
+    <PaperText maxFontSizeMultiplier={limit} style={[look, style]} {...rest}>
+      {children}
+    </PaperText>
+  );
 }
 
 /** The title of a section, announced as a heading. */

@@ -1,6 +1,6 @@
 import type { Locale } from '@burger/domain';
 import { reloadAppAsync } from 'expo';
-import { I18nManager, type ViewProps } from 'react-native';
+import { I18nManager, type TextStyle, type ViewProps } from 'react-native';
 import { directionOf, type Direction } from '../locales/direction';
 import { storage } from './storage';
 
@@ -23,3 +23,6 @@ export async function applyLanguage(locale: Locale, beforeReload: () => Promise<
 export function directionProps(direction: Direction): ViewProps {
   return { style: { direction } };
 }
+
+/** Where a line of text starts. React Native mirrors `left` in a right-to-left layout. */
+export const textStart: TextStyle['textAlign'] = 'left';

@@ -13,3 +13,5 @@ export async function applyLanguage(locale: Locale): Promise<void> {
 export function directionProps(direction: Direction): { dir: Direction } {
   return { dir: direction };
 }
+
+export const textStart = 'start';

@@ -1,8 +1,16 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { WelcomeScreen } from '../screens/sign-in/WelcomeScreen';
 import { useAppSelector } from '../store';
+import { deferred, prefetchDeferred } from './deferred';
 import { Frame } from './Frame';
 import { SignedInApp } from './SignedInApp';
+
+const CodeStep = deferred('CodeStep');
+
+function SignedOutApp(): ReactNode {
+  useEffect(prefetchDeferred, []);
+  return <WelcomeScreen CodeStep={CodeStep} />;
+}
 
 /** Signing in stands outside the navigator, so a link that opened the app is still there to follow afterwards. */
 export function Root(): ReactNode {
@@ -13,7 +21,7 @@ export function Root(): ReactNode {
     </Frame>
   ) : (
     <Frame fullBleed>
-      <WelcomeScreen />
+      <SignedOutApp />
     </Frame>
   );
 }

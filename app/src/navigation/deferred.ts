@@ -8,3 +8,5 @@ export function deferred<Name extends keyof typeof parts>(
 ): (typeof parts)[Name] {
   return parts[name];
 }
+
+export function prefetchDeferred(): void {}

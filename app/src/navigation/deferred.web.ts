@@ -20,6 +20,11 @@ async function fetchParts(retries = 5): Promise<Parts> {
 // One promise for every part, unlike React.lazy: once it has resolved, no later screen shows a spinner.
 let loading: Promise<Parts> | undefined;
 
+/** Starts the download before a part is needed. If it fails, the part asks again. */
+export function prefetchDeferred(): void {
+  (loading ??= fetchParts()).catch(() => (loading = undefined));
+}
+
 export function deferred(name: keyof Parts, fallback: ReactNode = createElement(Loading)): ComponentType {
   function Part(props: object): ReactNode {
     return createElement(use((loading ??= fetchParts()))[name] as ComponentType, props);

@@ -21,5 +21,6 @@ export { WalletScreen } from '../screens/customer/wallet/WalletScreen';
 export { DemoControls } from '../screens/demo/DemoControls';
 export { ChatScreen } from '../screens/shared/chat/ChatScreen';
 export { SettingsScreen } from '../screens/shared/settings/SettingsScreen';
+export { CodeStep } from '../screens/sign-in/CodeStep';
 export { DriverNavigator } from './DriverNavigator';
 export { StaffNavigator } from './StaffNavigator';

@@ -1,7 +1,7 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
-
+import type { MD3Theme } from 'react-native-paper';
 import { navigationTheme } from './navigation';
-
+import { paperTheme } from './paper';
 import {
   palettes,
   tones,
@@ -21,7 +21,7 @@ export type Theme = {
   colors: Palette;
   tones: Tones;
   type: Typography;
-
+  paper: MD3Theme;
   navigation: NavigationTheme;
 };
 
@@ -45,7 +45,7 @@ export function createTheme(
     colors,
     tones: tones[scheme],
     type,
-
+    paper: paperTheme(dark, colors, tones[scheme], type),
     navigation: navigationTheme(dark, colors, type),
   };
 }

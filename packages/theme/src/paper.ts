@@ -1,5 +1,4 @@
 import type { MD3Theme } from 'react-native-paper';
-import type { Theme } from './index';
 import type { Palette, Tones, Weight } from './tokens';
 import type { TextSize, Typography } from './typography';
 
@@ -77,7 +76,7 @@ function paperFonts({ family, sizes }: Typography): MD3Theme['fonts'] {
   };
 }
 
-export function paperTheme({ dark, colors, tones, type }: Theme): MD3Theme {
+export function paperTheme(dark: boolean, colors: Palette, tones: Tones, type: Typography): MD3Theme {
   return {
     version: 3,
     isV3: true,

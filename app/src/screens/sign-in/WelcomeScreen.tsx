@@ -1,5 +1,5 @@
 import { radius, size, space } from '@burger/theme';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PillButton } from '../../components/PillButton';
@@ -8,7 +8,7 @@ import { useI18n } from '../../locales';
 import { useBranch } from '../../queries/branch';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { settingsChanged } from '../../store/settings';
-import { CodeStep } from './CodeStep';
+import type { CodeStepProps } from './CodeStep';
 import { DemoAccounts } from './DemoAccounts';
 import { NameStep } from './NameStep';
 import { PhoneStep, type SentCode } from './PhoneStep';
@@ -31,7 +31,10 @@ function LanguageSwitch(): ReactNode {
   );
 }
 
-function PhoneAndCode(): ReactNode {
+/** On the web the code's boxes arrive later, since their library brings all of react-native-web with it. */
+type Props = { CodeStep: ComponentType<CodeStepProps> };
+
+function PhoneAndCode({ CodeStep }: Props): ReactNode {
   const demo = useBranch().data?.demo;
   const [sent, setSent] = useState<SentCode>();
   const [awaitingCode, setAwaitingCode] = useState(false);
@@ -49,7 +52,7 @@ function PhoneAndCode(): ReactNode {
   );
 }
 
-export function WelcomeScreen(): ReactNode {
+export function WelcomeScreen(props: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const needsName = useAppSelector((state) => state.session.user !== null);
@@ -66,7 +69,7 @@ export function WelcomeScreen(): ReactNode {
         <LanguageSwitch />
         <View style={styles.centre}>
           <Wordmark />
-          <View style={styles.sheet}>{needsName ? <NameStep /> : <PhoneAndCode />}</View>
+          <View style={styles.sheet}>{needsName ? <NameStep /> : <PhoneAndCode {...props} />}</View>
         </View>
       </ScrollView>
     </View>

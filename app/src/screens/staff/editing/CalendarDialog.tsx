@@ -1,12 +1,10 @@
 import { size, space, type Theme } from '@burger/theme';
-import { paperTheme } from '@burger/theme/paper';
 import dayjs from 'dayjs';
 import { useMemo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
-import { PaperProvider, type MD3Theme } from 'react-native-paper';
+import { ThemeProvider, type MD3Theme } from 'react-native-paper';
 import { ar, Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import { AppDialog } from '../../../components/AppDialog';
-import { Icon, type IconName } from '../../../components/Icon';
 import { LeftToRight } from '../../../components/Stack';
 import { useTheme } from '../../../components/theme';
 import { TranslatorContext, translators, useI18n } from '../../../locales';
@@ -15,11 +13,6 @@ import { TranslatorContext, translators, useI18n } from '../../../locales';
 const calendars = { ar: 'ar-u-ca-gregory-nu-latn', en: 'en' };
 registerTranslation(calendars.ar, ar);
 registerTranslation(calendars.en, en);
-
-// Paper's own icons reach a screen reader as nameless pictures.
-const paperSettings = {
-  icon: ({ name }: { name: string }) => <Icon name={name as IconName} color="muted" />,
-};
 
 /** On a phone the months are swiped through a pager that only counts from the left, so neither it nor its arrows mirror. */
 function Unmirrored(props: ViewProps): ReactNode {
@@ -32,9 +25,8 @@ function Unmirrored(props: ViewProps): ReactNode {
 const Frame = Platform.OS === 'web' ? View : Unmirrored;
 
 /** The calendar fades the month's name, which in the muted colour would be too faint. */
-function calendarTheme(theme: Theme): MD3Theme {
-  const paper = paperTheme(theme);
-  return { ...paper, colors: { ...paper.colors, onSurfaceVariant: theme.colors.text } };
+function calendarTheme({ paper, colors }: Theme): MD3Theme {
+  return { ...paper, colors: { ...paper.colors, onSurfaceVariant: colors.text } };
 }
 
 /** Days are YYYY-MM-DD. */
@@ -51,9 +43,9 @@ export function CalendarDialog({ title, day, onChoose, onClose }: Props): ReactN
   return (
     <AppDialog title={title} onDismiss={onClose}>
       <Frame style={styles.calendar}>
-        <PaperProvider theme={look} settings={paperSettings}>
+        <ThemeProvider theme={look}>
           <Calendar mode="single" locale={calendars[locale]} date={dayjs(day).toDate()} onChange={choose} />
-        </PaperProvider>
+        </ThemeProvider>
       </Frame>
     </AppDialog>
   );

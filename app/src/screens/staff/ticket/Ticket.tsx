@@ -1,7 +1,8 @@
 import { isActive, type ChatMessage, type Order } from '@burger/domain';
-import { size, space, statusTones } from '@burger/theme';
+import { space, statusTones } from '@burger/theme';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -11,7 +12,6 @@ import { LinesByPerson } from '../../../components/LinesByPerson';
 import { Column, Row } from '../../../components/Stack';
 import { StatusPill, Tag } from '../../../components/StatusPill';
 import { Heading, Text } from '../../../components/Text';
-import { makeStyles } from '../../../components/theme';
 import { useI18n } from '../../../locales';
 import { DriverRow } from './DriverRow';
 import { SoldOutWarning } from './SoldOut';
@@ -20,12 +20,10 @@ import { TicketLine } from './TicketLine';
 import { UnreadMessage } from './UnreadMessage';
 import { Waiting } from './Waiting';
 
-const shrinks = { flexShrink: 1 };
-
 function Contact({ name, phone }: { name: string; phone: string | null }): ReactNode {
   return (
     <Row spread wrap>
-      <Text bold style={shrinks}>
+      <Text bold style={styles.shrinks}>
         {name}
       </Text>
       {phone ? (
@@ -57,7 +55,7 @@ function Payment({ order }: { order: Order }): ReactNode {
   return (
     <Row>
       <Icon name={cash ? 'cash' : 'check'} tone={cash ? 'warning' : 'success'} />
-      <Text bold={cash} tone={cash ? 'warning' : 'success'} style={shrinks}>
+      <Text bold={cash} tone={cash ? 'warning' : 'success'} style={styles.shrinks}>
         {t(cash ? 'staff.ticket.collect' : 'staff.ticket.paid', { amount: money(order.total) })}
       </Text>
     </Row>
@@ -68,7 +66,6 @@ type Props = { order: Order; unread?: ChatMessage; onOpen?: () => void };
 
 /** All that the kitchen needs to make an order and move it on. */
 export function Ticket({ order, unread, onOpen }: Props): ReactNode {
-  const styles = useStyles();
   const { t } = useI18n();
   const { number, status, fulfilment, customer } = order;
   const active = isActive(status);
@@ -96,12 +93,12 @@ export function Ticket({ order, unread, onOpen }: Props): ReactNode {
       <Contact name={customer?.name || t('common.roles.customer')} phone={customer?.phone ?? null} />
       {unread && <UnreadMessage message={unread} />}
       {(status === 'placed' || status === 'accepted') && <SoldOutWarning order={order} />}
-      <View style={styles.rule} />
+      <Divider bold />
       <Column gap="md">
         <LinesByPerson lines={order.lines}>{(line) => <TicketLine line={line} />}</LinesByPerson>
       </Column>
       <Gift order={order} />
-      {active && <View style={styles.rule} />}
+      {active && <Divider bold />}
       {fulfilment === 'delivery' && <DriverRow order={order} />}
       {active && <Payment order={order} />}
       <TicketActions order={order} />
@@ -109,7 +106,4 @@ export function Ticket({ order, unread, onOpen }: Props): ReactNode {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  rule: { height: size.hairline, backgroundColor: colors.hairline },
-  open: { marginEnd: -space.md },
-}));
+const styles = StyleSheet.create({ shrinks: { flexShrink: 1 }, open: { marginEnd: -space.md } });

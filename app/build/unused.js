@@ -1,2 +1,0 @@
-// Stands in for library code that the web app never calls.
-export {};
