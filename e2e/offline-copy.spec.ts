@@ -77,7 +77,7 @@ test('a new release replaces the offline copy, spares an open page, and opens of
   host.deploy(webFolder);
   await expect(async () => {
     await page.reload();
-    expect(await filesFetchedBy(page)).toMatch(/start0-[0-9a-f]{32}/);
+    expect(await filesFetchedBy(page)).toMatch(/runtime-[0-9a-f]{32}/);
   }).toPass({ timeout: 30_000 });
 
   await leftOpen.getByRole('button', { name: /Controls/ }).click();

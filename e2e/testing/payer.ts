@@ -49,11 +49,10 @@ export function payerOf(page: Page, customer: Account, locale: Locale) {
 
     /** Waits for the tracking screen, and gives its order, which must be the customer's nth. */
     async tracksOrder(nth: number) {
-      await expect(page).toHaveURL(/\/orders\/[\w-]+$/);
-      const orders = await ordersOf(customer);
-      expect(orders).toHaveLength(nth);
-      expect(page.url()).toContain(orders[0].id);
-      return orders[0];
+      await expect.poll(() => ordersOf(customer)).toHaveLength(nth);
+      const [order] = await ordersOf(customer);
+      await expect(page).toHaveURL(`/orders/${order.id}`);
+      return order;
     },
 
     async startAgain() {

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { WelcomeScreen } from '../screens/sign-in/WelcomeScreen';
 import { useAppSelector } from '../store';
 import { deferred, prefetchDeferred } from './deferred';
@@ -6,11 +6,6 @@ import { Frame } from './Frame';
 import { SignedInApp } from './SignedInApp';
 
 const CodeStep = deferred('CodeStep');
-
-function SignedOutApp(): ReactNode {
-  useEffect(prefetchDeferred, []);
-  return <WelcomeScreen CodeStep={CodeStep} />;
-}
 
 /** Signing in stands outside the navigator, so a link that opened the app is still there to follow afterwards. */
 export function Root(): ReactNode {
@@ -21,7 +16,7 @@ export function Root(): ReactNode {
     </Frame>
   ) : (
     <Frame fullBleed>
-      <SignedOutApp />
+      <WelcomeScreen CodeStep={CodeStep} prefetchCodeStep={prefetchDeferred} />
     </Frame>
   );
 }

@@ -10,9 +10,9 @@ import { useRequestCode } from '../../queries/signIn';
 
 export type SentCode = CodeSent & { phone: string };
 
-type Props = { lastSent?: SentCode; onSent: (sent: SentCode) => void };
+type Props = { lastSent?: SentCode; onTyping: () => void; onSent: (sent: SentCode) => void };
 
-export function PhoneStep({ lastSent, onSent }: Props): ReactNode {
+export function PhoneStep({ lastSent, onTyping, onSent }: Props): ReactNode {
   const { t, locale, errorText } = useI18n();
   const [typed, setTyped] = useState(formatPhone(lastSent?.phone ?? ''));
   const [invalid, setInvalid] = useState(false);
@@ -54,6 +54,7 @@ export function PhoneStep({ lastSent, onSent }: Props): ReactNode {
         onChangeText={(text) => {
           setTyped(text);
           setInvalid(false);
+          onTyping();
         }}
         onSubmitEditing={submit}
       />

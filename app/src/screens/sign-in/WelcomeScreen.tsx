@@ -32,9 +32,9 @@ function LanguageSwitch(): ReactNode {
 }
 
 /** On the web the code's boxes arrive later, since their library brings all of react-native-web with it. */
-type Props = { CodeStep: ComponentType<CodeStepProps> };
+type Props = { CodeStep: ComponentType<CodeStepProps>; prefetchCodeStep: () => void };
 
-function PhoneAndCode({ CodeStep }: Props): ReactNode {
+function PhoneAndCode({ CodeStep, prefetchCodeStep }: Props): ReactNode {
   const demo = useBranch().data?.demo;
   const [sent, setSent] = useState<SentCode>();
   const [awaitingCode, setAwaitingCode] = useState(false);
@@ -46,7 +46,7 @@ function PhoneAndCode({ CodeStep }: Props): ReactNode {
     return <CodeStep sent={sent} onSent={onSent} onChangePhone={() => setAwaitingCode(false)} />;
   return (
     <>
-      <PhoneStep lastSent={sent} onSent={onSent} />
+      <PhoneStep lastSent={sent} onTyping={prefetchCodeStep} onSent={onSent} />
       {demo && <DemoAccounts />}
     </>
   );
