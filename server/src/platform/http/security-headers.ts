@@ -17,6 +17,10 @@ export async function sendSecurityHeaders(app: Api, { config, processor }: Conte
     // Browsers ignore these two over plain http and complain in the console.
     crossOriginOpenerPolicy: config.mode === 'production',
     originAgentCluster: false,
+    // These speak to Internet Explorer, Flash and a filter that browsers have dropped.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
