@@ -11,6 +11,7 @@ import { openBranch } from '../server/src/testing/first-night';
 import { applePay } from '../server/src/testing/ordering';
 import { uploadPhoto } from '../server/src/testing/photos';
 import { startProductionRig } from '../server/src/testing/production';
+import { runProgram } from '../server/src/testing/program';
 
 const script = (name: string, DATABASE_URL: string, argument: string) =>
   promisify(execFile)(path.join(import.meta.dirname, name), [argument], {
@@ -36,6 +37,11 @@ test('a backup of a running server restores its orders, balances, photos and sig
   const file = (await script('backup.sh', liveUrl, folder)).stdout.trim();
   expect((await stat(file)).mode & 0o777).toBe(0o600);
   await expect(script('restore.sh', liveUrl, file)).rejects.toThrow('Restore into a new, empty one');
+  await expect(script('restore.sh', newUrl, `${file}.mistyped`)).rejects.toThrow('could not open');
+  expect(await runProgram(['audit'], { ...live.settings, DATABASE_URL: newUrl }).ended).toEqual({
+    code: 1,
+    output: 'The database at DATABASE_URL holds no restaurant.\n',
+  });
   await script('restore.sh', newUrl, file);
 
   const restored = await startProductionRig(newUrl);

@@ -12,5 +12,6 @@ if [ "$tables" != 0 ]; then
 fi
 
 pg_restore --single-transaction --no-owner --no-privileges --dbname="$DATABASE_URL" "$file"
-psql --no-psqlrc --quiet --dbname="$DATABASE_URL" --command=analyze
+# An ordinary user would get a warning for each system table.
+psql --no-psqlrc --quiet --dbname="$DATABASE_URL" --command='set client_min_messages = error' --command=analyze
 echo "Restored $file"

@@ -53,3 +53,7 @@ export function refuseProblems(problems: NonNullable<Details['problems']>): void
 
 /** A fault in how the server was set up: shown to the operator as it is, without a stack. */
 export class SetupError extends Error {}
+
+/** What lies behind a failed query or fetch, such as ECONNREFUSED. Unlike the cause itself, it holds no secret. */
+export const causeCode = (error: unknown): string | undefined =>
+  (error as { cause?: { code?: string } }).cause?.code;

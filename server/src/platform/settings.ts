@@ -5,7 +5,14 @@ export type Environment = Record<string, string | undefined>;
 
 const notPort = 'must be a number from 0 to 65535';
 
-export const databaseUrl = z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://');
+export const databaseUrl = z
+  .string()
+  .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+  // The address of a Unix socket has no host.
+  .refine(
+    (url) => URL.canParse(url.replace('@/', '@localhost/')),
+    'must be a URL, with any symbol in its password percent-encoded',
+  );
 
 export const listenSettings = {
   PORT: z.coerce.number(notPort).int(notPort).min(0, notPort).max(65_535, notPort).default(3000),

@@ -1,5 +1,6 @@
 import { type Locale, SECOND } from '@burger/domain';
 import type { CodeSender } from '../accounts/code-sender';
+import { causeCode } from '../platform/errors';
 import type { Settings } from './settings';
 
 /** Shorter than the app's patience, so that it hears of the failure. */
@@ -32,8 +33,10 @@ export const createCodeGateway = (settings: Settings): CodeSender => ({
       method: 'POST',
       headers,
       body: isForm ? new URLSearchParams(JSON.parse(json)) : json,
-      redirect: 'error',
+      redirect: 'manual',
       signal: AbortSignal.timeout(TIMEOUT),
+    }).catch((error: Error) => {
+      throw new Error(`The code gateway did not answer: ${causeCode(error) ?? error.name}`);
     });
     // The answer may repeat the code, so only its status is kept.
     await response.body?.cancel();

@@ -10,12 +10,17 @@ import {
 import { auditMoney } from '../audit/service';
 import { deliveriesOf } from '../orders/lists';
 import type { Context } from '../platform/context';
+import { refuseEmptyDatabase } from '../platform/database/set-up';
 import { SetupError } from '../platform/errors';
 import type { Environment } from '../platform/settings';
 import { openProduction } from './context';
 import { readProductionSettings } from './settings';
 
-const open = (env: Environment): Promise<Context> => openProduction(readProductionSettings(env));
+async function openExisting(env: Environment): Promise<Context> {
+  const settings = readProductionSettings(env);
+  await refuseEmptyDatabase(settings.DATABASE_URL);
+  return openProduction(settings);
+}
 
 function readPhone(typed: string): string {
   const phone = parsePhone(typed);
@@ -24,7 +29,7 @@ function readPhone(typed: string): string {
 }
 
 export async function listStaff(env: Environment): Promise<string> {
-  const staff = (await listAccounts(await open(env), 'staff')).map(asPerson);
+  const staff = (await listAccounts(await openExisting(env), 'staff')).map(asPerson);
   return (
     staff.map(({ phone, name }) => `${formatPhone(phone)}  ${name}`.trim()).join('\n') || 'Nobody is staff.'
   );
@@ -32,7 +37,7 @@ export async function listStaff(env: Environment): Promise<string> {
 
 export async function addStaff(env: Environment, typed: string): Promise<string> {
   const phone = readPhone(typed);
-  const ctx = await open(env);
+  const ctx = await openProduction(readProductionSettings(env));
   await ctx.transaction(async () => {
     const { id } = await lockAccount(ctx, (await ensureAccount(ctx, phone)).id);
     if ((await deliveriesOf(ctx, id)).length > 0) {
@@ -46,7 +51,7 @@ export async function addStaff(env: Environment, typed: string): Promise<string>
 
 export async function removeStaff(env: Environment, typed: string): Promise<string> {
   const phone = readPhone(typed);
-  const ctx = await open(env);
+  const ctx = await openExisting(env);
   const account = await findAccountByPhone(ctx, phone);
   if (account?.role !== 'staff') throw new SetupError(`${formatPhone(phone)} is not staff.`);
   await setRole(ctx, account.id, 'customer');
@@ -54,4 +59,4 @@ export async function removeStaff(env: Environment, typed: string): Promise<stri
   return `${formatPhone(phone)} is no longer staff.`;
 }
 
-export const audit = async (env: Environment): Promise<string[]> => auditMoney(await open(env));
+export const audit = async (env: Environment): Promise<string[]> => auditMoney(await openExisting(env));

@@ -5,6 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
+import pg from 'pg';
 import { io } from 'socket.io-client';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createClient, newPhone } from '../testing/client';
@@ -18,7 +19,8 @@ const gateway = createServer(async (request, response) => {
     authorization: request.headers.authorization,
     fields: new URLSearchParams(await text(request)),
   });
-  response.writeHead(gatewayStatus).end();
+  if (gatewayStatus) response.writeHead(gatewayStatus).end();
+  else response.destroy();
 });
 
 let folder: string;
@@ -78,6 +80,25 @@ test('a code that the gateway refused can be asked for again at once', async () 
   gatewayStatus = 200;
   expect(refused).toMatchObject({ status: 503, body: { error: { code: 'code_not_sent' } } });
   expect((await signIn(phone)).sent.status).toBe(200);
+});
+
+test('the log says why the gateway gave no answer', async () => {
+  gatewayStatus = 0;
+  await createClient(url).post('/auth/code', { phone: newPhone() });
+  gatewayStatus = 200;
+  await expect.poll(server.output).toMatch(/The code gateway did not answer: (UND_ERR_SOCKET|ECONNRESET)/);
+});
+
+test('a database user who may not create tables is told to own the database', async () => {
+  const address = new URL(await createTestDatabase());
+  const admin = new pg.Client(address.href);
+  await admin.connect();
+  address.username = address.pathname.slice(1);
+  await admin.query(`create user ${address.username}`).finally(() => admin.end());
+  expect(await runProgram(['serve'], { ...settings, DATABASE_URL: address.href }).ended).toEqual({
+    code: 1,
+    output: "The user in DATABASE_URL may not create tables. Make it the database's owner.\n",
+  });
 });
 
 test('nothing of the demo is there, and the demo refuses this database', async () => {

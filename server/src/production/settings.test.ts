@@ -1,4 +1,9 @@
-import { expect, test } from 'vitest';
+import { X509Certificate } from 'node:crypto';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { makePassSigner } from '../demo/pass-signer';
 import { readProductionSettings } from './settings';
 
 const complete = {
@@ -33,10 +38,41 @@ test.each([
   ['CODE_GATEWAY_URL', 'http://localhost.example/send'],
   ['CODE_GATEWAY_HEADERS', 'Bearer abc'],
   ['CODE_GATEWAY_BODY', '{"to":"{phone}"}'],
+  ['CODE_GATEWAY_BODY', '{"to":"{number}","text":"{message}"}'],
+  ['DATABASE_URL', 'postgres://burgers:p#w/1@localhost/burgers'],
   ['MOYASAR_PUBLISHABLE_KEY', 'sk_live_1'],
   ['APPLE_PAY_DOMAIN_FILE', 'no/such/file'],
 ])('%s=%s is refused by name, without repeating it', (name, value) => {
   const read = () => readProductionSettings({ ...complete, [name]: value });
   expect(read).toThrow(`${name} must`);
   expect(read).not.toThrow(value);
+});
+
+test("the Wallet pass's files are checked before a customer asks for one", () => {
+  const folder = mkdtempSync(path.join(tmpdir(), 'burger-pass-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  function saved(name: string, content: string | Buffer) {
+    writeFileSync(path.join(folder, name), content);
+    return path.join(folder, name);
+  }
+  const { certificate, key } = makePassSigner();
+  const read = (changes = {}) =>
+    readProductionSettings({
+      ...complete,
+      PASS_TYPE_ID: 'pass.example.burger',
+      PASS_TEAM_ID: 'TEAM000000',
+      PASS_CERTIFICATE_FILE: saved('pass.pem', certificate),
+      PASS_KEY_FILE: saved('pass.key', key),
+      PASS_APPLE_CERTIFICATE_FILE: saved('apple.pem', certificate),
+      ...changes,
+    });
+
+  expect(read().PASS_KEY_FILE).toBe(key);
+  const asDownloaded = saved('apple.cer', new X509Certificate(certificate).raw);
+  expect(() => read({ PASS_APPLE_CERTIFICATE_FILE: asDownloaded })).toThrow(
+    'PASS_APPLE_CERTIFICATE_FILE must',
+  );
+  expect(() => read({ PASS_KEY_FILE: saved('other.key', makePassSigner().key) })).toThrow(
+    'PASS_KEY_FILE must',
+  );
 });

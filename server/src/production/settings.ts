@@ -1,3 +1,4 @@
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { MOYASAR_URL } from '../payments/moyasar';
@@ -16,6 +17,9 @@ const parsedWith = <T>(parse: (text: string) => T, fault: string): z.ZodType<T, 
   });
 
 const file = parsedWith((path) => readFileSync(path, 'utf8'), 'must name a file that can be read');
+const certificateFile = file.pipe(
+  parsedWith((pem) => new X509Certificate(pem).toString(), 'must name a certificate in PEM form'),
+);
 const jsonObject = parsedWith(
   (text) => z.record(z.string(), z.json()).parse(JSON.parse(text)),
   'must be a JSON object',
@@ -63,6 +67,7 @@ const schema = z.object({
   CODE_GATEWAY_HEADERS: headers.optional(),
   CODE_GATEWAY_BODY: jsonObject
     .refine((body) => /\{(message|code)\}/.test(JSON.stringify(body)), 'must hold {message} or {code}')
+    .refine((body) => /\{(phone|digits)\}/.test(JSON.stringify(body)), 'must hold {phone} or {digits}')
     .default({ to: '{phone}', text: '{message}' }),
   CODE_GATEWAY_FORMAT: z.enum(['json', 'form'], 'must be json or form').default('json'),
   CODE_DAILY_CAP: count.default(2000),
@@ -79,17 +84,35 @@ const schema = z.object({
 
   PASS_TYPE_ID: z.string().optional(),
   PASS_TEAM_ID: z.string().optional(),
-  PASS_CERTIFICATE_FILE: file.optional(),
+  PASS_CERTIFICATE_FILE: certificateFile.optional(),
   PASS_KEY_FILE: file.optional(),
   PASS_KEY_PASSPHRASE: z.string().optional(),
-  PASS_APPLE_CERTIFICATE_FILE: file.optional(),
+  PASS_APPLE_CERTIFICATE_FILE: certificateFile.optional(),
 });
 
 /** A `_FILE` setting holds the file's contents. */
 export type Settings = z.output<typeof schema>;
 
+function passKeyFits({
+  PASS_CERTIFICATE_FILE: certificate,
+  PASS_KEY_FILE: key,
+  PASS_KEY_PASSPHRASE: passphrase,
+}: Settings): boolean {
+  if (!certificate || !key) return true;
+  try {
+    return new X509Certificate(certificate).checkPrivateKey(createPrivateKey({ key, passphrase }));
+  } catch {
+    return false;
+  }
+}
+
+const withPassKey = schema.refine(passKeyFits, {
+  path: ['PASS_KEY_FILE'],
+  error: "must name the certificate's own key in PEM form, with PASS_KEY_PASSPHRASE if it has one",
+});
+
 export const readProductionSettings = (env: Environment): Settings =>
-  readSettings(schema, env, [
+  readSettings(withPassKey, env, [
     ['MOYASAR_SECRET_KEY', 'MOYASAR_PUBLISHABLE_KEY', 'MOYASAR_WEBHOOK_SECRET'],
     ['ANDROID_APP_ID', 'ANDROID_APP_SHA256'],
     ['PASS_TYPE_ID', 'PASS_TEAM_ID', 'PASS_CERTIFICATE_FILE', 'PASS_KEY_FILE', 'PASS_APPLE_CERTIFICATE_FILE'],

@@ -1,4 +1,5 @@
 import type { ZodType } from 'zod';
+import { causeCode } from '../../platform/errors';
 import { errorAnswer } from './answers';
 import { ProcessorUnreachable } from '../processor';
 
@@ -42,8 +43,7 @@ export function createSend(baseUrl: string, secretKey: string, timeoutMs: number
       return { status: response.status, ok: response.ok, body, errorType };
     } catch (error) {
       // The cause is left out, since it can hold the address and with it a card token.
-      const timedOut = error instanceof Error && error.name === 'TimeoutError';
-      throw new ProcessorUnreachable(timedOut ? 'Moyasar timed out' : 'The connection to Moyasar failed');
+      throw new ProcessorUnreachable(`Moyasar did not answer: ${causeCode(error) ?? (error as Error).name}`);
     }
   };
 }

@@ -1,25 +1,9 @@
 import { SECOND } from '@burger/domain';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { createDatabase, type Database } from './index';
-import { SetupError } from '../errors';
-import { migrationsFolder } from '../paths';
-
-/** Two servers that start together take turns. */
-async function migrateAlone(connectionString: string): Promise<void> {
-  const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10 * SECOND });
-  await client.connect().catch((error: Error & { code?: string }) => {
-    throw new SetupError(`Can't open the database at DATABASE_URL: ${error.message || error.code}`);
-  });
-  try {
-    await client.query("select pg_advisory_lock(hashtext('migrations'))");
-    await migrate(drizzle({ client }), { migrationsFolder });
-  } finally {
-    await client.end();
-  }
-}
+import { migrateAlone } from './set-up';
 
 /** Statements that are sent in the same tick leave in one write, which costs more than any of them. */
 function batchingWrites(client: pg.PoolClient): Pick<pg.PoolClient, 'query'> {
