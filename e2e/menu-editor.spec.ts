@@ -73,12 +73,13 @@ test('a new item with a photo and options reaches a customer without a refresh',
   await button(customer, 'Add Najdi Burger').click();
   await customer.getByRole('radio', { name: /^Cola/ }).first().click();
   await customer.getByRole('checkbox', { name: /Date syrup/ }).click();
+  await expect(customer.getByText(/^Choose up to/).first()).toHaveText('Choose up to 2');
   await expect(button(customer, /^Add to cart/)).toContainText('28 SAR');
   const saved = await itemNamed(demo, 'Najdi Burger');
   expect(saved).toMatchObject({ calories: 640, allergens: ['sesame'] });
   expect(saved?.optionGroups.slice(0, 2)).toMatchObject([
     { kind: 'drink' },
-    { max: 2, options: [{ nameEn: 'Egg' }, { nameEn: 'Date syrup' }] },
+    { options: [{ nameEn: 'Egg' }, { nameEn: 'Date syrup' }] },
   ]);
   const photo = await (await staff.request.get(`/api/media/${saved?.photoKey}`)).body();
   expect(await sharp(photo).metadata()).toMatchObject({ width: 1200, hasAlpha: true });

@@ -18,7 +18,7 @@ type Props = {
   onToggle: (group: OptionGroup, optionId: string) => void;
 };
 
-function ruleKey({ min, max }: OptionGroup): TextKey {
+function ruleKey(min: number, max: number): TextKey {
   if (min === max) return 'item.exactly';
   return min === 0 ? 'item.upTo' : 'item.between';
 }
@@ -37,7 +37,8 @@ export const OptionGroupCard = memo(function OptionGroupCard({
   const styles = useStyles();
   const i18n = useI18n();
   const { t, name } = i18n;
-  const { min, max, options } = group;
+  const { min, options } = group;
+  const max = Math.min(group.max, options.length);
   const count = options.filter(({ id }) => optionIds.includes(id)).length;
   const full = max !== 1 && count >= max;
 
@@ -47,7 +48,7 @@ export const OptionGroupCard = memo(function OptionGroupCard({
         <Column fill style={styles.words}>
           <Heading>{name(group)}</Heading>
           <Text variant="label" color="muted">
-            {t(ruleKey(group), { min, max })}
+            {t(ruleKey(min, max), { min, max })}
           </Text>
         </Column>
         {min === 0 && <Tag label={t('item.optional')} />}

@@ -1,4 +1,4 @@
-import { formatAmount, type MenuItem, type OptionGroup, type OptionKind } from '@burger/domain';
+import { formatAmount, limits, type MenuItem, type OptionGroup, type OptionKind } from '@burger/domain';
 import { itemInputSchema, nutritionSchema, optionGroupInputSchema } from '@burger/domain/schemas';
 import { z } from 'zod';
 import { translators } from '../../../locales';
@@ -29,6 +29,9 @@ const optionRowsSchema = z
   )
   .transform((rows) => rows.filter((row) => row !== null));
 
+/** What an empty maximum is saved as, so that it still allows all when options are added. */
+const ANY_NUMBER = limits.groupOptions;
+
 const groupFormSchema = z
   .object({
     ...optionGroupInputSchema.shape,
@@ -38,7 +41,7 @@ const groupFormSchema = z
   })
   .transform((group): z.input<typeof optionGroupInputSchema> => ({
     ...group,
-    max: group.max ?? Math.max(group.options.length, 1),
+    max: group.max ?? ANY_NUMBER,
   }))
   .pipe(optionGroupInputSchema);
 
@@ -70,8 +73,7 @@ const groupValues = ({ id, kind, nameAr, nameEn, min, max, options }: OptionGrou
   nameAr,
   nameEn,
   min: String(min),
-  // "Any number" stays so when an option is added.
-  max: kind !== 'drink' && max === options.length ? '' : String(max),
+  max: max === ANY_NUMBER ? '' : String(max),
   options: options.map((option) => ({
     id: option.id,
     nameAr: option.nameAr,
