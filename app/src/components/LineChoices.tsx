@@ -10,8 +10,10 @@ export function choiceText(
 ): string {
   if (option.kind === 'drink') return name(option);
   if (option.kind === 'extra') return t('cart.with', { name: name(option) });
+  // Staff may have typed the "No" themselves.
+  const ingredient = name(option).replace(/^(no|without|بدون|بلا|من غير)\s+/i, '');
   return t('cart.without', {
-    name: name(option).replace(/^\p{Lu}(?=\p{Ll})/u, (first) => first.toLowerCase()),
+    name: ingredient.replace(/^\p{Lu}(?=\p{Ll})/u, (first) => first.toLowerCase()),
   });
 }
 
