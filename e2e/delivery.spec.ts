@@ -4,18 +4,13 @@ import { expect, test } from './testing';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
-async function pasteCoordinates(page: Page, coordinates: string) {
-  await page.getByRole('searchbox', { name: /coordinates/ }).fill(coordinates);
-  await button(page, /These exact coordinates/).click();
-}
-
 test('acceptance check 4: a pin 30 km away is rejected with the zone message', async ({ demo, openAs }) => {
   const sara = await demo.signIn();
   const page = await openAs(sara, { path: '/address' });
   const far = { lat: 24.9646, lng: 46.6853 };
 
   await page.getByLabel('Address name').fill('Farm');
-  await pasteCoordinates(page, `${far.lat}, ${far.lng}`);
+  await page.getByRole('searchbox', { name: /coordinates/ }).fill(`${far.lat}, ${far.lng}`);
 
   await expect(page.getByRole('alert').filter({ hasText: 'outside our delivery zone' })).toBeVisible();
   await expect(page.getByRole('alert')).toContainText(

@@ -1,6 +1,6 @@
 import type { Place } from '@burger/domain';
 import debounce from 'lodash.debounce';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { ErrorBanner } from './Banner';
 import { ListRow } from './ListRow';
@@ -46,6 +46,13 @@ export function PlaceSearch({ onChoose }: Props): ReactNode {
   const [search, setSearch] = useState('');
   const [searchSoon] = useState(() => debounce(setSearch, TYPING_PAUSE));
   useEffect(() => () => searchSoon.cancel(), [searchSoon]);
+
+  // Coordinates leave nothing to choose, and people go straight from pasting them to Save.
+  const exact = usePlaces(search).data?.find(({ approximate }) => !approximate);
+  const goTo = useEffectEvent(onChoose);
+  useEffect(() => {
+    if (exact) goTo(exact);
+  }, [exact]);
 
   function type(text: string): void {
     setTyped(text);

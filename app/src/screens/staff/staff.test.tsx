@@ -90,7 +90,7 @@ test("a new branch's queue leads to its set-up, where only a moved pin counts as
   const server = await openBoard({
     'GET /branch': fresh,
     'PATCH /staff/branch': fresh,
-    'GET /places': { places: [{ nameEn: 'Al Wurud', lat: 24.75, lng: 46.65 }] },
+    'GET /places': { places: [{ nameEn: 'Al Wurud', lat: 24.75, lng: 46.65, approximate: true }] },
   });
   await screen.findByText(translators.en.t('errors.branch_not_set_up'));
   fireEvent.press(screen.getByRole('button', { name: 'Branch' }));
