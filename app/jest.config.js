@@ -17,7 +17,7 @@ const transpiled = [
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  roots: ['<rootDir>/src', '<rootDir>/build'],
+  roots: ['<rootDir>/src'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],

@@ -59,7 +59,7 @@ test('acceptance check 12: offline, the cached menu opens and Checkout is disabl
   await expect(page.getByText('Double Smash', { exact: true })).toBeVisible();
   await button(page, /^View cart/).click();
   await expect(button(page, /^Checkout/)).toBeDisabled();
-  await expect(page.getByRole('status').filter({ hasText: 'You are offline' })).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
 
   await page.context().setOffline(false);
   await expect(button(page, /^Checkout/)).toBeEnabled();

@@ -80,11 +80,11 @@ test('an unreachable server shows the banner, which goes when it answers again',
   for (const route of ['GET /menu', 'GET /health']) server.answers[route] = unreachable;
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   await serverEmits('menu:changed');
-  await screen.findByText(/You are offline/);
+  await screen.findByText(/^Offline/);
 
   Object.assign(server.answers, working);
   await act(async () => jest.mocked(addNetworkStateListener).mock.lastCall![0]({ isConnected: true }));
-  await waitFor(() => expect(screen.queryByText(/You are offline/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^Offline/)).toBeNull());
 });
 
 test('a reconnection rejoins the rooms and refetches', async () => {

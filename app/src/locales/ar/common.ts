@@ -25,7 +25,7 @@ export const common: Translation<typeof english> = {
   browseMenu: 'تصفح المنيو',
   loading: 'جارٍ التحميل',
   loadFailed: 'تعذر التحميل',
-  offline: 'لا يوجد اتصال بالإنترنت. بنرجع نتصل تلقائيًا.',
+  offline: 'انقطع الاتصال بالمطعم. بنرجع نتصل تلقائيًا.',
   crashed: 'صار خطأ غير متوقع',
   crashedHelp: 'سلتك وطلباتك محفوظة. أعد فتح التطبيق وكمّل.',
   reopen: 'إعادة الفتح',

@@ -6,7 +6,7 @@ export const staff: Translation<typeof english> = {
   listSeparator: '، ',
   alerts: {
     lost: 'انقطع الاتصال: الطلبات الجديدة لا تصل إلى هذه الشاشة',
-    lostHelp: 'تأكد من الواي فاي. تعود اللوحة للعمل تلقائيًا.',
+    lostHelp: 'تأكد من الواي فاي، ثم من الخادم. تعود اللوحة للعمل تلقائيًا.',
     soundBlocked: 'المتصفح يمنع صوت تنبيه الطلبات.',
     turnOnSound: 'تشغيل الصوت',
     cancelled: {

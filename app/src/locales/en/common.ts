@@ -22,7 +22,7 @@ export const common = {
   browseMenu: 'Browse the menu',
   loading: 'Loading',
   loadFailed: 'We could not load this',
-  offline: 'You are offline. Reconnecting…',
+  offline: 'Offline. Reconnecting to the restaurant…',
   crashed: 'Something went wrong',
   crashedHelp: 'Your cart and orders are safe. Reopen the app to carry on.',
   reopen: 'Reopen',

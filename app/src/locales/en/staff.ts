@@ -3,7 +3,7 @@ export const staff = {
   listSeparator: ', ',
   alerts: {
     lost: 'No connection: new orders are not reaching this screen',
-    lostHelp: 'Check the Wi-Fi. The board reconnects by itself.',
+    lostHelp: 'Check the Wi-Fi, and then the server. The board reconnects by itself.',
     soundBlocked: 'This browser is keeping the order alarm silent.',
     turnOnSound: 'Turn on sound',
     cancelled: {
