@@ -172,3 +172,35 @@ test('in a rush, staff find an order, see its message, and take what ran out off
   for (const { id } of [first, third]) await customer.post(`/orders/${id}/status`, { status: 'cancelled' });
   await expect(kitchen.getByText(`Orders ${first.number}, ${third.number} were cancelled.`)).toBeVisible();
 });
+
+test("a double tap on Hand over leaves the next customer's order and cash alone", async ({
+  demo,
+  openAs,
+}) => {
+  const counter = await openCounter(demo);
+  const customer = await demo.signIn('customer', 'Twice');
+  for (let count = 0; count < 2; count++)
+    await counter.move(await counter.order(customer), 'accepted', 'preparing', 'ready');
+  const kitchen = await openAs('staff');
+  await button(kitchen, 'Find an order').click();
+  await kitchen.getByRole('searchbox').fill('Twice');
+  const handOver = button(kitchen, 'Hand over');
+  await expect(handOver).toHaveCount(2);
+  const { x, y } = (await handOver.first().boundingBox())!;
+
+  // Asked in the very frame that brings the next ticket, so that a slow machine changes nothing.
+  const underFinger = handOver.first().evaluate(
+    (first, [left, top]) =>
+      new Promise((resolve) => {
+        const look = () =>
+          first.isConnected || resolve(document.elementFromPoint(left, top)?.closest('button')?.textContent);
+        new MutationObserver(look).observe(document.body, { childList: true, subtree: true });
+      }),
+    [x + 40, y + 20],
+  );
+  await handOver.first().click();
+  expect(await underFinger).toBeUndefined();
+  expect(await handOver.boundingBox()).toMatchObject({ x, y });
+  await handOver.click();
+  await expect(handOver).toHaveCount(0);
+});

@@ -49,8 +49,11 @@ test("the phone's location is in use from pickup until delivery, and no longer",
     ]),
   );
 
-  fireEvent.press(screen.getByText('Delivered'));
-  fireEvent.press(await screen.findByText('Yes, delivered'));
+  // The cards take no taps for a moment after a step.
+  await waitFor(() => {
+    fireEvent.press(screen.getByText('Delivered'));
+    fireEvent.press(screen.getByText('Yes, delivered'));
+  });
   await waitFor(() => expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledTimes(1));
   expect(screen.queryByText(/no longer yours/)).toBeNull();
 });

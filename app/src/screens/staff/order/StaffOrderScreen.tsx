@@ -11,6 +11,7 @@ import { QueryState } from '../../../components/QueryState';
 import { ReceiptBody } from '../../../components/ReceiptBody';
 import { Screen } from '../../../components/Screen';
 import { Column, Row } from '../../../components/Stack';
+import { Steady } from '../../../components/Steady';
 import { Heading, Text } from '../../../components/Text';
 import { useI18n } from '../../../locales';
 import { reasonText } from '../../../locales/reasonText';
@@ -56,7 +57,9 @@ function OrderDetails({ order }: { order: Order }): ReactNode {
         {isCalledOff(order.status) && order.rejectReason ? (
           <Banner tone="warning" title={t('staff.reason')} message={reasonText(order.rejectReason, t)} />
         ) : null}
-        <Ticket order={order} />
+        <Steady orders={[order]}>
+          <Ticket order={order} />
+        </Steady>
         {order.customer && <ChatButton orderId={order.id} />}
         {order.address && (
           <Card>

@@ -12,6 +12,7 @@ import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { Row } from '../../../components/Stack';
+import { Steady } from '../../../components/Steady';
 import { useI18n } from '../../../locales';
 import { useBranch } from '../../../queries/branch';
 import { useEditBranch } from '../../../queries/editor';
@@ -71,7 +72,9 @@ function FilteredQueue({ orders }: { orders: Order[] }): ReactNode {
         </Row>
       )}
       {shown.length > 0 ? (
-        <TicketBoard orders={shown} inLanes={search === undefined && filter === 'all'} />
+        <Steady orders={orders} style={styles.fill}>
+          <TicketBoard orders={shown} inLanes={search === undefined && filter === 'all'} />
+        </Steady>
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grows}>
           <EmptyState
