@@ -12,6 +12,7 @@ import { cameraAround } from '../device/map/projection';
 import { useI18n } from '../locales';
 import { useBranch, useServerNow } from '../queries/branch';
 import { useDeliveryProgress } from '../queries/delivery';
+import { useMe } from '../queries/me';
 import { MapCard } from './MapCard';
 import { Column, Row } from './Stack';
 import { Tag } from './StatusPill';
@@ -25,10 +26,13 @@ function Whereabouts({
 }): ReactNode {
   const { t } = useI18n();
   const now = useServerNow();
+  const isDriver = useMe().role === 'driver';
   if (!location || +now - Date.parse(location.at) > lifetimes.driverLocation)
     return <Tag tone="warning" icon="crosshairs-question" label={t('delivery.locationUpdating')} />;
   const label = door
-    ? t('delivery.driverDistance', { km: distanceKm(location, door).toFixed(1) })
+    ? t(isDriver ? 'delivery.distanceLeft' : 'delivery.driverDistance', {
+        km: distanceKm(location, door).toFixed(1),
+      })
     : t('delivery.driverOnTheWay');
   return <Tag tone="success" icon="moped-outline" label={label} />;
 }

@@ -4,6 +4,7 @@ import { AccountDataScreen } from '../screens/customer/account/AccountDataScreen
 import { DeliveriesScreen } from '../screens/driver/DeliveriesScreen';
 import { DriverWatchers } from '../screens/driver/DriverWatchers';
 import { LocationSharing } from '../screens/driver/LocationSharing';
+import { SharingBanner } from '../screens/driver/SharingBanner';
 import { SettingsScreen } from '../screens/shared/settings/SettingsScreen';
 import { Stack, stackOptions, useTabOptions } from './options';
 import type { DriverTabs } from './routes';
@@ -23,6 +24,7 @@ export function DriverNavigator(): ReactNode {
   return (
     <LocationSharing>
       <DriverWatchers />
+      <SharingBanner />
       <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="Rounds" component={Rounds} />
         <Stack.Screen name="AccountData" component={AccountDataScreen} />

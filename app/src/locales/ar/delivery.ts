@@ -8,6 +8,7 @@ export const delivery: Translation<typeof english> = {
   zoomOut: 'تصغير',
   locationUpdating: 'جارٍ تحديث الموقع',
   driverDistance: 'المندوب على بُعد %{km} كم',
+  distanceLeft: 'باقي %{km} كم',
   driverOnTheWay: 'المندوب في الطريق',
   deliverTo: 'التوصيل إلى',
   addAddress: 'إضافة عنوان',

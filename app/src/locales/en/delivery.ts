@@ -5,6 +5,7 @@ export const delivery = {
   zoomOut: 'Zoom out',
   locationUpdating: 'Location updating',
   driverDistance: 'Driver is %{km} km away',
+  distanceLeft: '%{km} km to go',
   driverOnTheWay: 'Driver is on the way',
   deliverTo: 'Deliver to',
   addAddress: 'Add an address',

@@ -1,6 +1,6 @@
 import { openSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
-import { Banner } from '../../components/Banner';
+import { AlertStrip } from '../../components/AlertStrip';
 import { useI18n } from '../../locales';
 import { useLocationSharing } from './LocationSharing';
 
@@ -9,10 +9,10 @@ export function SharingBanner(): ReactNode {
   const { state, retry } = useLocationSharing();
   if (state === 'idle') return null;
   if (state === 'sharing' || state === 'simulating')
-    return <Banner icon="crosshairs-gps" message={t(`driver.${state}`)} />;
+    return <AlertStrip icon="crosshairs-gps" message={t(`driver.${state}`)} />;
   const action =
     state === 'blocked'
       ? { label: t('settings.unblock'), onPress: () => void openSettings() }
       : retry && { label: t('common.retry'), onPress: retry };
-  return <Banner tone="warning" message={t('driver.locationOff')} action={action} />;
+  return <AlertStrip tone="warning" message={t('driver.locationOff')} action={action} />;
 }
