@@ -156,3 +156,10 @@ test('a notice arrives in the language of this device, and a tap opens its order
     await expect(page).toHaveURL(new RegExp(orderId));
   }).toPass();
 });
+
+test("an Apple Pay order's receipt names the card behind it", async ({ demo, openAs }) => {
+  const customer = await demo.signIn();
+  const orderId = await (await openCounter(demo)).order(customer, undefined, 'applepay');
+  const page = await openAs(customer, { path: `/orders/${orderId}/receipt` });
+  await expect(page.getByText('mada ending in 1010 · Apple Pay')).toBeVisible();
+});

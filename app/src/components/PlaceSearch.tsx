@@ -9,6 +9,7 @@ import { SearchField } from './SearchField';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { useI18n } from '../locales';
+import { isolated } from '../locales/isolated';
 import { usePlaces } from '../queries/addresses';
 
 const TYPING_PAUSE = 250;
@@ -33,7 +34,7 @@ function Matches({ search, onChoose }: Props & { search: string }): ReactNode {
       <ListRow
         key={place.nameEn}
         icon={place.approximate ? 'map-marker-radius-outline' : 'map-marker-outline'}
-        label={`\u2068${name(place)}\u2069`}
+        label={isolated(name(place))}
         description={t(place.approximate ? 'delivery.approximate' : 'delivery.exact')}
         onPress={() => onChoose(place)}
       />

@@ -3,6 +3,7 @@ import { size, space } from '@burger/theme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useI18n, type Translator } from '../locales';
+import { unbroken } from '../locales/unbroken';
 import { Card } from './Card';
 import { cardName } from './cardNames';
 import { LineChoices } from './LineChoices';
@@ -41,7 +42,7 @@ export function BillTotals({ totals }: { totals: Totals }): ReactNode {
 function paymentName(t: Translator['t'], { method, brand, lastFour }: Payment): string {
   const card = brand && lastFour && cardName(t, brand, lastFour);
   const methodName = t(`common.method.${method}`);
-  return card && method === 'applepay' ? `${methodName} · ${card}` : card || methodName;
+  return card && method === 'applepay' ? `${card} · ${unbroken(methodName)}` : card || methodName;
 }
 
 function PaymentRow({ payment }: { payment: Payment }): ReactNode {

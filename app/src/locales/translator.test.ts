@@ -45,3 +45,11 @@ test('both languages ask for the same values', () => {
     new Set(placeholders({ ...en, ...deferredEn })),
   );
 });
+
+test('what was typed in the other language keeps its own direction, and a link stays bare', () => {
+  const note = (locale, text) => translators[locale].t('cart.note', { note: text });
+  expect(note('en', 'بدون ملح!')).toBe('Note: \u2068بدون ملح!\u2069');
+  expect(note('ar', '12B')).toContain('\u206812B\u2069');
+  expect(note('en', 'No salt!')).toBe('Note: No salt!');
+  expect(note('ar', 'https://order.example/group/ABCD2345')).toMatch(/ https:\S+2345$/);
+});

@@ -5,6 +5,7 @@ import { ar } from './ar';
 import { directionOf, type Direction } from './direction';
 import { en } from './en';
 import type { en as deferredEnglish } from './en/deferred';
+import { isolated } from './isolated';
 import type { Paths } from './types';
 import { unbroken } from './unbroken';
 
@@ -16,7 +17,7 @@ export type Translator = {
   locale: Locale;
   direction: Direction;
   isRTL: boolean;
-  /** `count` chooses the plural form. */
+  /** `count` chooses the plural form. A value in the other language keeps its own direction. */
   t: (key: TextKey, values?: Record<string, string | number>) => string;
   /** A record's `nameAr` or `nameEn`. */
   name: (record: Record<'nameAr' | 'nameEn', string>) => string;
@@ -44,10 +45,18 @@ function errorKey(error: unknown): keyof typeof en.errors {
   return typeof error === 'string' ? 'invalid_input' : 'server_error';
 }
 
+// A link is left bare, since a chat app would take a mark after it for a part of it.
+const otherScript: Record<Locale, RegExp> = { ar: /^(?!\w+:\/\/)[^a-z]*[a-z]/i, en: /[ء-ي]/ };
+
 function createTranslator(locale: Locale): Translator {
   const direction = directionOf(locale);
   const suffix = locale === 'ar' ? 'Ar' : 'En';
-  const t: Translator['t'] = (key, values) => i18n.t(key, { ...values, locale });
+  const inSentence = ([name, value]: [string, string | number]): [string, string | number] => [
+    name,
+    otherScript[locale].test(String(value)) ? isolated(String(value)) : value,
+  ];
+  const t: Translator['t'] = (key, values = {}) =>
+    i18n.t(key, { ...Object.fromEntries(Object.entries(values).map(inSentence)), locale });
   const time = (instant: Instant): string => formatRiyadhTime(instant, locale);
   const date = (instant: Instant): string => {
     const day = riyadhWallClock(instant);
