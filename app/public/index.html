@@ -27,6 +27,10 @@
         color: GrayText;
         font: 1rem system-ui;
       }
+      /* A placeholder keeps the font's own line, too short for the dots under Arabic letters. */
+      input::placeholder {
+        overflow: visible;
+      }
     </style>
   </head>
   <body>

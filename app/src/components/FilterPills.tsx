@@ -80,6 +80,7 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: size.target,
     minWidth: size.target,
     paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
     maxWidth: '100%',
     borderRadius: radius.button,
     borderWidth: size.hairline,

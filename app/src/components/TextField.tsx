@@ -1,3 +1,4 @@
+import { latinDigits } from '@burger/domain';
 import { largestText, radius, size, space } from '@burger/theme';
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
@@ -35,6 +36,7 @@ export function TextField({
   style,
   onFocus,
   onBlur,
+  onChangeText,
   ...input
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
@@ -67,6 +69,8 @@ export function TextField({
           placeholderTextColor={colors.muted}
           keyboardAppearance={dark ? 'dark' : 'light'}
           maxFontSizeMultiplier={largestText.page}
+          // Spaced groups of Arabic digits would show in reverse.
+          onChangeText={(text) => onChangeText?.(input.inputMode === 'tel' ? latinDigits(text) : text)}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -80,7 +84,7 @@ export function TextField({
             isRTL && styles.right,
             isRTL && !input.value && styles.rtl,
             ltr && styles.ltr,
-            input.multiline && styles.lines,
+            input.multiline ? styles.lines : styles.oneLine,
             grows && styles.growing,
           ]}
           {...input}
@@ -131,6 +135,8 @@ const useStyles = makeStyles(({ colors, type }) => ({
     // The pill around the input shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
+    // Brings the error below a field into view with it.
+    ...Platform.select<object>({ web: { scrollMarginBlock: size.control } }),
   },
   // Unlike text, an input's alignment is not mirrored for it.
   right: { textAlign: 'right' },
@@ -138,6 +144,8 @@ const useStyles = makeStyles(({ colors, type }) => ({
   rtl: { writingDirection: 'rtl' },
   // Android ignores `writingDirection`, and would show a card number's groups in reverse.
   ltr: { writingDirection: 'ltr', ...Platform.select({ android: { direction: 'ltr' } }) },
+  // A browser clips the field to its line, which would cut off the dots under Arabic letters.
+  oneLine: { ...Platform.select({ web: { lineHeight: 2 * type.sizes.body.fontSize } }) },
   lines: { minHeight: size.emblem, paddingVertical: space.md, textAlignVertical: 'top' },
   growing: {
     minHeight: size.target,

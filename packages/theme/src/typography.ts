@@ -10,18 +10,19 @@ export type Typography = {
   sizeUpTo: (name: TextSize, limit: number) => Metrics;
 };
 
-// A browser shows the system's face until ours arrives; a phone takes one name only.
-const withFallback = (family: string): string =>
-  Platform.OS === 'web' ? `${family}, system-ui, sans-serif` : family;
+/** A phone takes one name only. A browser adds our Arabic face, for what people type, and the system's until they arrive. */
+function familyOf(script: Script, weight: Weight): string {
+  const own = fontFamilies[script][weight];
+  return Platform.OS === 'web' ? `${own}, ${fontFamilies.arabic[weight]}, system-ui, sans-serif` : own;
+}
 
 export function typographyFor(script: Script, scale: number): Typography {
   const step = (name: TextSize, limit = scale): Metrics => {
     const scaled = fontSize[name] * Math.min(scale, limit);
     return { fontSize: scaled, lineHeight: Math.round(scaled * leading[script]) };
   };
-  const { regular, bold } = fontFamilies[script];
   return {
-    family: { regular: withFallback(regular), bold: withFallback(bold) },
+    family: { regular: familyOf(script, 'regular'), bold: familyOf(script, 'bold') },
     sizeUpTo: step,
     sizes: {
       caption: step('caption'),
