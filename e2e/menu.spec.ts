@@ -1,3 +1,4 @@
+import { fontFamilies } from '@burger/theme/tokens';
 import type { Page } from '@playwright/test';
 import { expect, test } from './testing';
 import { expectAccessible, tabTo } from './testing/access';
@@ -145,3 +146,21 @@ for (const locale of ['en', 'ar'] as const) {
     });
   }
 }
+
+test('fonts that were lost on the way are fetched again', async ({ openAs }) => {
+  const page = await openAs('customer', { path: '/api/health', serviceWorkers: 'block' });
+  const lost = new Set<string>();
+  await page.route('**/*.ttf', (route, request) => {
+    if (lost.has(request.url())) return route.fallback();
+    lost.add(request.url());
+    return route.abort();
+  });
+  await page.goto('/');
+  const loaded = () =>
+    page.evaluate(() =>
+      [...document.fonts].flatMap(({ family, status }) => (status === 'loaded' ? family : [])),
+    );
+  await expect
+    .poll(loaded)
+    .toEqual(expect.arrayContaining(['material-community', ...Object.values(fontFamilies.latin)]));
+});
