@@ -102,7 +102,13 @@ for (const locale of locales) {
       await payBy('visa', 'approved');
       await sara.answerBank('Fail');
       await sara.sees('errors.card_not_verified');
-      await saveCard.click();
+    });
+
+    await test.step('a reload while the bank confirms that card', async () => {
+      await payBy('visa', 'approved');
+      await sara.sees('checkout.bank.title');
+      await page.reload();
+      await sara.sees('errors.challenge_cancelled');
     });
     expect(await processor.charges()).toEqual([]);
 

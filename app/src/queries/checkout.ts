@@ -5,7 +5,7 @@ import { ApiError } from '../api/errors';
 import { cancelCheckout, fetchCheckout, resolveKey, startCheckout, type PayRequest } from '../api/payments';
 import { store, useAppSelector } from '../store';
 import { cartCleared, cartPaid } from '../store/cart';
-import { attemptChanged, type Attempt, type PayTarget, type Progress } from '../store/payment';
+import { attemptChanged, outcomeSeen, type Attempt, type PayTarget, type Progress } from '../store/payment';
 import { storeSaved } from '../store/persistence';
 import { queryClient, type Mutation } from './client';
 
@@ -62,6 +62,15 @@ export async function pay(userId: string, request: PayRequest): Promise<void> {
   store.dispatch(attemptChanged({ key, userId, target: targetOf(request), quantities, status: 'pending' }));
   sending = send(key, request);
   await sending;
+}
+
+/** Runs the bank's check of a card to be saved. An app that is closed meanwhile reopens on "not completed". */
+export async function whileVerifying<T>(userId: string, request: PayRequest, check: Promise<T>): Promise<T> {
+  if (currentAttempt()?.status !== 'pending') {
+    const unfinished = { status: 'failed', failure: 'challenge_cancelled' } as const;
+    store.dispatch(attemptChanged({ key: nanoid(), userId, target: targetOf(request), ...unfinished }));
+  }
+  return check.finally(() => store.dispatch(outcomeSeen()));
 }
 
 /** Waits for the pending attempt's end, which after a lost answer comes from a later poll. */

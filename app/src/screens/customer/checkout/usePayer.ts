@@ -3,10 +3,18 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { PayRequest } from '../../../api/payments';
 import { applePay } from '../../../device/applePay';
 import { useI18n } from '../../../locales';
 import { serverNow, useBranch } from '../../../queries/branch';
-import { pay, succeedsWithin, tokeniseCard, useAttempt, validateMerchant } from '../../../queries/checkout';
+import {
+  pay,
+  succeedsWithin,
+  tokeniseCard,
+  useAttempt,
+  validateMerchant,
+  whileVerifying,
+} from '../../../queries/checkout';
 import { useMe } from '../../../queries/me';
 import { useAppDispatch } from '../../../store';
 import { cardUsed, outcomeSeen } from '../../../store/payment';
@@ -60,13 +68,17 @@ export function usePayer({ amount, cart, groupId }: Purchase, config: PaymentCon
     dispatch(outcomeSeen());
   }
 
+  function requestFor(payment: Pay): PayRequest {
+    if (groupId) return { groupId, expectedTotal: amount, payment };
+    return cart ? { cart, expectedTotal: amount, payment } : { amount, payment };
+  }
+
   function send(payment: Pay): Promise<void> {
     if (amount > 0) {
       dispatch(settingsChanged({ lastPaymentMethod: payment.method }));
       dispatch(cardUsed(payment.savedCardId ?? null));
     }
-    if (groupId) return pay(me.id, { groupId, expectedTotal: amount, payment });
-    return pay(me.id, cart ? { cart, expectedTotal: amount, payment } : { amount, payment });
+    return pay(me.id, requestFor(payment));
   }
 
   async function payByNewCard(card: CheckedCard): Promise<unknown> {
@@ -74,16 +86,16 @@ export function usePayer({ amount, cart, groupId }: Purchase, config: PaymentCon
     // Someone who went back while the card was on its way no longer means to pay.
     if (!navigation.isFocused()) return;
     if (!usable) return setFailure('card_not_verified');
+    const payment = { method: methodOfBrand(brandOf(card.number)), token: id, saveCard };
     if (url) {
-      const address = await new Promise<string | null>((answer) =>
-        setStep({ kind: 'verification', url, answer }),
-      );
+      const check = new Promise<string | null>((answer) => setStep({ kind: 'verification', url, answer }));
+      const address = await whileVerifying(me.id, requestFor(payment), check);
       setStep(undefined);
       if (!address) return setFailure('challenge_cancelled');
       // Only a hint, for the wording: our server checks the token itself.
       if (/[?&]status=inactive/.test(address)) return setFailure('card_not_verified');
     }
-    return send({ method: methodOfBrand(brandOf(card.number)), token: id, saveCard });
+    return send(payment);
   }
 
   async function payByApplePay(): Promise<unknown> {
