@@ -7,7 +7,8 @@ import { PillButton } from '../../../components/PillButton';
 import { useI18n } from '../../../locales';
 import { useBranch } from '../../../queries/branch';
 import { useOnline } from '../../../queries/connection';
-import { useAppDispatch } from '../../../store';
+import { useMenu } from '../../../queries/menu';
+import { useAppDispatch, useAppSelector } from '../../../store';
 import { cartChanged } from '../../../store/cart';
 
 /** The Checkout button, under the first reason why it cannot be pressed. */
@@ -40,6 +41,8 @@ function Obstacle({
   const { t, money, errorText } = useI18n();
   const dispatch = useAppDispatch();
   const minimum = useBranch().data?.minOrderHalalas ?? 0;
+  const offerId = useAppSelector(({ cart }) => cart.offerId);
+  const offer = useMenu().data?.offers.find(({ id }) => id === offerId);
   if (lineIndex !== undefined) return <Banner tone="warning" message={t('cart.fixLines')} />;
   switch (code) {
     case 'branch_closed':
@@ -55,7 +58,11 @@ function Obstacle({
         label: t('cart.dropOffer'),
         onPress: () => dispatch(cartChanged({ offerId: undefined })),
       };
-      return <Banner tone="warning" message={errorText(code)} action={drop} />;
+      const message =
+        offer && code === 'offer_minimum'
+          ? t('cart.offerShort', { amount: money(offer.minSubtotalHalalas - subtotal) })
+          : errorText(code);
+      return <Banner tone="warning" message={message} action={drop} />;
     }
     default:
       return <Banner tone="warning" message={errorText(code)} />;

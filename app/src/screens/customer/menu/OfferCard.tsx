@@ -36,7 +36,7 @@ export function OfferCard({ offer, width }: { offer: Offer; width: number }): Re
           <Text bold numberOfLines={1}>
             {title}
           </Text>
-          <Text variant="caption" color="muted" numberOfLines={1}>
+          <Text variant="caption" color="muted" numberOfLines={2}>
             {offerTerms(offer, i18n)}
           </Text>
         </Column>
