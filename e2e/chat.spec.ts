@@ -64,3 +64,13 @@ test('a customer and the staff chat, and a lost answer or connection neither dou
   await expect(phone.getByRole('textbox', { name: 'Message' })).toHaveValue('Thanks');
   await customer.post(`/orders/${orderId}/status`, { status: 'cancelled' });
 });
+
+test("an unread reply shows on the order's card", async ({ demo, openAs }) => {
+  const customer = await demo.signIn();
+  const counter = await openCounter(demo);
+  const orderId = await counter.order(customer);
+  await counter.complete(orderId);
+  const phone = await openAs(customer, { path: '/orders' });
+  await write(await openAs('staff', { path: `/staff/orders/${orderId}/chat` }), 'You left your keys');
+  await expect(phone.getByTestId('order-card')).toContainText('1 new message');
+});

@@ -1,4 +1,4 @@
-import { isActive, type Order } from '@burger/domain';
+import { DAY, isActive, type Order } from '@burger/domain';
 import { statusTones } from '@burger/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -6,10 +6,13 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { PillButton } from '../../../components/PillButton';
 import { Column, Row } from '../../../components/Stack';
-import { StatusPill } from '../../../components/StatusPill';
+import { StatusPill, Tag } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useI18n } from '../../../locales';
+import { serverNow } from '../../../queries/branch';
+import { useUnreadMessages } from '../../../queries/chat';
+import { useMe } from '../../../queries/me';
 import { RateButton } from './RateButton';
 import { ReorderButton } from './ReorderButton';
 import { UsualButton } from './UsualButton';
@@ -35,9 +38,25 @@ function FirstLines({ order: { lines } }: { order: Order }): ReactNode {
   );
 }
 
+function UnreadReplies({ orderId }: { orderId: string }): ReactNode {
+  const { t } = useI18n();
+  const count = useUnreadMessages(orderId).length;
+  return (
+    count > 0 && (
+      <Row>
+        <Tag tone="fresh" icon="chat-outline" label={t('chat.unread', { count })} />
+      </Row>
+    )
+  );
+}
+
+/** Each chat is a request of its own, so the list asks only about these. */
+const isRecent = ({ updatedAt }: Order): boolean => +serverNow() - Date.parse(updatedAt) < DAY;
+
 export function OrderCard({ order }: { order: Order }): ReactNode {
   const { t, money, dateTime } = useI18n();
   const navigation = useNavigation();
+  const isOwn = useMe().id === order.userId;
   const open = (): void => navigation.navigate('Tracking', { orderId: order.id });
   return (
     <Card stripe={statusTones[order.status]} testID="order-card">
@@ -56,6 +75,7 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
             </Column>
             <Text bold>{money(order.total)}</Text>
           </Row>
+          {isOwn && isRecent(order) && <UnreadReplies orderId={order.id} />}
         </Column>
       </Touchable>
       <Row style={styles.actions}>
