@@ -64,6 +64,14 @@ export const test = base.extend<Fixtures, { demo: Demo }>({
       });
       contexts.push(context);
       context.on('weberror', (crash) => crashes.push(crash.error()));
+      // What the crash screen catches, and what the content policy blocks, shows only in the console.
+      context.on('console', (message) => {
+        if (
+          message.type() === 'error' &&
+          /^(Reference|Type)Error|Content Security Policy/.test(message.text())
+        )
+          crashes.push(new Error(message.text()));
+      });
       const page = await context.newPage();
       await page.goto(path);
       return page;

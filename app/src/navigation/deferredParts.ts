@@ -1,5 +1,6 @@
 // On the web everything here is one chunk, fetched once the first screen is showing. One, because code that two
 // chunks share (zod, react-hook-form) is moved into the first load.
+import '../device/validation';
 import '../locales/deferred';
 
 export { AccountDataScreen } from '../screens/customer/account/AccountDataScreen';
