@@ -12,3 +12,8 @@ export function useKitchenBell(): () => Promise<boolean> {
     return true;
   }, [player]);
 }
+
+/** A phone needs no gesture before it plays a sound. */
+export const onGesture =
+  (_listener: () => void): (() => void) =>
+  () => {};

@@ -16,3 +16,8 @@ function ring(): Promise<boolean> {
 export function useKitchenBell(): () => Promise<boolean> {
   return ring;
 }
+
+export function onGesture(listener: () => void): () => void {
+  window.addEventListener('click', listener, true);
+  return () => window.removeEventListener('click', listener, true);
+}

@@ -1,6 +1,6 @@
 import { SECOND } from '@burger/domain';
 import { useCallback, useEffect, useState } from 'react';
-import { useKitchenBell } from '../../../device/kitchenBell';
+import { onGesture, useKitchenBell } from '../../../device/kitchenBell';
 
 const NEW_ORDER_EVERY = 5 * SECOND;
 const SERVER_LOST_EVERY = 20 * SECOND;
@@ -23,6 +23,7 @@ export function useAlarm(newOrders: number, serverLost: boolean): { ring: () => 
     const timer = setInterval(ring, every);
     return () => clearInterval(timer);
   }, [every, ring]);
+  useEffect(() => (blocked ? onGesture(ring) : undefined), [blocked, ring]);
 
   return { ring, blocked };
 }

@@ -29,11 +29,17 @@ function calendarTheme({ paper, colors }: Theme): MD3Theme {
   return { ...paper, colors: { ...paper.colors, onSurfaceVariant: colors.text } };
 }
 
+/** Few enough for the list of years to show whole. */
+const YEARS_AROUND = 5;
+
 /** Days are YYYY-MM-DD. */
 type Props = { title: string; day: string; onChoose: (day: string) => void; onClose: () => void };
 
 export function CalendarDialog({ title, day, onChoose, onClose }: Props): ReactNode {
-  const { locale } = useI18n();
+  const { locale, isRTL } = useI18n();
+  const shown = dayjs(day);
+  // The library counts months from the device's today, which must be in range too.
+  const years = [shown.year(), dayjs().year()];
   const theme = useTheme();
   const look = useMemo(() => calendarTheme(theme), [theme]);
   const choose = ({ date }: { date: Date | undefined }): void => {
@@ -42,13 +48,24 @@ export function CalendarDialog({ title, day, onChoose, onClose }: Props): ReactN
   };
   return (
     <AppDialog title={title} onDismiss={onClose}>
-      <Frame style={styles.calendar}>
+      <Frame style={[styles.calendar, isRTL && styles.indented]}>
         <ThemeProvider theme={look}>
-          <Calendar mode="single" locale={calendars[locale]} date={dayjs(day).toDate()} onChange={choose} />
+          <Calendar
+            mode="single"
+            locale={calendars[locale]}
+            date={shown.toDate()}
+            startYear={Math.min(...years) - YEARS_AROUND}
+            endYear={Math.max(...years) + YEARS_AROUND}
+            onChange={choose}
+          />
         </ThemeProvider>
       </Frame>
     </AppDialog>
   );
 }
 
-const styles = StyleSheet.create({ calendar: { height: size.form, marginHorizontal: -space.lg } });
+const styles = StyleSheet.create({
+  calendar: { height: size.form, marginHorizontal: -space.lg },
+  // The month's name has its margin on the left only.
+  indented: { marginStart: -space.sm },
+});
