@@ -13,7 +13,7 @@ export type ListRowProps = Partial<Omit<TouchableProps, 'children'>> & {
   /** Drawn first, where an icon will not do. */
   leading?: ReactNode;
   /** Quiet text at the end, such as the current choice or a price. */
-  value?: string;
+  value?: ReactNode;
   /** Drawn last. A row that can be pressed has a chevron here by default. */
   trailing?: ReactNode;
   danger?: boolean;

@@ -1,5 +1,6 @@
-import { size, type Theme } from '@burger/theme';
+import { opacity, size, type Theme } from '@burger/theme';
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { PlatformPressable } from '@react-navigation/elements';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
@@ -41,6 +42,7 @@ const barLook = ({ colors, type }: Theme, homeBar: number): BottomTabNavigationO
   // As in the platforms' own bars, a label keeps its size: four have to fit side by side.
   tabBarAllowFontScaling: false,
   tabBarLabelStyle: { ...type.sizeUpTo('caption', 1), flexShrink: 0 },
+  tabBarButton: (props) => <PlatformPressable {...props} pressOpacity={opacity.disabled} />,
   tabBarStyle: { height: size.tabBar + homeBar },
 });
 

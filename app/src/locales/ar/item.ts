@@ -8,7 +8,7 @@ export const item: Translation<typeof english> = {
   quantity: 'الكمية',
   required: 'مطلوب',
   optional: 'اختياري',
-  chosen: 'تم الاختيار',
+  chosen: 'تم',
   exactly: 'اختر %{max}',
   upTo: 'اختر حتى %{max}',
   between: 'اختر من %{min} إلى %{max}',

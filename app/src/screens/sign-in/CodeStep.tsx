@@ -1,4 +1,4 @@
-import { SECOND } from '@burger/domain';
+import { lifetimes, SECOND } from '@burger/domain';
 import { useRef, useState, type ReactNode } from 'react';
 import type { OtpInputRef } from 'react-native-otp-entry';
 import { Banner, ErrorBanner } from '../../components/Banner';
@@ -16,7 +16,9 @@ type ResendProps = { resendAt: string; loading: boolean; onPress: () => void };
 
 function ResendButton({ resendAt, ...button }: ResendProps): ReactNode {
   const { t } = useI18n();
-  const seconds = Math.ceil((Date.parse(resendAt) - +useServerNow(SECOND)) / SECOND);
+  const seconds = Math.ceil(
+    Math.min(Date.parse(resendAt) - +useServerNow(SECOND), lifetimes.codeResend) / SECOND,
+  );
   return seconds > 0 ? (
     <Text variant="label" color="muted">
       {t('signIn.resendIn', { seconds })}

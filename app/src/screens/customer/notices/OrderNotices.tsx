@@ -9,6 +9,7 @@ import {
   type TapTarget,
 } from '../../../device/notifications';
 import { useI18n } from '../../../locales';
+import { wasAskedHere } from '../../../queries/ownMoves';
 import { pushService, updateEtaReminder, useEtaReminderReview } from '../../../queries/push';
 import { store, useAppSelector } from '../../../store';
 
@@ -29,7 +30,8 @@ export function OrderNotices(): ReactNode {
   const onTap = useEffectEvent(open);
   const onMessage = useEffectEvent((message: PushMessage) => {
     const { title, body, orderId } = message;
-    showToast({ kind: 'info', title, message: body, onPress: () => open({ orderId }) });
+    if (!wasAskedHere(orderId, 'cancelled'))
+      showToast({ kind: 'info', title, message: body, onPress: () => open({ orderId }) });
     notify({ key: `status:${orderId}`, title, body, orderId }).catch(console.warn);
     updateEtaReminder(orderId, i18n).catch(console.warn);
   });

@@ -31,7 +31,8 @@ function EntryRow({ entry: { type, amount, orderId, createdAt } }: { entry: Bala
       icon={icons[type]}
       label={t(`wallet.entries.${type}`)}
       description={dateTime(createdAt)}
-      trailing={
+      trailing={null}
+      value={
         <Text bold color={amount > 0 ? 'green' : 'text'}>
           {money(amount)}
         </Text>

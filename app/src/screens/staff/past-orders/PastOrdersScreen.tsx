@@ -44,10 +44,14 @@ function OrderRow({ order }: { order: Order }): ReactNode {
             {`${dateTime(order.createdAt)} · ${t(`common.fulfilment.${order.fulfilment}`)}`}
           </Text>
         </Column>
-        {order.rating && <RatingTag stars={order.rating.stars} />}
-        {refunded > 0 && <Tag tone="warning" label={t('staff.past.refunded', { amount: money(refunded) })} />}
-        <StatusPill status={order.status} />
-        <Text bold>{money(order.total)}</Text>
+        <Row wrap style={styles.outcome}>
+          {order.rating && <RatingTag stars={order.rating.stars} />}
+          {refunded > 0 && (
+            <Tag tone="warning" label={t('staff.past.refunded', { amount: money(refunded) })} />
+          )}
+          <StatusPill status={order.status} />
+          <Text bold>{money(order.total)}</Text>
+        </Row>
       </Row>
     </Card>
   );
@@ -93,4 +97,7 @@ export function PastOrdersScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ who: { flexGrow: 1, flexShrink: 1, flexBasis: size.sidebar } });
+const styles = StyleSheet.create({
+  outcome: { flexShrink: 1, marginStart: 'auto', justifyContent: 'flex-end' },
+  who: { flexGrow: 1, flexShrink: 1, flexBasis: size.sidebar },
+});
