@@ -1,8 +1,7 @@
 import { hash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { menuSchema } from '@burger/domain/schemas';
-import type { Context } from '../platform/context';
-import { type CurrentMenu, currentMenu } from './service';
+import type { CurrentMenu } from './service';
 
 type MenuBody = { etag: string; plain: Buffer; gzipped: Buffer };
 
@@ -14,8 +13,7 @@ function serialise(menu: CurrentMenu): MenuBody {
 }
 
 /** The most requested answer, made once for each state of the menu. */
-export async function menuBody(ctx: Context): Promise<MenuBody> {
-  const menu = await currentMenu(ctx);
+export function menuBody(menu: CurrentMenu): MenuBody {
   const body = bodies.get(menu) ?? serialise(menu);
   bodies.set(menu, body);
   return body;

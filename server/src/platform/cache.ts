@@ -45,7 +45,7 @@ export function cachedUntil<T>(
     next.loading.then(() => entries.get(ctx) === kept && entries.set(ctx, next)).catch(() => {});
   }
 
-  return async (ctx) => {
+  return (ctx) => {
     const now = +ctx.clock.now();
     const kept = entries.get(ctx);
     const entry =
@@ -53,6 +53,6 @@ export function cachedUntil<T>(
     if (entry !== kept) entries.set(ctx, entry);
     else if (now >= kept.renewAt) renew(ctx, kept);
     // The shared load may be waiting for the very connection that this transaction holds.
-    return entry.ready || !ctx.inTransaction() ? entry.loading : (await load(ctx)).value;
+    return entry.ready || !ctx.inTransaction() ? entry.loading : load(ctx).then(({ value }) => value);
   };
 }

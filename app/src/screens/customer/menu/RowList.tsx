@@ -62,7 +62,6 @@ export function RowList({ rows, query }: { rows: MenuRow[]; query: string }): Re
   const covered = rows[pillsIndex]?.length ?? 0;
 
   // Each search starts from its first result.
-
   const scrolled = useRef(false);
   useLayoutEffect(() => {
     if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
