@@ -14,7 +14,7 @@ function serialise(menu: CurrentMenu): MenuBody {
 
 /** The most requested answer, made once for each state of the menu. */
 export function menuBody(menu: CurrentMenu): MenuBody {
-  const body = bodies.get(menu) ?? serialise(menu);
-  bodies.set(menu, body);
+  let body = bodies.get(menu);
+  if (!body) bodies.set(menu, (body = serialise(menu)));
   return body;
 }

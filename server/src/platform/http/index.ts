@@ -57,7 +57,7 @@ function asRefusal(error: FastifyError): Refusal {
 
 function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = asRefusal(error);
-  if (refusal.code === 'server_error') request.log.error({ err: error }, 'request failed');
+  if (refusal.code === 'server_error') request.log.error({ reqId: request.id, err: error }, 'request failed');
   void reply.status(refusal.statusCode).send(refusal.body);
 }
 
@@ -65,6 +65,8 @@ export function createHttpServer({ config, log }: Context): Api {
   const app = Fastify({
     loggerInstance: log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
+    // Most requests log nothing, so none gets a logger of its own.
+    childLoggerFactory: (logger) => logger,
     bodyLimit: limits.requestBytes,
     requestTimeout: 120 * SECOND,
     trustProxy: config.trustProxy,
@@ -91,10 +93,14 @@ export function createHttpServer({ config, log }: Context): Api {
   });
 
   // The route's pattern is logged, not its address, which can hold a signed link.
-  app.addHook('onResponse', (request, { statusCode, elapsedTime }, done) => {
+  app.addHook('onResponse', (request, reply, done) => {
+    const { statusCode } = reply;
     if (request.method !== 'GET' || statusCode >= 400) {
-      const { method, routeOptions, ip, log } = request;
-      log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime), ip }, 'request');
+      const { id: reqId, method, routeOptions, ip } = request;
+      log.info(
+        { reqId, method, route: routeOptions.url, statusCode, ms: Math.round(reply.elapsedTime), ip },
+        'request',
+      );
     }
     done();
   });
