@@ -16,7 +16,8 @@ export function Steady({ orders, style, ...rest }: Props): ReactNode {
     const timer = setTimeout(() => setSeen(arrangement), REST);
     return () => clearTimeout(timer);
   }, [seen, arrangement]);
-  return <View style={[style, seen !== arrangement && styles.resting]} {...rest} />;
+  // Unflattening would detach the children, and Android dismisses a detached dialog for good.
+  return <View collapsable={false} style={[style, seen !== arrangement && styles.resting]} {...rest} />;
 }
 
 const styles = StyleSheet.create({ resting: { pointerEvents: 'box-only' } });
