@@ -20,6 +20,26 @@ test('acceptance check 4: a pin 30 km away is rejected with the zone message', a
   expect((await sara.post('/addresses', { label: 'Farm', ...far })).body.error.code).toBe('outside_zone');
 });
 
+test('erasing pasted coordinates leaves the pin where they put it', async ({ demo, openAs }) => {
+  const sara = await demo.signIn();
+  const page = await openAs(sara, { path: '/addresses' });
+  await button(page, 'Add an address').click();
+  await page.getByLabel('Address name').fill('Office');
+  const search = page.getByRole('searchbox', { name: /coordinates/ });
+
+  await search.fill('24.7136, 46.6753');
+  await expect(button(page, /24\.71360, 46\.67530/)).toBeVisible();
+  await search.press('Backspace');
+  await search.press('Backspace');
+  await expect(button(page, /24\.71360, 46\.67000/)).toBeVisible();
+  await search.clear();
+  await button(page, 'Save address').click();
+
+  await expect
+    .poll(async () => (await sara.get('/addresses')).body.addresses)
+    .toMatchObject([{ lat: 24.7136, lng: 46.6753 }]);
+});
+
 test('with location denied, a district is found and the pin dragged from it to the door', async ({
   demo,
   openAs,

@@ -44,12 +44,14 @@ function Matches({ search, onChoose }: Props & { search: string }): ReactNode {
 export function PlaceSearch({ onChoose }: Props): ReactNode {
   const { t } = useI18n();
   const [typed, setTyped] = useState('');
-  const [search, setSearch] = useState('');
+  const [{ search, erasing }, setSearch] = useState({ search: '', erasing: false });
   const [searchSoon] = useState(() => debounce(setSearch, TYPING_PAUSE));
   useEffect(() => () => searchSoon.cancel(), [searchSoon]);
 
   // Coordinates leave nothing to choose, and people go straight from pasting them to Save.
-  const exact = usePlaces(search).data?.find(({ approximate }) => !approximate);
+  // Half-erased ones still parse, as a place streets away.
+  const { data, isPlaceholderData } = usePlaces(search);
+  const exact = erasing || isPlaceholderData ? undefined : data?.find(({ approximate }) => !approximate);
   const goTo = useEffectEvent(onChoose);
   useEffect(() => {
     if (exact) goTo(exact);
@@ -57,7 +59,7 @@ export function PlaceSearch({ onChoose }: Props): ReactNode {
 
   function type(text: string): void {
     setTyped(text);
-    searchSoon(text.trim());
+    searchSoon({ search: text.trim(), erasing: typed.includes(text) });
     if (!text) searchSoon.flush();
   }
   function choose(place: Place): void {
