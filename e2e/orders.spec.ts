@@ -62,6 +62,25 @@ test('cancelling says first that the money goes to the balance, and then returns
   expect((await sara.get('/wallet')).body.balanceHalalas).toBe(10_000);
 });
 
+test('after a cancellation that never arrived, the order still raises its notices', async ({
+  demo,
+  openAs,
+}) => {
+  const counter = await openCounter(demo);
+  const sara = await demo.signIn();
+  const orderId = await counter.order(sara);
+  const page = await openAs(sara, { path: `/orders/${orderId}` });
+  await page.route('**/orders/*/status', (route) => route.abort());
+
+  await page.getByRole('button', { name: 'Cancel order' }).click();
+  const lost = page.waitForEvent('requestfailed');
+  await page.getByRole('button', { name: 'Yes, cancel it' }).click();
+  await lost;
+  await counter.move(orderId, 'accepted');
+
+  await expect(page.getByText('The kitchen has accepted your order.')).toBeVisible();
+});
+
 test("a usual reason for a rejection is read in the customer's language, and any other as typed", async ({
   demo,
   openAs,

@@ -29,8 +29,8 @@ export function OrderNotices(): ReactNode {
 
   const onTap = useEffectEvent(open);
   const onMessage = useEffectEvent((message: PushMessage) => {
-    const { title, body, orderId } = message;
-    if (!wasAskedHere(orderId, 'cancelled'))
+    const { title, body, orderId, status } = message;
+    if (!wasAskedHere(orderId, status))
       showToast({ kind: 'info', title, message: body, onPress: () => open({ orderId }) });
     notify({ key: `status:${orderId}`, title, body, orderId }).catch(console.warn);
     updateEtaReminder(orderId, i18n).catch(console.warn);
