@@ -39,15 +39,26 @@ export function Touchable({ onPress, role = 'button', children, ...rest }: Touch
       </TouchableRipple>
     );
   return (
-    <TouchableRipple {...(role !== 'button' && !rest.disabled && spaceBar(onPress))} {...ripple}>
-      {({ pressed }) => (
+    <TouchableRipple
+      {...(role !== 'button' && !rest.disabled && spaceBar(onPress))}
+      {...ripple}
+      style={[styles.clear, rest.style]}
+    >
+      {({ pressed, hovered }) => (
         <>
           {children}
-          {pressed && <View style={[styles.tint, { backgroundColor: color }]} />}
+          {(pressed || hovered) && (
+            <View style={[styles.tint, { backgroundColor: color }, !pressed && styles.faint]} />
+          )}
         </>
       )}
     </TouchableRipple>
   );
 }
 
-const styles = StyleSheet.create({ tint: { position: 'absolute', inset: 0, pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  // Paper shows hover as a background, which a filled button hides, so the tint does it for all.
+  clear: { backgroundColor: 'transparent' },
+  tint: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  faint: { opacity: 0.5 },
+});
