@@ -120,6 +120,8 @@ test('an edit refuses min above max, asks before it is dropped, and keeps a sold
   await fill(staff, { Price: '42', 'Minimum choices': '2' });
   await button(staff, 'Save').click();
   await expect(staff.getByText('The minimum is above the maximum.')).toBeVisible();
+  // A dialog takes its role, and the keyboard, only once it has faded in.
+  await expect(staff.getByRole('dialog', { name: 'Edit item' })).toBeVisible();
   await staff.keyboard.press('Escape');
   await button(staff, 'Keep editing').click();
 
