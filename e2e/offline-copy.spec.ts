@@ -74,11 +74,16 @@ test('a new release replaces the offline copy, spares an open page, and opens of
   await expect(leftOpen.getByRole('button', { name: /Controls/ })).toBeVisible();
   expect(await filesFetchedBy(leftOpen)).not.toContain('deferredParts');
 
+  const earlierWorker = await leftOpen.evaluateHandle(() => navigator.serviceWorker.controller);
   host.deploy(webFolder);
-  await expect(async () => {
-    await page.reload();
-    expect(await filesFetchedBy(page)).toMatch(/runtime-[0-9a-f]{32}/);
-  }).toPass({ timeout: 30_000 });
+  await page.reload();
+  // The visit ends here, since a request made while the workers swap delays the swap by five minutes.
+  await page.goto('about:blank');
+  await expect
+    .poll(() => earlierWorker.evaluate((earlier) => navigator.serviceWorker.controller !== earlier))
+    .toBe(true);
+  await page.goto('/');
+  expect(await filesFetchedBy(page)).toMatch(/runtime-[0-9a-f]{32}/);
 
   await leftOpen.getByRole('button', { name: /Controls/ }).click();
   await expect(leftOpen.getByRole('dialog')).toBeVisible();
